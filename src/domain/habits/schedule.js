@@ -1,0 +1,77 @@
+import {
+  addDays,
+  getDayNumberWeekday,
+  getLaterDate,
+  getTimestampDate,
+  toDayNumber,
+} from '../../utils/dates';
+
+const WEEKDAYS_BY_RULE = {
+  none: [],
+  daily: [0, 1, 2, 3, 4, 5, 6],
+  weekdays: [1, 2, 3, 4, 5],
+};
+
+export function isHabit(task) {
+  return task.repeatRule !== 'none';
+}
+
+/** True for a habit, and for a one-off task that was a habit earlier. */
+export function hasSchedule(task) {
+  return isHabit(task) || task.pastSchedules !== undefined;
+}
+
+/** @returns {number[]} the weekdays that the rule covers; 0 is Sunday */
+export function getRepeatWeekdays({ repeatRule, repeatDays }) {
+  return WEEKDAYS_BY_RULE[repeatRule] ?? repeatDays;
+}
+
+/** The first date of the task's current repeat rule. */
+export function getRuleStartDate(task, checkedDates) {
+  const lastSchedule = task.pastSchedules?.[task.pastSchedules.length - 1];
+  const lowerBound = lastSchedule ? addDays(lastSchedule.endDate, 1) : '';
+  let startDate = task.dueDate ?? getTimestampDate(task.createdAt);
+  checkedDates.forEach(date => {
+    if (date < startDate && date >= lowerBound) {
+      startDate = date;
+    }
+  });
+  return getLaterDate(startDate, lowerBound);
+}
+
+function createPeriod(rule, startDate, endDay) {
+  return {
+    startDay: toDayNumber(startDate),
+    endDay,
+    weekdays: getRepeatWeekdays(rule),
+  };
+}
+
+/**
+ * @returns {{startDay: number, endDay: number, weekdays: number[]}[]} the past
+ * and current rules of `task`, oldest first, as inclusive day number ranges
+ */
+export function buildSchedule(task, checkedDates) {
+  const pastPeriods = (task.pastSchedules ?? []).map(rule =>
+    createPeriod(rule, rule.startDate, toDayNumber(rule.endDate)),
+  );
+  const startDate = getRuleStartDate(task, checkedDates);
+  return [...pastPeriods, createPeriod(task, startDate, Infinity)];
+}
+
+export function isScheduledDay(schedule, dayNumber) {
+  for (let index = schedule.length - 1; index >= 0; index -= 1) {
+    const period = schedule[index];
+    if (dayNumber >= period.startDay) {
+      return (
+        dayNumber <= period.endDay &&
+        period.weekdays.includes(getDayNumberWeekday(dayNumber))
+      );
+    }
+  }
+  return false;
+}
+
+export function isScheduledOn(task, checkedDates, date) {
+  return isScheduledDay(buildSchedule(task, checkedDates), toDayNumber(date));
+}
