@@ -1,0 +1,131 @@
+import {
+  INACTIVE_STATUS,
+  PERIOD_BY_PLAN_ID,
+  PLAN_IDS,
+} from '../src/adapters/billingPlans';
+import { createTimestamp } from '../src/utils/dates';
+
+export const BILLING_MODES = [
+  'ok',
+  'slow',
+  'silent',
+  'offline',
+  'refuse',
+  'expired',
+  'cancelled',
+  'pending',
+];
+
+const SLOW_RESPONSE_MS = 3000;
+const MILLISECONDS_PER_DAY = 86400000;
+const DAY_COUNT_BY_PERIOD = { week: 7, year: 365 };
+const PRICE_TEXT_BY_PERIOD = { week: '$1.99', year: '$29.99' };
+
+/** A subscription never renews here: it lapses when `clock` passes `expiresAt`. */
+export function createFakeBilling({
+  clock,
+  mode = 'ok',
+  status = INACTIVE_STATUS,
+}) {
+  const listeners = new Set();
+  let currentMode;
+  let subscription = status;
+  let pendingPlanId = null;
+  let managementOpenCount = 0;
+
+  function setMode(value) {
+    if (!BILLING_MODES.includes(value)) {
+      throw new Error(`Unknown billing mode "${value}"`);
+    }
+    currentMode = value;
+  }
+
+  async function waitForStore() {
+    if (currentMode === 'offline' || currentMode === 'refuse') {
+      throw new Error(`Simulated store failure in mode "${currentMode}"`);
+    }
+    if (currentMode === 'slow') {
+      await new Promise(resolve => setTimeout(resolve, SLOW_RESPONSE_MS));
+    } else if (currentMode === 'silent') {
+      await new Promise(() => {});
+    }
+  }
+
+  function readStatus() {
+    const { expiresAt } = subscription;
+    const isExpired =
+      currentMode === 'expired' ||
+      (expiresAt !== null && Date.parse(expiresAt) <= clock.getNow().getTime());
+    return isExpired ? INACTIVE_STATUS : subscription;
+  }
+
+  async function getStatus() {
+    await waitForStore();
+    return readStatus();
+  }
+
+  function activatePlan(planId) {
+    const plan = PERIOD_BY_PLAN_ID[planId];
+    const durationMs = DAY_COUNT_BY_PERIOD[plan] * MILLISECONDS_PER_DAY;
+    const expiresAt = createTimestamp(clock.getNow().getTime() + durationMs);
+    subscription = { active: true, plan, expiresAt };
+    pendingPlanId = null;
+    if (currentMode === 'expired') {
+      currentMode = 'ok';
+    }
+  }
+
+  setMode(mode);
+
+  return {
+    async getPlans() {
+      await waitForStore();
+      return PLAN_IDS.map(id => {
+        const period = PERIOD_BY_PLAN_ID[id];
+        return { id, period, priceText: PRICE_TEXT_BY_PERIOD[period] };
+      });
+    },
+
+    getStatus,
+    restore: getStatus,
+
+    async purchase(planId) {
+      if (!PLAN_IDS.includes(planId)) {
+        throw new Error(`Unknown planId "${planId}"`);
+      }
+      await waitForStore();
+      if (currentMode === 'cancelled') {
+        return { ...readStatus(), outcome: 'cancelled' };
+      }
+      if (currentMode === 'pending') {
+        pendingPlanId = planId;
+        return { ...readStatus(), outcome: 'pending' };
+      }
+      activatePlan(planId);
+      return { ...readStatus(), outcome: 'purchased' };
+    },
+
+    subscribeToStatus(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+
+    async openManagement() {
+      managementOpenCount += 1;
+    },
+
+    /** Does nothing unless a purchase is pending. */
+    approvePendingPurchase() {
+      if (pendingPlanId !== null) {
+        activatePlan(pendingPlanId);
+        listeners.forEach(listener => listener(readStatus()));
+      }
+    },
+
+    setMode,
+    getMode: () => currentMode,
+    getManagementOpenCount: () => managementOpenCount,
+  };
+}
