@@ -1,0 +1,112 @@
+export const CATEGORY_NAMES = ['Work', 'Health', 'Home', 'Bills'];
+
+/** Titles of completed tasks by category name. */
+export const HISTORY_TITLES = {
+  Work: [
+    'Write the weekly update',
+    'Prepare the demo',
+    'Reply to Priya',
+    'Draft the proposal',
+    'Review the budget',
+    'Fix the sign-up form',
+    'Plan next sprint',
+    'Update the roadmap',
+    'Send meeting notes',
+    'Go through the contract',
+  ],
+  Health: ['Go for a run', 'Book a haircut', 'Refill prescription', 'Swim'],
+  Home: [
+    'Buy groceries',
+    'Do the laundry',
+    'Take out recycling',
+    'Clean the fridge',
+    'Change the sheets',
+  ],
+  Bills: ['Pay the phone bill', 'Check card statement', 'File receipts'],
+  Inbox: ['Call Mom', 'Return library books', 'Pick up parcel', 'Text Sam'],
+};
+
+/** `streak` is the current streak; `hour` is the usual hour of the check. */
+export const HABITS = [
+  {
+    fields: { title: 'Read 10 pages', repeatRule: 'daily' },
+    ageInDays: 364,
+    streak: 12,
+    hour: 21,
+    isCheckedToday: false,
+  },
+  {
+    fields: { title: 'Stretch', repeatRule: 'weekdays' },
+    categoryName: 'Health',
+    ageInDays: 330,
+    streak: 24,
+    hour: 7,
+    isCheckedToday: true,
+  },
+  {
+    fields: {
+      title: 'Water the plants',
+      repeatRule: 'weekly',
+      repeatDays: [1, 4],
+    },
+    ageInDays: 280,
+    streak: 5,
+    hour: 8,
+    isCheckedToday: true,
+  },
+];
+
+/** `dueOffset` counts days from today; a task without it has no due date. */
+export const OPEN_TASKS = [
+  {
+    title: 'Send the invoice',
+    categoryName: 'Work',
+    dueOffset: -1,
+    priority: 3,
+    notes: 'Include the two extra workshop days.',
+  },
+  {
+    title: 'Review pull requests',
+    categoryName: 'Work',
+    dueOffset: 0,
+    dueTime: '11:00',
+    priority: 2,
+  },
+  {
+    title: 'Call dentist',
+    categoryName: 'Health',
+    dueOffset: 0,
+    dueTime: '15:00',
+    reminderOn: true,
+    notes: 'Ask for a morning appointment.',
+  },
+  {
+    title: 'Outline the quarterly report',
+    categoryName: 'Work',
+    dueOffset: 1,
+    priority: 2,
+  },
+  {
+    title: 'Buy groceries',
+    categoryName: 'Home',
+    dueOffset: 1,
+    notes: 'Oats, lemons, olive oil, coffee',
+  },
+  {
+    title: 'Team retro',
+    categoryName: 'Work',
+    dueOffset: 3,
+    dueTime: '14:00',
+    reminderOn: true,
+  },
+  {
+    title: 'Pay electricity',
+    categoryName: 'Bills',
+    dueOffset: 4,
+    priority: 3,
+  },
+  { title: 'Renew passport', dueOffset: 12, priority: 1 },
+  { title: 'Fix the kitchen tap', categoryName: 'Home' },
+  { title: 'Find a birthday gift for Maya', notes: 'She mentioned pottery.' },
+  { title: 'Back up photos' },
+];
