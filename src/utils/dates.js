@@ -98,6 +98,11 @@ export function createTimestamp(instant) {
   return moment(instant).format();
 }
 
+/** Like createTimestamp, with milliseconds, for the end of a countdown. */
+export function createPreciseTimestamp(instant) {
+  return moment(instant).format('YYYY-MM-DDTHH:mm:ss.SSSZ');
+}
+
 /** The date on the wall clock when `timestamp` was recorded. */
 export function getTimestampDate(timestamp) {
   return timestamp.slice(0, 10);

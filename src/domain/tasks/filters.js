@@ -1,0 +1,33 @@
+import { findById } from '../../utils/collections';
+import { getCheckedDates } from '../habits/checkIndex';
+import { isHabit, isScheduledOn } from '../habits/schedule';
+
+export function isOpenOneOff(task) {
+  return task.status === 'open' && !isHabit(task);
+}
+
+export function isOverdue(task, today) {
+  return isOpenOneOff(task) && task.dueDate !== null && task.dueDate < today;
+}
+
+export function isUpcoming(task, today) {
+  return isOpenOneOff(task) && task.dueDate !== null && task.dueDate > today;
+}
+
+export function isListedToday(task, habitChecks, today) {
+  if (isHabit(task)) {
+    return isScheduledOn(task, getCheckedDates(habitChecks, task.id), today);
+  }
+  return (
+    task.status === 'open' && task.dueDate !== null && task.dueDate <= today
+  );
+}
+
+/** Includes a task whose category record is missing. */
+export function isInInbox(task, categories) {
+  return isOpenOneOff(task) && !findById(categories, task.categoryId);
+}
+
+export function isOpenInCategory(task, categoryId) {
+  return task.status === 'open' && task.categoryId === categoryId;
+}

@@ -1,0 +1,86 @@
+import { BILLING_TIMEOUT_MS } from '../../constants/limits';
+
+function rejectAfterTimeout(promise) {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(
+      () =>
+        reject(new Error(`Billing timed out after ${BILLING_TIMEOUT_MS} ms`)),
+      BILLING_TIMEOUT_MS,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timeoutId));
+  });
+}
+
+async function catchUnavailable(promise) {
+  try {
+    return await promise;
+  } catch {
+    return { error: 'storeUnavailable' };
+  }
+}
+
+export function createPremiumActions({
+  services,
+  getCurrentState,
+  commitChanges,
+}) {
+  const { billing } = services;
+
+  function applyPremiumStatus({ active, plan, expiresAt }) {
+    const { settings } = getCurrentState();
+    const fields = {
+      premiumActive: active,
+      premiumPlan: plan,
+      premiumExpiresAt: expiresAt,
+    };
+    const isUnchanged = Object.keys(fields).every(
+      name => settings[name] === fields[name],
+    );
+    return isUnchanged
+      ? {}
+      : commitChanges({ settings: { ...settings, ...fields } });
+  }
+
+  /** Resolves to `{ plans }`. */
+  function loadPlans() {
+    return catchUnavailable(
+      rejectAfterTimeout(billing.getPlans()).then(plans => ({ plans })),
+    );
+  }
+
+  function refreshPremium() {
+    return catchUnavailable(billing.getStatus().then(applyPremiumStatus));
+  }
+
+  /**
+   * Resolves to `{ outcome: 'purchased' | 'cancelled' | 'pending' }`. It has no
+   * timeout, since the user may stay in the store's payment sheet for minutes.
+   */
+  function purchasePlan(planId) {
+    return catchUnavailable(
+      billing.purchase(planId).then(({ outcome, ...status }) => ({
+        outcome,
+        ...(outcome === 'purchased' && applyPremiumStatus(status)),
+      })),
+    );
+  }
+
+  /** Resolves to `{ active }`. An answer after the timeout is still applied. */
+  function restorePurchases() {
+    const restoration = billing
+      .restore()
+      .then(status => ({
+        active: status.active,
+        ...applyPremiumStatus(status),
+      }));
+    return catchUnavailable(rejectAfterTimeout(restoration));
+  }
+
+  return {
+    applyPremiumStatus,
+    loadPlans,
+    refreshPremium,
+    purchasePlan,
+    restorePurchases,
+  };
+}

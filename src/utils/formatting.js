@@ -1,0 +1,92 @@
+import moment from 'moment';
+import { i18n } from '../localization/i18n';
+import { countDaysBetween, listWeekdays, padTwoDigits } from './dates';
+
+const DATE_PATTERNS = {
+  MDY: {
+    short: 'MMM D',
+    medium: 'ddd, MMM D',
+    long: 'dddd, MMMM D',
+    year: ', YYYY',
+  },
+  DMY: {
+    short: 'D MMM',
+    medium: 'ddd, D MMM',
+    long: 'dddd, D MMMM',
+    year: ' YYYY',
+  },
+};
+
+const RELATIVE_DAY_KEYS = {
+  '-1': 'dates.yesterday',
+  0: 'dates.today',
+  1: 'dates.tomorrow',
+};
+
+/**
+ * Adds the year when it differs from that of `today`.
+ * @param {'short' | 'medium' | 'long'} length Jan 15 | Fri, Jan 15 | Friday, January 15
+ */
+export function formatDate(date, length, { dateOrder, today }) {
+  const patterns = DATE_PATTERNS[dateOrder];
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return moment
+    .utc(date)
+    .format(patterns[length] + (isThisYear ? '' : patterns.year));
+}
+
+/** Yesterday, Today, Tomorrow, or else the medium date. */
+export function formatRelativeDate(date, { dateOrder, today }) {
+  const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
+  return key ? i18n.t(key) : formatDate(date, 'medium', { dateOrder, today });
+}
+
+export function formatTime(time, { uses24HourClock }) {
+  return uses24HourClock ? time : moment.utc(time, 'HH:mm').format('h:mm A');
+}
+
+/** @param {'narrow' | 'short' | 'long'} length M | Mon | Monday */
+export function formatWeekday(weekday, length) {
+  const name = moment.weekdays(weekday);
+  return { narrow: name[0], short: moment.weekdaysShort(weekday), long: name }[
+    length
+  ];
+}
+
+export function formatRepeat({ repeatRule, repeatDays }, { weekStart }) {
+  if (repeatRule !== 'weekly') {
+    return i18n.t(`repeat.${repeatRule}`);
+  }
+  if (repeatDays.length === 1) {
+    const weekday = formatWeekday(repeatDays[0], 'long');
+    return i18n.t('repeat.everyWeekday', { weekday });
+  }
+  if (repeatDays.join() === '0,6') {
+    return i18n.t('repeat.weekends');
+  }
+  return listWeekdays(weekStart)
+    .filter(weekday => repeatDays.includes(weekday))
+    .map(weekday => formatWeekday(weekday, 'short'))
+    .join(', ');
+}
+
+/** The one format of focus time, in whole minutes rounded down: 1h 15m. */
+export function formatDuration(seconds) {
+  const hours = Math.floor(seconds / 3600);
+  const minutes = Math.floor((seconds % 3600) / 60);
+  if (hours === 0) {
+    return i18n.t('duration.minutes', { minutes });
+  }
+  const key = minutes === 0 ? 'duration.hours' : 'duration.hoursAndMinutes';
+  return i18n.t(key, { hours, minutes });
+}
+
+/** Minutes and seconds: 25:00, 180:00. */
+export function formatCountdown(seconds) {
+  const minutes = Math.floor(seconds / 60);
+  return `${padTwoDigits(minutes)}:${padTwoDigits(seconds % 60)}`;
+}
+
+export function formatCount(count) {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
