@@ -1,5 +1,5 @@
-import { sumBy } from './arithmetic';
 import { getSessionDate } from './recordDates';
+import { sumFocusSeconds } from './summarizeDays';
 
 /** @returns {{focusSeconds: number, sessionCount: number}} of the sessions that ended on `date` */
 export function computeDayFocus(focusSessions, date) {
@@ -7,7 +7,7 @@ export function computeDayFocus(focusSessions, date) {
     session => getSessionDate(session) === date,
   );
   return {
-    focusSeconds: sumBy(sessions, session => session.activeSeconds),
+    focusSeconds: sumFocusSeconds(sessions),
     sessionCount: sessions.length,
   };
 }

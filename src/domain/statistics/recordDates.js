@@ -19,3 +19,37 @@ export function getSessionDate({ state, endedAt }) {
     ? getTimestampDate(endedAt)
     : null;
 }
+
+/** @returns {string} the date of the earliest task, check or session; at most `today` */
+export function findFirstRecordDate(data, today) {
+  // A timestamp sorts by its date prefix, so one slice at the end is enough.
+  let earliest = today;
+  data.tasks.forEach(({ createdAt, completedAt }) => {
+    if (createdAt < earliest) {
+      earliest = createdAt;
+    }
+    if (completedAt && completedAt < earliest) {
+      earliest = completedAt;
+    }
+  });
+  data.habitChecks.forEach(({ date }) => {
+    if (date < earliest) {
+      earliest = date;
+    }
+  });
+  data.focusSessions.forEach(({ endedAt }) => {
+    if (endedAt && endedAt < earliest) {
+      earliest = endedAt;
+    }
+  });
+  return getTimestampDate(earliest);
+}
+
+/** True when any completion or finished session exists, on any date. */
+export function hasAnyActivity({ tasks, habitChecks, focusSessions }) {
+  return (
+    habitChecks.length > 0 ||
+    tasks.some(getCompletionDate) ||
+    focusSessions.some(getSessionDate)
+  );
+}

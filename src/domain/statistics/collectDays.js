@@ -1,0 +1,65 @@
+import { getCheckedDates } from '../habits/checkIndex';
+import { buildSchedule, hasSchedule, isScheduledDay } from '../habits/schedule';
+import { listDays } from './periods';
+import {
+  getCompletionDate,
+  getPlannedDate,
+  getSessionDate,
+} from './recordDates';
+
+/**
+ * @typedef {Object} DayRecords
+ * @property {string} date
+ * @property {number} dayNumber
+ * @property {number} weekday 0 is Sunday
+ * @property {number} plannedCount
+ * @property {Object[]} tasks one-off tasks completed on `date`
+ * @property {Object[]} checks
+ * @property {Object[]} sessions finished sessions that ended on `date`
+ */
+
+/**
+ * Assigns the records to their days in one pass over each collection.
+ * @param {string} endDate today or earlier: later days are never planned
+ * @returns {DayRecords[]} every day from `startDate` to `endDate`
+ */
+export function collectDays(data, startDate, endDate) {
+  const { tasks, habitChecks, focusSessions } = data;
+  const days = listDays(startDate, endDate).map(
+    ({ date, dayNumber, weekday }) => ({
+      date,
+      dayNumber,
+      weekday,
+      plannedCount: 0,
+      tasks: [],
+      checks: [],
+      sessions: [],
+    }),
+  );
+  const dayByDate = new Map(days.map(day => [day.date, day]));
+
+  tasks.forEach(task => {
+    dayByDate.get(getCompletionDate(task))?.tasks.push(task);
+    const plannedDay = dayByDate.get(getPlannedDate(task));
+    if (plannedDay) {
+      plannedDay.plannedCount += 1;
+    }
+    if (hasSchedule(task)) {
+      addScheduledDays(days, task, getCheckedDates(habitChecks, task.id));
+    }
+  });
+  habitChecks.forEach(check => dayByDate.get(check.date)?.checks.push(check));
+  focusSessions.forEach(session =>
+    dayByDate.get(getSessionDate(session))?.sessions.push(session),
+  );
+  return days;
+}
+
+function addScheduledDays(days, task, checkedDates) {
+  const schedule = buildSchedule(task, checkedDates);
+  days.forEach(day => {
+    if (isScheduledDay(schedule, day.dayNumber)) {
+      day.plannedCount += 1;
+    }
+  });
+}
