@@ -1,0 +1,84 @@
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+const CENTERED_STYLE = { alignSelf: 'center' };
+
+/** iOS takes the week start and the 12/24-hour format from the system only. */
+const InlinePicker = ({ mode, value, colorScheme, accentColor, onChange }) => {
+  // The picker shows `value` as selected, and emits nothing when it is tapped.
+  const reportInitialValue = useEffectEvent(() => onChange(value));
+  useEffect(() => {
+    reportInitialValue();
+  }, [mode]);
+
+  return (
+    <NativeDateTimePicker
+      mode={mode}
+      value={value}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      themeVariant={colorScheme}
+      accentColor={accentColor}
+      style={CENTERED_STYLE}
+      onValueChange={(_event, date) => onChange(date)}
+    />
+  );
+};
+
+/** The Android dialog takes its colours from the activity's theme. */
+const DialogPicker = ({
+  mode,
+  value,
+  uses24HourClock,
+  weekStart,
+  onChange,
+  onClose,
+}) => {
+  const getDialogOptions = useEffectEvent(() => ({
+    value,
+    is24Hour: uses24HourClock,
+    firstDayOfWeek: weekStart,
+  }));
+  const reportResult = useEffectEvent(date => {
+    if (date) {
+      onChange(date);
+    }
+    onClose();
+  });
+
+  useEffect(() => {
+    // `dismiss` also calls `onDismiss`, which must not close a later picker.
+    let isOpen = true;
+    function handleClose(date) {
+      if (isOpen) {
+        isOpen = false;
+        reportResult(date);
+      }
+    }
+    DateTimePickerAndroid.open({
+      ...getDialogOptions(),
+      mode,
+      onValueChange: (_event, date) => handleClose(date),
+      onDismiss: () => handleClose(null),
+      onError: () => handleClose(null),
+    });
+    return () => {
+      if (isOpen) {
+        isOpen = false;
+        DateTimePickerAndroid.dismiss(mode);
+      }
+    };
+  }, [mode]);
+
+  return null;
+};
+
+/** Mount it while it is open. */
+export const DateTimePicker = props =>
+  Platform.OS === 'android' ? (
+    <DialogPicker {...props} />
+  ) : (
+    <InlinePicker {...props} />
+  );

@@ -1,0 +1,3 @@
+export function createClock() {
+  return { getNow: () => new Date() };
+}

@@ -1,0 +1,5 @@
+import BootSplash from 'react-native-bootsplash';
+
+export function createSplash() {
+  return { hide: () => BootSplash.hide({ fade: true }) };
+}
