@@ -16,15 +16,16 @@ const MEAN_TASK_COUNTS = [1.2, 3, 3.8, 3.1, 2.8, 2.2, 1.4];
 const MEAN_SESSION_COUNTS = [0.7, 2.6, 3.2, 2.6, 2.4, 1.8, 0.6];
 
 // Repeated entries weight the draw.
-const WORKDAY_CATEGORIES = ['Work', 'Work', 'Work', 'Work', 'Home', 'Inbox'];
+const WORKDAY_CATEGORIES = ['Work', 'Work', 'Work', 'Work', 'Work', 'Home'];
 const WEEKEND_CATEGORIES = ['Home', 'Home', 'Home', 'Health', 'Bills', 'Inbox'];
-const DAYS_LATE = [0, 0, 0, 0, 0, 0, 0, 0, 1, 2];
+const DAYS_LATE = [0, 0, 0, 0, 0, 0, 0, 0, 0, 1, 6];
 const SESSION_MINUTES = [15, 25, 25, 25, 25, 45, 45, 60];
 const SESSION_START_HOURS = [8, 10, 14, 16, 12, 19];
 
-/** Rises from 0.6 to 1 over the year, so that trends improve. */
+/** Rises from 0.6 to 1 over the year and dips last week, so that trends improve. */
 function getActivityFactor(ageInDays) {
-  return 1 - (0.4 * ageInDays) / HISTORY_DAY_COUNT;
+  const isPreviousWeek = ageInDays >= 7 && ageInDays < 14;
+  return isPreviousWeek ? 0.65 : 1 - (0.4 * ageInDays) / HISTORY_DAY_COUNT;
 }
 
 function drawDailyCount({ random, getRelativeDate }, meanCounts, ageInDays) {
@@ -40,7 +41,7 @@ function createDayTasks(factory, categoryIds, ageInDays) {
   const length = drawDailyCount(factory, MEAN_TASK_COUNTS, ageInDays);
   return Array.from({ length }, () => {
     const name = random.drawItem(
-      isWorkday && random.drawBoolean(0.8)
+      isWorkday && random.drawBoolean(0.9)
         ? WORKDAY_CATEGORIES
         : WEEKEND_CATEGORIES,
     );

@@ -49,6 +49,7 @@ export const HABITS = [
       repeatRule: 'weekly',
       repeatDays: [1, 4],
     },
+    categoryName: 'Home',
     ageInDays: 280,
     streak: 5,
     hour: 8,

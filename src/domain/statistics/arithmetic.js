@@ -1,5 +1,9 @@
 export function sumBy(items, getValue) {
-  return items.reduce((total, item) => total + getValue(item), 0);
+  let total = 0;
+  for (const item of items) {
+    total += getValue(item);
+  }
+  return total;
 }
 
 /** @returns {?number} a whole percentage, capped at 100; null when `total` is 0 */

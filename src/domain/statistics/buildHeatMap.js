@@ -17,7 +17,7 @@ function countCompletions({ tasks, checks }) {
 }
 
 /**
- * @returns {{weeks: ?HeatMapDay[][], activeDayCount: number}} each week has
+ * @returns {{weeks: (HeatMapDay | null)[][], activeDayCount: number}} each week has
  * seven entries from `weekStart`, null outside the period
  */
 export function buildHeatMap(days, weekStart) {

@@ -1,26 +1,42 @@
 import { allocatePercentages } from './arithmetic';
 
-/** @returns {(taskId: ?string) => ?string} resolves a missing task to null */
-function createTaskCategoryLookup(tasks) {
-  const categoryIdByTaskId = new Map();
-  tasks.forEach(task => categoryIdByTaskId.set(task.id, task.categoryId));
-  return taskId => categoryIdByTaskId.get(taskId) ?? null;
+function createRow(categoryId) {
+  return { categoryId, completedCount: 0, focusSeconds: 0 };
 }
 
-function addToTotal(totals, categoryId, amount) {
-  const key = totals.has(categoryId) ? categoryId : null;
-  totals.set(key, totals.get(key) + amount);
+/** @returns {Object[]} one row per category in `sortOrder`, then Inbox */
+function tallyCategories(days, { tasks, categories }) {
+  const rows = [...categories]
+    .sort((a, b) => a.sortOrder - b.sortOrder)
+    .map(category => createRow(category.id));
+  const inboxRow = createRow(null);
+  const rowByCategoryId = new Map(rows.map(row => [row.categoryId, row]));
+  const rowByTaskId = new Map();
+  for (const { id, categoryId } of tasks) {
+    const row = rowByCategoryId.get(categoryId);
+    if (row) {
+      rowByTaskId.set(id, row);
+    }
+  }
+
+  for (const day of days) {
+    for (const { categoryId } of day.tasks) {
+      (rowByCategoryId.get(categoryId) ?? inboxRow).completedCount += 1;
+    }
+    for (const { taskId } of day.checks) {
+      (rowByTaskId.get(taskId) ?? inboxRow).completedCount += 1;
+    }
+    for (const { taskId, activeSeconds } of day.sessions) {
+      (rowByTaskId.get(taskId) ?? inboxRow).focusSeconds += activeSeconds;
+    }
+  }
+  return [...rows, inboxRow];
 }
 
-/** Largest first, without zeros; a tie keeps the order of `totals`. */
-function rankTotals(totals) {
-  return Array.from(totals, ([categoryId, total], index) => ({
-    categoryId,
-    total,
-    index,
-  }))
-    .filter(({ total }) => total > 0)
-    .sort((a, b) => b.total - a.total || a.index - b.index);
+function rankRows(rows, fieldName) {
+  return rows
+    .filter(row => row[fieldName] > 0)
+    .sort((a, b) => b[fieldName] - a[fieldName]);
 }
 
 /**
@@ -28,38 +44,22 @@ function rankTotals(totals) {
  * @returns {{
  *   categoryCounts: {categoryId: ?string, completedCount: number, percentage: number}[],
  *   categoryFocus: {categoryId: ?string, focusSeconds: number}[],
- * }} largest first; a tie follows `sortOrder`, with Inbox last
+ * }} largest first, without zeros; a tie follows `sortOrder`, with Inbox last
  */
-export function computeCategoryTotals(days, { tasks, categories }) {
-  const getCategoryId = createTaskCategoryLookup(tasks);
-  const zeroTotals = [...categories]
-    .sort((a, b) => a.sortOrder - b.sortOrder)
-    .map(category => [category.id, 0])
-    .concat([[null, 0]]);
-  const counts = new Map(zeroTotals);
-  const seconds = new Map(zeroTotals);
-
-  days.forEach(day => {
-    day.tasks.forEach(task => addToTotal(counts, task.categoryId, 1));
-    day.checks.forEach(check =>
-      addToTotal(counts, getCategoryId(check.taskId), 1),
-    );
-    day.sessions.forEach(session =>
-      addToTotal(seconds, getCategoryId(session.taskId), session.activeSeconds),
-    );
-  });
-
-  const rankedCounts = rankTotals(counts);
-  const percentages = allocatePercentages(rankedCounts.map(row => row.total));
+export function computeCategoryTotals(days, data) {
+  const rows = tallyCategories(days, data);
+  const countRows = rankRows(rows, 'completedCount');
+  const percentages = allocatePercentages(
+    countRows.map(row => row.completedCount),
+  );
   return {
-    categoryCounts: rankedCounts.map(({ categoryId, total }, index) => ({
+    categoryCounts: countRows.map(({ categoryId, completedCount }, index) => ({
       categoryId,
-      completedCount: total,
+      completedCount,
       percentage: percentages[index],
     })),
-    categoryFocus: rankTotals(seconds).map(({ categoryId, total }) => ({
-      categoryId,
-      focusSeconds: total,
-    })),
+    categoryFocus: rankRows(rows, 'focusSeconds').map(
+      ({ categoryId, focusSeconds }) => ({ categoryId, focusSeconds }),
+    ),
   };
 }

@@ -38,7 +38,7 @@ export function collectDays(data, startDate, endDate) {
   );
   const dayByDate = new Map(days.map(day => [day.date, day]));
 
-  tasks.forEach(task => {
+  for (const task of tasks) {
     dayByDate.get(getCompletionDate(task))?.tasks.push(task);
     const plannedDay = dayByDate.get(getPlannedDate(task));
     if (plannedDay) {
@@ -47,19 +47,21 @@ export function collectDays(data, startDate, endDate) {
     if (hasSchedule(task)) {
       addScheduledDays(days, task, getCheckedDates(habitChecks, task.id));
     }
-  });
-  habitChecks.forEach(check => dayByDate.get(check.date)?.checks.push(check));
-  focusSessions.forEach(session =>
-    dayByDate.get(getSessionDate(session))?.sessions.push(session),
-  );
+  }
+  for (const check of habitChecks) {
+    dayByDate.get(check.date)?.checks.push(check);
+  }
+  for (const session of focusSessions) {
+    dayByDate.get(getSessionDate(session))?.sessions.push(session);
+  }
   return days;
 }
 
 function addScheduledDays(days, task, checkedDates) {
   const schedule = buildSchedule(task, checkedDates);
-  days.forEach(day => {
+  for (const day of days) {
     if (isScheduledDay(schedule, day.dayNumber)) {
       day.plannedCount += 1;
     }
-  });
+  }
 }

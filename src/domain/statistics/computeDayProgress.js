@@ -10,7 +10,7 @@ import { getCompletionDate, getPlannedDate } from './recordDates';
 export function computeDayProgress({ tasks, habitChecks }, date) {
   let completedCount = habitChecks.filter(check => check.date === date).length;
   let plannedCount = 0;
-  tasks.forEach(task => {
+  for (const task of tasks) {
     if (getCompletionDate(task) === date) {
       completedCount += 1;
     }
@@ -23,6 +23,6 @@ export function computeDayProgress({ tasks, habitChecks }, date) {
     ) {
       plannedCount += 1;
     }
-  });
+  }
   return { completedCount, plannedCount };
 }

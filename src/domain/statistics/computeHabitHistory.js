@@ -31,7 +31,7 @@ import { listDays, splitIntoWeeks } from './periods';
  * @property {string} startDate the first of the month
  * @property {boolean} hasEarlierPage
  * @property {boolean} hasLaterPage
- * @property {?{date: string, weekday: number, status: HabitStatus | 'future'}[][]} weeks
+ * @property {({date: string, weekday: number, status: HabitStatus | 'future'} | null)[][]} weeks
  * seven entries each from `weekStart`, null outside the month
  */
 

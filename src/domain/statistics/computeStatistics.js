@@ -27,7 +27,7 @@ import { comparePeriods, summarizePeriod } from './summarizeDays';
  * @property {{categoryId: ?string, focusSeconds: number}[]} categoryFocus
  * @property {HabitStreak[]} habitStreaks computeHabitStreaks.js
  * @property {number} topStreak the highest current streak
- * @property {{weeks: ?HeatMapDay[][], activeDayCount: number}} heatMap buildHeatMap.js
+ * @property {{weeks: (HeatMapDay | null)[][], activeDayCount: number}} heatMap buildHeatMap.js
  * @property {Insight[]} insights listInsights.js
  */
 

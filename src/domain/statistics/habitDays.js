@@ -32,7 +32,7 @@ export function summarizeHabitDays({ schedule, checkedDates, today }, days) {
   let completedCount = 0;
   let plannedCount = 0;
   let missedCount = 0;
-  days.forEach(({ date, dayNumber }) => {
+  for (const { date, dayNumber } of days) {
     const isChecked = checkedDates.has(date);
     if (isChecked) {
       completedCount += 1;
@@ -43,7 +43,7 @@ export function summarizeHabitDays({ schedule, checkedDates, today }, days) {
         missedCount += 1;
       }
     }
-  });
+  }
   return {
     status: getStatus(completedCount, missedCount, plannedCount),
     completedCount,

@@ -18,15 +18,15 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 export function computeHourTotals(days, weekStart) {
   const weekdays = listWeekdays(weekStart);
   const rows = weekdays.map(() => HOURS.map(() => 0));
-  days.forEach(({ weekday, tasks, checks }) => {
+  for (const { weekday, tasks, checks } of days) {
     const row = rows[weekdays.indexOf(weekday)];
-    tasks.forEach(task => {
+    for (const task of tasks) {
       row[getTimestampHour(task.completedAt)] += 1;
-    });
-    checks.forEach(check => {
+    }
+    for (const check of checks) {
       row[getTimestampHour(check.checkedAt)] += 1;
-    });
-  });
+    }
+  }
 
   const hourCounts = HOURS.map(hour => sumBy(rows, row => row[hour]));
   const busiestHour = findPeakIndex(hourCounts);

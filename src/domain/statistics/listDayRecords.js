@@ -26,9 +26,10 @@ function sortByTimestamp(entries) {
  */
 export function listDayRecords(data, date) {
   const [day] = collectDays(data, date, date);
+  const taskById = new Map(data.tasks.map(task => [task.id, task]));
 
   function createEntry(id, taskId, timestamp) {
-    const task = findById(data.tasks, taskId) ?? null;
+    const task = taskById.get(taskId) ?? null;
     const category = findById(data.categories, task?.categoryId) ?? null;
     return { id, task, category, timestamp };
   }

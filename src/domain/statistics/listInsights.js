@@ -1,6 +1,5 @@
 import { groupBy } from '../../utils/collections';
 import { computeRate, sumBy } from './arithmetic';
-import { getCompletionDate } from './recordDates';
 
 const MAX_INSIGHT_COUNT = 3;
 const MIN_COMPLETION_COUNT = 10;
@@ -63,13 +62,16 @@ function findFocusIncrease({ sessionCount, focusSecondsPerDay, previous }) {
 }
 
 function findOnTimeShare(days) {
-  const datedTasks = days
-    .flatMap(day => day.tasks)
-    .filter(task => task.dueDate);
-  const datedCount = datedTasks.length;
-  const onTimeCount = datedTasks.filter(
-    task => getCompletionDate(task) <= task.dueDate,
-  ).length;
+  let datedCount = 0;
+  let onTimeCount = 0;
+  for (const { date, tasks } of days) {
+    for (const { dueDate } of tasks) {
+      if (dueDate) {
+        datedCount += 1;
+        onTimeCount += date <= dueDate ? 1 : 0;
+      }
+    }
+  }
   return datedCount >= MIN_COMPLETION_COUNT &&
     isAtLeastHalf(onTimeCount, datedCount)
     ? { type: 'onTime', values: { onTimeCount, datedCount } }

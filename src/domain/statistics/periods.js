@@ -52,7 +52,7 @@ export function splitIntoBuckets(days, range) {
   return buckets;
 }
 
-/** @returns {?Object[][]} consecutive `days` in weeks of seven, padded with null */
+/** @returns {(Object | null)[][]} consecutive `days` in weeks of seven, padded with null */
 export function splitIntoWeeks(days, weekStart) {
   const weeks = [];
   days.forEach((day, index) => {

@@ -24,24 +24,24 @@ export function getSessionDate({ state, endedAt }) {
 export function findFirstRecordDate(data, today) {
   // A timestamp sorts by its date prefix, so one slice at the end is enough.
   let earliest = today;
-  data.tasks.forEach(({ createdAt, completedAt }) => {
+  for (const { createdAt, completedAt } of data.tasks) {
     if (createdAt < earliest) {
       earliest = createdAt;
     }
     if (completedAt && completedAt < earliest) {
       earliest = completedAt;
     }
-  });
-  data.habitChecks.forEach(({ date }) => {
+  }
+  for (const { date } of data.habitChecks) {
     if (date < earliest) {
       earliest = date;
     }
-  });
-  data.focusSessions.forEach(({ endedAt }) => {
+  }
+  for (const { endedAt } of data.focusSessions) {
     if (endedAt && endedAt < earliest) {
       earliest = endedAt;
     }
-  });
+  }
   return getTimestampDate(earliest);
 }
 

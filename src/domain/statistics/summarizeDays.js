@@ -41,13 +41,13 @@ export function summarizeDays(days) {
   let plannedCount = 0;
   let focusSeconds = 0;
   let sessionCount = 0;
-  days.forEach(day => {
+  for (const day of days) {
     taskCount += day.tasks.length;
     checkCount += day.checks.length;
     plannedCount += day.plannedCount;
     focusSeconds += sumFocusSeconds(day.sessions);
     sessionCount += day.sessions.length;
-  });
+  }
   const completedCount = taskCount + checkCount;
   return {
     startDate: days[0].date,

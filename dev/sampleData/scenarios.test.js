@@ -1,0 +1,65 @@
+import { NOW, TODAY } from '../../__tests__/support/records';
+import { computeDayProgress } from '../../src/domain/statistics/computeDayProgress';
+import { computeStatistics } from '../../src/domain/statistics/computeStatistics';
+import { SCENARIOS } from './scenarios';
+
+const WEEK_OPTIONS = { range: '7d', pageIndex: 0, now: NOW, weekStart: 1 };
+const SCENARIO_NAMES = Object.keys(SCENARIOS).filter(
+  name => name !== 'tenfold',
+);
+
+describe.each(SCENARIO_NAMES)('%s', name => {
+  const now = new Date(`${TODAY}T00:20:00`);
+  const records = Object.values(SCENARIOS[name](now)).flat();
+
+  test('has unique ids', () => {
+    expect(new Set(records.map(record => record.id)).size).toBe(records.length);
+  });
+
+  test('has only valid timestamps, none after now', () => {
+    const invalidTimestamps = records
+      .flatMap(record => Object.entries(record))
+      .filter(([field, value]) => field.endsWith('At') && value !== null)
+      .filter(([, timestamp]) => !(Date.parse(timestamp) <= now.getTime()));
+
+    expect(invalidTimestamps).toEqual([]);
+  });
+});
+
+test('the sample is the same on every call', () => {
+  expect(SCENARIOS.sample(NOW)).toEqual(SCENARIOS.sample(NOW));
+});
+
+test('the sample has a day in progress and three running streaks', () => {
+  const data = SCENARIOS.sample(NOW);
+
+  const { habitStreaks } = computeStatistics(data, WEEK_OPTIONS);
+
+  expect(computeDayProgress(data, TODAY)).toEqual({
+    completedCount: 2,
+    plannedCount: 5,
+  });
+  expect(habitStreaks.map(row => row.currentStreak)).toEqual([24, 12, 5]);
+});
+
+test('the idle week has activity only before it', () => {
+  expect(
+    computeStatistics(SCENARIOS.idleWeek(NOW), WEEK_OPTIONS),
+  ).toMatchObject({
+    hasActivity: true,
+    completedCount: 0,
+    focusSeconds: 0,
+  });
+});
+
+test('the baseline has exact counts and one check per habit and date', () => {
+  const { tasks, habitChecks, focusSessions } = SCENARIOS.baseline(NOW);
+  const checkKeys = new Set(
+    habitChecks.map(check => check.taskId + check.date),
+  );
+
+  expect(tasks).toHaveLength(4000);
+  expect(habitChecks).toHaveLength(5000);
+  expect(checkKeys.size).toBe(5000);
+  expect(focusSessions).toHaveLength(2000);
+});

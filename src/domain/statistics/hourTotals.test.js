@@ -1,0 +1,32 @@
+import { createDoneTask, TODAY } from '../../../__tests__/support/records';
+import {
+  computeFixtureStatistics,
+  formatTimestamp,
+} from './testSupport/fixtures';
+
+function computeForCompletions(...dateTimes) {
+  const tasks = dateTimes.map(([date, time]) =>
+    createDoneTask({ completedAt: formatTimestamp(date, time) }),
+  );
+  return computeFixtureStatistics({ tasks });
+}
+
+test('gives a tie to the earliest hour, midnight included', () => {
+  expect(
+    computeForCompletions([TODAY, '15:00'], [TODAY, '00:59']).busiestHour,
+  ).toBe(0);
+});
+
+test('names the weekday with the most completions in the busiest hour', () => {
+  const statistics = computeForCompletions(
+    ['2027-01-05', '10:00'],
+    ['2027-01-05', '10:30'],
+    [TODAY, '10:00'],
+    [TODAY, '12:00'],
+    [TODAY, '13:00'],
+  );
+
+  expect(statistics).toMatchObject({ busiestHour: 10, busiestHourWeekday: 2 });
+  expect(statistics.weekdayHours[0].levels.slice(10, 13)).toEqual([2, 0, 2]);
+  expect(statistics.weekdayHours[1].levels[10]).toBe(4);
+});
