@@ -57,11 +57,21 @@ export function collectDays(data, startDate, endDate) {
   return days;
 }
 
+// A rule repeats weekly, so only the first week of each rule is tested.
 function addScheduledDays(days, task, checkedDates) {
   const schedule = buildSchedule(task, checkedDates);
-  for (const day of days) {
-    if (isScheduledDay(schedule, day.dayNumber)) {
-      day.plannedCount += 1;
+  const firstDay = days[0].dayNumber;
+  schedule.forEach((period, periodIndex) => {
+    const nextStartDay = schedule[periodIndex + 1]?.startDay ?? Infinity;
+    const startIndex = Math.max(0, period.startDay - firstDay);
+    const endDay = Math.min(period.endDay, nextStartDay - 1);
+    const endIndex = Math.min(days.length - 1, endDay - firstDay);
+    for (let offset = startIndex; offset < startIndex + 7; offset += 1) {
+      if (isScheduledDay(schedule, firstDay + offset)) {
+        for (let index = offset; index <= endIndex; index += 7) {
+          days[index].plannedCount += 1;
+        }
+      }
     }
-  }
+  });
 }
