@@ -33,6 +33,8 @@ function createInitialState({ data, unreadableKeys }, services) {
     locale,
     unreadableKeys,
     completedSessionId: null,
+    // Imports and erasures since launch.
+    replacementCount: 0,
     notificationPermission: 'undetermined',
     needsExactAlarms: false,
     canScheduleExactly: true,

@@ -7,6 +7,11 @@ export function getCategoryNameKey(name) {
   return normalizeWhitespace(name).normalize().toLowerCase();
 }
 
+export function findCategoryByName(categories, name) {
+  const key = getCategoryNameKey(name);
+  return categories.find(category => getCategoryNameKey(category.name) === key);
+}
+
 /**
  * @param otherCategories every category except the one being named
  * @returns {'nameEmpty' | 'nameTooLong' | 'nameDuplicate' | null}
@@ -19,10 +24,7 @@ export function findCategoryNameError(name, otherCategories) {
   if (characterCount > MAX_CATEGORY_NAME_LENGTH) {
     return 'nameTooLong';
   }
-  const key = getCategoryNameKey(name);
-  return otherCategories.some(other => getCategoryNameKey(other.name) === key)
-    ? 'nameDuplicate'
-    : null;
+  return findCategoryByName(otherCategories, name) ? 'nameDuplicate' : null;
 }
 
 export function getLeastUsedColor(categories) {

@@ -72,6 +72,20 @@ export function isScheduledDay(schedule, dayNumber) {
   return false;
 }
 
+/** @returns {number} the first scheduled day from `firstDay` on, or Infinity */
+export function findNextScheduledDay(schedule, firstDay) {
+  for (const { startDay, endDay, weekdays } of schedule) {
+    const weekStartDay = Math.max(startDay, firstDay);
+    const lastDay = Math.min(endDay, weekStartDay + 6);
+    for (let day = weekStartDay; day <= lastDay; day += 1) {
+      if (weekdays.includes(getDayNumberWeekday(day))) {
+        return day;
+      }
+    }
+  }
+  return Infinity;
+}
+
 export function isScheduledOn(task, checkedDates, date) {
   return isScheduledDay(buildSchedule(task, checkedDates), toDayNumber(date));
 }

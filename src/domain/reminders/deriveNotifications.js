@@ -8,7 +8,12 @@ import {
 import { compareStrings } from '../../utils/text';
 import { findLiveSession } from '../focus/session';
 import { getCheckedDates } from '../habits/checkIndex';
-import { buildSchedule, isHabit, isScheduledDay } from '../habits/schedule';
+import {
+  buildSchedule,
+  findNextScheduledDay,
+  isHabit,
+  isScheduledDay,
+} from '../habits/schedule';
 import { createReminderId } from './notificationIds';
 
 /**
@@ -36,16 +41,19 @@ function listHabitOccurrences(habits, habitChecks, today) {
     const checkedDates = getCheckedDates(habitChecks, task.id);
     return { task, checkedDates, schedule: buildSchedule(task, checkedDates) };
   });
-  if (entries.length === 0) {
-    return [];
-  }
-  const startDay = Math.min(
-    ...entries.map(({ schedule }) => schedule[0].startDay),
-  );
+  const findNextDay = firstDay =>
+    Math.min(
+      ...entries.map(({ schedule }) =>
+        findNextScheduledDay(schedule, firstDay),
+      ),
+    );
   const requiredCount = MAX_PENDING_NOTIFICATIONS + habits.length;
   const occurrences = [];
-  let day = Math.max(toDayNumber(today), startDay);
-  for (; occurrences.length < requiredCount; day += 1) {
+  for (
+    let day = findNextDay(toDayNumber(today));
+    day < Infinity && occurrences.length < requiredCount;
+    day = findNextDay(day + 1)
+  ) {
     const date = fromDayNumber(day);
     for (const { task, checkedDates, schedule } of entries) {
       if (isScheduledDay(schedule, day) && !checkedDates.has(date)) {

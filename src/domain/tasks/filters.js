@@ -14,9 +14,11 @@ export function isUpcoming(task, today) {
   return isOpenOneOff(task) && task.dueDate !== null && task.dueDate > today;
 }
 
+/** A habit checked today stays listed when an edit unschedules the day. */
 export function isListedToday(task, habitChecks, today) {
   if (isHabit(task)) {
-    return isScheduledOn(task, getCheckedDates(habitChecks, task.id), today);
+    const checkedDates = getCheckedDates(habitChecks, task.id);
+    return checkedDates.has(today) || isScheduledOn(task, checkedDates, today);
   }
   return (
     task.status === 'open' && task.dueDate !== null && task.dueDate <= today

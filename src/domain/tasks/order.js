@@ -1,3 +1,4 @@
+import { compareTimestamps } from '../../utils/dates';
 import { compareStrings } from '../../utils/text';
 import { isHabit } from '../habits/schedule';
 
@@ -13,7 +14,7 @@ export function compareWithinDay(first, second) {
   return (
     compareOptional(first.dueTime, second.dueTime) ||
     second.priority - first.priority ||
-    Date.parse(first.createdAt) - Date.parse(second.createdAt)
+    compareTimestamps(first.createdAt, second.createdAt)
   );
 }
 

@@ -1,6 +1,9 @@
 import { groupBy } from '../../utils/collections';
-import { addDays, getTimestampDate } from '../../utils/dates';
-import { compareStrings } from '../../utils/text';
+import {
+  addDays,
+  compareTimestamps,
+  getTimestampDate,
+} from '../../utils/dates';
 import { isHabit } from '../habits/schedule';
 import { isListedToday, isUpcoming } from './filters';
 import { compareByDueDate, compareWithinDay } from './order';
@@ -58,7 +61,7 @@ export function buildCompletedSections(tasks) {
   return buildDaySections(
     tasks.filter(task => task.status === 'done'),
     task => getTimestampDate(task.completedAt),
-    (first, second) => compareStrings(second.completedAt, first.completedAt),
+    (first, second) => compareTimestamps(second.completedAt, first.completedAt),
   ).reverse();
 }
 

@@ -4,32 +4,41 @@ import {
   findCategoryNameError,
 } from '../../domain/categories/category';
 import { isFeatureAllowed } from '../../domain/premium/limits';
-import { removeById } from '../../utils/collections';
+import { findById, removeById, replaceRecord } from '../../utils/collections';
 import { normalizeWhitespace } from '../../utils/text';
 
+/** @returns {{category: object} | {error: string}} a category to add to `state` */
+export function prepareCategory({ name, color }, state) {
+  const { categories } = state;
+  const error = findCategoryNameError(name, categories);
+  if (error) {
+    return { error };
+  }
+  return isFeatureAllowed('categories', state)
+    ? { category: createCategory({ id: createId(), name, color }, categories) }
+    : { error: 'categoryLimit' };
+}
+
 export function createCategoryActions({ getCurrentState, commitChanges }) {
-  function addCategory({ name, color }) {
+  function addCategory(fields) {
     const state = getCurrentState();
-    const { categories } = state;
-    const error = findCategoryNameError(name, categories);
+    const { category, error } = prepareCategory(fields, state);
     if (error) {
       return { error };
     }
-    if (!isFeatureAllowed('categories', state)) {
-      return { error: 'categoryLimit' };
-    }
-    const category = createCategory(
-      { id: createId(), name, color },
-      categories,
-    );
     return commitChanges(
-      { categories: categories.concat(category) },
+      { categories: state.categories.concat(category) },
       { result: { category } },
     );
   }
 
-  function updateCategory(categoryId, { name, color }) {
+  function updateCategory(categoryId, changes) {
     const { categories } = getCurrentState();
+    const category = findById(categories, categoryId);
+    if (!category) {
+      return { error: 'categoryMissing' };
+    }
+    const { name = category.name, color = category.color } = changes;
     const error = findCategoryNameError(
       name,
       removeById(categories, categoryId),
@@ -38,11 +47,11 @@ export function createCategoryActions({ getCurrentState, commitChanges }) {
       return { error };
     }
     return commitChanges({
-      categories: categories.map(category =>
-        category.id === categoryId
-          ? { ...category, name: normalizeWhitespace(name), color }
-          : category,
-      ),
+      categories: replaceRecord(categories, {
+        ...category,
+        name: normalizeWhitespace(name),
+        color,
+      }),
     });
   }
 

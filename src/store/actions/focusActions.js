@@ -58,15 +58,21 @@ export function createFocusActions({
     );
   }
 
+  function findStartError() {
+    const { error } = advanceTimer();
+    const isLive = findLiveSession(getCurrentState().focusSessions) !== null;
+    return error ?? (isLive ? 'sessionLive' : null);
+  }
+
   function startFocus({ plannedMinutes, taskId = null }) {
-    advanceTimer();
-    const { focusSessions, tasks, now } = getCurrentState();
-    if (findLiveSession(focusSessions)) {
-      return { error: 'sessionLive' };
+    const error = findStartError();
+    if (error) {
+      return { error };
     }
     if (!isValidFocusLength(plannedMinutes)) {
       return { error: 'focusLengthInvalid' };
     }
+    const { focusSessions, tasks, now } = getCurrentState();
     const linkedTaskId = findById(tasks, taskId)?.id ?? null;
     const session = createSession(
       { id: createId(), taskId: linkedTaskId, plannedMinutes },
@@ -79,9 +85,10 @@ export function createFocusActions({
   }
 
   function startBreak() {
-    const { focusSessions, now } = getCurrentState();
-    return findLiveSession(focusSessions)
-      ? { error: 'sessionLive' }
+    const error = findStartError();
+    const { now } = getCurrentState();
+    return error
+      ? { error }
       : commitChanges({ focusBreak: createBreak(now) }, NO_COMPLETION);
   }
 

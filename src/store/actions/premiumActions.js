@@ -25,8 +25,10 @@ export function createPremiumActions({
   commitChanges,
 }) {
   const { billing } = services;
+  let appliedStatusCount = 0;
 
   function applyPremiumStatus({ active, plan, expiresAt }) {
+    appliedStatusCount += 1;
     const { settings } = getCurrentState();
     const fields = {
       premiumActive: active,
@@ -48,8 +50,18 @@ export function createPremiumActions({
     );
   }
 
+  /** Drops an answer that a later one, such as a purchase, has overtaken. */
   function refreshPremium() {
-    return catchUnavailable(billing.getStatus().then(applyPremiumStatus));
+    const countAtRequest = appliedStatusCount;
+    return catchUnavailable(
+      billing
+        .getStatus()
+        .then(status =>
+          appliedStatusCount === countAtRequest
+            ? applyPremiumStatus(status)
+            : {},
+        ),
+    );
   }
 
   /**
@@ -67,12 +79,10 @@ export function createPremiumActions({
 
   /** Resolves to `{ active }`. An answer after the timeout is still applied. */
   function restorePurchases() {
-    const restoration = billing
-      .restore()
-      .then(status => ({
-        active: status.active,
-        ...applyPremiumStatus(status),
-      }));
+    const restoration = billing.restore().then(status => ({
+      active: status.active,
+      ...applyPremiumStatus(status),
+    }));
     return catchUnavailable(rejectAfterTimeout(restoration));
   }
 

@@ -1,12 +1,11 @@
+import { isValidFocusLength } from '../../domain/focus/session';
 import { createDefaultSettings, getPreferences } from '../../domain/settings';
 
 /** Replaces every record and preference, or none. The premium fields stay. */
 export function replaceAllData({ getCurrentState, commitChanges }, data) {
   const { tasks, habitChecks, categories, focusSessions } = data;
-  const settings = {
-    ...getCurrentState().settings,
-    ...getPreferences(data.settings),
-  };
+  const state = getCurrentState();
+  const settings = { ...state.settings, ...getPreferences(data.settings) };
   return commitChanges(
     {
       tasks,
@@ -16,7 +15,12 @@ export function replaceAllData({ getCurrentState, commitChanges }, data) {
       focusBreak: null,
       settings,
     },
-    { transientState: { completedSessionId: null } },
+    {
+      transientState: {
+        completedSessionId: null,
+        replacementCount: state.replacementCount + 1,
+      },
+    },
   );
 }
 
@@ -25,9 +29,10 @@ export function createSettingsActions(context) {
     context;
 
   function updateSettings(changes) {
-    return commitChanges({
-      settings: { ...getCurrentState().settings, ...changes },
-    });
+    const settings = { ...getCurrentState().settings, ...changes };
+    return isValidFocusLength(settings.defaultFocusMin)
+      ? commitChanges({ settings })
+      : { error: 'focusLengthInvalid' };
   }
 
   /** 'eraseIncomplete' means that the records are gone, but a copy may remain. */

@@ -1,5 +1,5 @@
 import { v4 as createId } from 'uuid';
-import { createCategory } from '../../domain/categories/category';
+import { findCategoryByName } from '../../domain/categories/category';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
 import { toggleCheck } from '../../domain/habits/toggleCheck';
@@ -15,13 +15,25 @@ import {
 } from '../../domain/tasks/task';
 import { findById, replaceRecord } from '../../utils/collections';
 import { createTimestamp } from '../../utils/dates';
+import { prepareCategory } from './categoryActions';
 
 function findSaveError(task, previousTask, state) {
   const isNewHabit = isHabit(task) && !(previousTask && isHabit(previousTask));
-  if (isNewHabit && !isFeatureAllowed('habits', state)) {
-    return findTaskError(task) ?? 'habitLimit';
+  const isOverLimit = isNewHabit && !isFeatureAllowed('habits', state);
+  return findTaskError(task) ?? (isOverLimit ? 'habitLimit' : null);
+}
+
+/** The category may have been added while the draft waited behind a prompt. */
+function resolveCategory(name, state) {
+  const { categories } = state;
+  const existingCategory = findCategoryByName(categories, name);
+  if (existingCategory) {
+    return { categoryId: existingCategory.id, categories };
   }
-  return findTaskError(task);
+  const { category, error } = prepareCategory({ name }, state);
+  return error
+    ? { error }
+    : { categoryId: category.id, categories: categories.concat(category) };
 }
 
 export function createTaskActions({ getCurrentState, commitChanges }) {
@@ -34,40 +46,55 @@ export function createTaskActions({ getCurrentState, commitChanges }) {
     };
   }
 
-  const restoreFields = createTaskAction((task, { tasks }, fields) =>
-    commitChanges({ tasks: replaceRecord(tasks, { ...task, ...fields }) }),
+  /** An import or erase expires the returned function. */
+  function createUndo({ replacementCount }, undoChange) {
+    return () =>
+      getCurrentState().replacementCount === replacementCount
+        ? undoChange()
+        : { error: 'undoExpired' };
+  }
+
+  // The earlier date or status may be invalid beside a new rule or time.
+  const restoreFields = createTaskAction((task, { tasks }, original, fields) =>
+    task.repeatRule === original.repeatRule && task.dueTime === original.dueTime
+      ? commitChanges({ tasks: replaceRecord(tasks, { ...task, ...fields }) })
+      : { error: 'undoExpired' },
   );
 
   /** Its `undo` restores only these fields, so that later edits survive. */
-  function setFieldsWithUndo(task, { tasks, now }, changedFields) {
+  function setFieldsWithUndo(task, state, changedFields) {
+    const { tasks, now } = state;
     const fields = { ...changedFields, updatedAt: createTimestamp(now) };
     const previousFields = Object.fromEntries(
       Object.keys(fields).map(name => [name, task[name]]),
     );
     const updatedTask = { ...task, ...fields };
-    const undoChange = () => restoreFields(task.id, previousFields);
+    const undo = createUndo(state, () =>
+      restoreFields(task.id, task, previousFields),
+    );
     return commitChanges(
       { tasks: replaceRecord(tasks, updatedTask) },
-      { result: { task: updatedTask, undo: undoChange } },
+      { result: { task: updatedTask, undo } },
     );
   }
 
   /** Also creates the category `entry.newCategoryName`, when it is set. */
   function addTask(entry) {
     const state = getCurrentState();
-    const task = createTask(entry, { id: createId(), now: state.now });
-    const error = findSaveError(task, null, state);
+    const {
+      categoryId,
+      categories,
+      error: categoryError,
+    } = entry.newCategoryName
+      ? resolveCategory(entry.newCategoryName, state)
+      : { categoryId: entry.categoryId, categories: state.categories };
+    const task = createTask(
+      { ...entry, categoryId },
+      { id: createId(), now: state.now },
+    );
+    const error = findSaveError(task, null, state) ?? categoryError;
     if (error) {
       return { error };
-    }
-    let { categories } = state;
-    if (entry.newCategoryName) {
-      if (!isFeatureAllowed('categories', state)) {
-        return { error: 'categoryLimit' };
-      }
-      task.categoryId = createId();
-      const fields = { id: task.categoryId, name: entry.newCategoryName };
-      categories = categories.concat(createCategory(fields, categories));
     }
     return commitChanges(
       { tasks: state.tasks.concat(task), categories },
@@ -111,9 +138,10 @@ export function createTaskActions({ getCurrentState, commitChanges }) {
 
   const deleteTask = createTaskAction((task, state) => {
     const { changes, removal } = removeTask(state, task.id);
-    const undoDelete = () =>
-      commitChanges(restoreTask(getCurrentState(), removal));
-    return commitChanges(changes, { result: { undo: undoDelete } });
+    const undo = createUndo(state, () =>
+      commitChanges(restoreTask(getCurrentState(), removal)),
+    );
+    return commitChanges(changes, { result: { undo } });
   });
 
   return { addTask, updateTask, toggleTask, postponeTask, deleteTask };

@@ -4,23 +4,38 @@ import { isValidFocusLength } from '../../domain/focus/session';
 // These checks run on every record at launch, so they cover only what would
 // crash or hang a reader. The full schema runs on import.
 
+function isParsableDate(text) {
+  return typeof text === 'string' && !Number.isNaN(Date.parse(text));
+}
+
+function hasValidRule({ repeatRule, repeatDays }) {
+  return REPEAT_RULES.includes(repeatRule) && Array.isArray(repeatDays);
+}
+
+function createListCheck(isRecord) {
+  return value => Array.isArray(value) && value.every(isRecord);
+}
+
+const isPastScheduleList = createListCheck(
+  rule =>
+    isParsableDate(rule?.startDate) &&
+    isParsableDate(rule.endDate) &&
+    hasValidRule(rule),
+);
+
 function isTask(task) {
   return (
     typeof task?.id === 'string' &&
     typeof task.title === 'string' &&
     typeof task.createdAt === 'string' &&
+    (task.notes === null || typeof task.notes === 'string') &&
     (task.dueDate === null || typeof task.dueDate === 'string') &&
     (task.dueTime === null || typeof task.dueTime === 'string') &&
     (task.status === 'open' || typeof task.completedAt === 'string') &&
     Array.isArray(task.repeatDays) &&
-    (task.repeatRule === 'none' || hasValidRule(task))
+    (task.repeatRule === 'none' || hasValidRule(task)) &&
+    (task.pastSchedules === undefined || isPastScheduleList(task.pastSchedules))
   );
-}
-
-function hasValidRule({ repeatRule, repeatDays }) {
-  return repeatRule === 'weekly'
-    ? repeatDays.some(day => Number.isInteger(day) && day >= 0 && day <= 6)
-    : REPEAT_RULES.includes(repeatRule);
 }
 
 function isHabitCheck(check) {
@@ -36,11 +51,14 @@ function isCategory(category) {
 }
 
 function isFocusSession(session) {
-  if (typeof session?.activeSeconds !== 'number') {
+  if (
+    typeof session?.activeSeconds !== 'number' ||
+    typeof session.plannedMinutes !== 'number'
+  ) {
     return false;
   }
   if (session.state === 'running') {
-    return typeof session.endsAt === 'string';
+    return isParsableDate(session.endsAt);
   }
   return session.state === 'paused' || typeof session.endedAt === 'string';
 }
@@ -53,10 +71,6 @@ function isSettings(settings) {
   );
 }
 
-function createListCheck(isRecord) {
-  return value => Array.isArray(value) && value.every(isRecord);
-}
-
 /** Shape check by storage key. */
 export const SHAPE_CHECKS = {
   tasks: createListCheck(isTask),
@@ -64,5 +78,5 @@ export const SHAPE_CHECKS = {
   categories: createListCheck(isCategory),
   focusSessions: createListCheck(isFocusSession),
   settings: isSettings,
-  focusBreak: value => typeof value?.endsAt === 'string',
+  focusBreak: value => isParsableDate(value?.endsAt),
 };

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { deriveTimerAlert } from '../../domain/reminders/deriveNotifications';
-import { addDays, getLocalDate, toLocalInstant } from '../../utils/dates';
+import { addDays, toLocalInstant } from '../../utils/dates';
 import { createNotificationSync } from './notificationSync';
 
 const WATCHED_KEYS = [
@@ -11,15 +11,14 @@ const WATCHED_KEYS = [
   'settings',
 ];
 
-/** Milliseconds until midnight, the timer's end or the subscription's expiry. */
-function getDelayToNextDeadline(state, now) {
+/** The first of midnight, the timer's end and the subscription's expiry. */
+function findNextDeadline(state, afterMs) {
   const deadlines = [
-    toLocalInstant(addDays(getLocalDate(now), 1), '00:00').getTime(),
+    toLocalInstant(addDays(state.today, 1), '00:00').getTime(),
     deriveTimerAlert(state)?.at,
     Date.parse(state.settings.premiumExpiresAt),
   ];
-  const nowMs = now.getTime();
-  return Math.min(...deadlines.filter(deadline => deadline > nowMs)) - nowMs;
+  return Math.min(...deadlines.filter(deadline => deadline > afterMs));
 }
 
 /** True for the changes that only a user makes and that can add a notification. */
@@ -40,14 +39,21 @@ export function startSync(store, services) {
   const { advanceTimer, refreshPremium, applyPremiumStatus } = store.actions;
   const syncNotifications = createNotificationSync(store, services);
   let deadlineTimeoutId;
+  let refreshedAtMs;
 
+  // A deadline that has passed since the last refresh is still due.
   function scheduleNextRefresh() {
     clearTimeout(deadlineTimeoutId);
-    const delayMs = getDelayToNextDeadline(store.getState(), clock.getNow());
-    deadlineTimeoutId = setTimeout(refreshState, delayMs);
+    const nowMs = clock.getNow().getTime();
+    const deadline = findNextDeadline(
+      store.getState(),
+      Math.min(refreshedAtMs, nowMs),
+    );
+    deadlineTimeoutId = setTimeout(refreshState, Math.max(0, deadline - nowMs));
   }
 
   function refreshState() {
+    refreshedAtMs = clock.getNow().getTime();
     const locale = deviceLocale.getPreferences();
     if (!shallow(locale, store.getState().locale)) {
       store.setState({ locale });
