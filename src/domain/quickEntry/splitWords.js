@@ -16,8 +16,8 @@ const PRIORITY = `(?<!${NON_SPACE})(?:!{1,3}|!(?:high|medium|med|low))(?=[,;.]?(
 // A full stop joins a domain or file name ("monday.com") unless a word that
 // typically opens a sentence follows it.
 const SENTENCE_START =
-  '(?:please|plz|pls|remind|set|add|thanks?|can|i|we|it)(?![\\w.@/-])';
-const JOINER = `['’‘–-]|\\.(?!${SENTENCE_START})|(?<=\\d)(?::(?=\\d)|,(?=\\d{3}\\b))`;
+  '(?:please|plz|pls|remind|set|add|thanks?|can|i|we|it|at|on)(?![\\w.@/-])';
+const JOINER = `['’‘]|[–-](?!${CLOCK} ?${MERIDIEM})|\\.(?!${SENTENCE_START})|(?<=\\d)(?::(?=\\d)|,(?=\\d{3}\\b))`;
 const URL_TAIL = `(?:://|\\.[a-z]{2,}[/?](?=${NON_SPACE}))${NON_SPACE}*`;
 const WORD = `${LETTER}+(?:${URL_TAIL}|(?:${JOINER})${LETTER}+)*`;
 

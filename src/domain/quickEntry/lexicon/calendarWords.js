@@ -53,10 +53,10 @@ export const DAY_PART_TIMES = new Map([
 ]);
 
 const VARIANTS_BY_WORD = {
-  today: 'tdy 2day',
+  today: '2day',
   tonight: 'tonite tonght 2nite',
   tomorrow:
-    'tmr tmrw tmw tmrrw tomoz tomorow tommorow tommorrow tomorro tomorrw tomrrow tomrw tomarrow tommarow tommarrow tomorroe tomoorow tommrow tomorrrow tomorroww 2moro 2morrow',
+    'tmr tmrw tmrrw tomoz tomorow tommorow tommorrow tomorro tomorrw tomrrow tomrw tomarrow tommarow tommarrow tomorroe tomoorow tommrow tomorrrow tomorroww 2moro 2morrow',
   morning: 'mornin moring morining',
   evening: 'evning',
   night: 'nite',

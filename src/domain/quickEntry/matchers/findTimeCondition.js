@@ -23,10 +23,12 @@ function isAlwaysMet() {
   return true;
 }
 
+// "john 3:16", "1:30 hours", "1:10 scale"
 function isReference(words, index, clock) {
   const nextWord = words[clock.endIndex];
   return (
     (BOOK_NAMES.has(words[index - 1]) && clock.minute % 5 !== 0) ||
+    (clock.isFixed && clock.hour <= 12) ||
     UNIT_WORDS.has(nextWord) ||
     nextWord === 'scale' ||
     nextWord === 'ratio'

@@ -5,7 +5,7 @@ import { startsWithDigit } from '../readers/readWords';
 import { matchCategory } from './matchCategory';
 import { matchDayOfMonth } from './matchDayOfMonth';
 import { LITERAL_FIRST_WORDS, matchLiteralPhrase } from './matchLiteralPhrase';
-import { matchMonthDate } from './matchMonthDate';
+import { matchJoinedMonthFirst, matchMonthDate } from './matchMonthDate';
 import { matchNumericDate } from './matchNumericDate';
 import { OFFSET_PREPOSITIONS, matchOffset } from './matchOffset';
 import { PRIORITY_FIRST_WORDS, matchPriority } from './matchPriority';
@@ -38,6 +38,7 @@ const MATCHERS = [
   ],
   [matchNumericDate, [DIGITS]],
   [matchMonthDate, [...DAY_WORDS, ...MONTHS.keys()]],
+  [matchJoinedMonthFirst, ['on']],
   [matchDayOfMonth, ['next', ...DAY_WORDS]],
   [
     matchTime,

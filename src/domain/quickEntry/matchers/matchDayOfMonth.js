@@ -10,7 +10,9 @@ const DATE_PREPOSITIONS = ['on', 'by', 'due'];
 const MONTH_QUALIFIERS = ['the', 'this', 'next'];
 // No ordinal modifies one of these, unlike "floor" in "on the 3rd floor".
 const CLAUSE_WORDS = new Set(
-  'at from i we is so because remind call pay send buy'.split(' '),
+  'at from as i we you my that is will can so because please remind pay send buy'.split(
+    ' ',
+  ),
 );
 
 function isBeforeClause(surroundings) {

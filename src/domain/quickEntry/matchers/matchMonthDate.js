@@ -13,6 +13,7 @@ import { createCalendarMatch } from './createCalendarMatch';
 const YEAR_PATTERN = /^(?:19|20)\d\d$/;
 const JOINED_DAY_FIRST_PATTERN =
   /^(\d\d?)(?:st|nd|rd|th)?[-/]?([a-z]{3,9})(?:[-/]?(20\d\d))?$/;
+const JOINED_MONTH_FIRST_PATTERN = /^([a-z]{3,9})\.?(\d\d?)(?:st|nd|rd|th)?$/;
 const VERB_MONTHS = ['may', 'march', 'mar'];
 
 function readDay(words, index) {
@@ -64,7 +65,8 @@ function matchMonthFirst(words, index) {
     !startsWithDigit(words[dayIndex]) &&
     !LEADING_WORDS.has(words[index - 1])
   ) {
-    const isAmbiguous = !day.isOrdinal || VERB_MONTHS.includes(words[index]);
+    const isAmbiguous =
+      (!day.isOrdinal && day.value < 10) || VERB_MONTHS.includes(words[index]);
     match.condition = isAmbiguous ? isBeforeBoundary : undefined;
   }
   return match;
@@ -120,6 +122,15 @@ function matchJoined(words, index) {
   return match[3]
     ? createCalendarMatch({ year: Number(match[3]), month, day }, index + 1)
     : matchWithYear(words, month, day, index + 1);
+}
+
+/** Matches "on march15". Without the "on", such a word is usually a file name or a code. */
+export function matchJoinedMonthFirst(words, index) {
+  const match = JOINED_MONTH_FIRST_PATTERN.exec(words[index + 1]);
+  const month = MONTHS.get(match?.[1]);
+  return month
+    ? matchWithYear(words, month, Number(match[2]), index + 2)
+    : null;
 }
 
 /** Matches "jan 15", "june twenty first, 2028", "the 15th of March" and "15-jan". */

@@ -21,7 +21,11 @@ export function matchTime(words, index) {
   if (!start) {
     return null;
   }
-  const clock = readTimeRange(words, index, start) ?? start;
+  const range = readTimeRange(words, index, start);
+  if (!range && words[index] === 'between') {
+    return null;
+  }
+  const clock = range ?? start;
   const clockEndIndex = skipWord(words, clock.endIndex, 'sharp');
   const dayPart = readTrailingDayPart(words, clockEndIndex);
   const condition = findTimeCondition(words, index, clock, dayPart);

@@ -9,7 +9,8 @@ const UNITS = new Map(
     ['week weeks wk wks', 'days', 7],
     ['fortnight', 'days', 14],
     ['month months', 'months', 1],
-    ['year years yr yrs', 'months', 12],
+    // Plural only: "in a year" is more often a title, as in "Bible in a year".
+    ['years yrs', 'months', 12],
   ].flatMap(([spellings, unit, size]) =>
     spellings.split(' ').map(word => [word, { unit, size }]),
   ),
@@ -36,7 +37,7 @@ export const COUNT_FIRST_WORDS = COUNT_PHRASES.map(
   ({ phraseWords }) => phraseWords[0],
 );
 
-const SINGULAR_UNITS = ['minute', 'hour', 'day', 'week', 'month', 'year'];
+const SINGULAR_UNITS = ['minute', 'hour', 'day', 'week', 'month'];
 const AND_A_HALF = ['and', 'a', 'half'];
 const JOINED_PATTERN = /^(\d{1,4}(?:\.\d)?)([a-z]+)$/;
 

@@ -1,0 +1,134 @@
+import { createTextResult, parseLine } from '../parseLine.test.helper';
+
+test.each([
+  ['3pm', '15:00'],
+  ['4PM', '16:00'],
+  ['3 p.m.', '15:00'],
+  ['at 4:30 p.m.', '16:30'],
+  ['3.30pm', '15:30'],
+  ['730am', '07:30'],
+  ['7 30 am', '07:30'],
+  ['at 7 10 am', '07:10'],
+  ['7: 30 am', '07:30'],
+  ['12am', '00:00'],
+  ['12pm', '12:00'],
+  ['18:30 pm', '18:30'],
+  ['@5pm', '17:00'],
+  ['at5pm', '17:00'],
+])('reads a time with am or pm: %s', (phrase, dueTime) => {
+  expect(parseLine(`task ${phrase}`)).toMatchObject({ title: 'task', dueTime });
+});
+
+test.each([
+  ['15:00', '15:00'],
+  ['00:30', '00:30'],
+  ['06:30', '06:30'],
+  ['0500 hrs', '05:00'],
+  ['at 1705 hours', '17:05'],
+  ['at 1500', '15:00'],
+])('reads a 24-hour time: %s', (phrase, dueTime) => {
+  expect(parseLine(`task ${phrase}`)).toMatchObject({ title: 'task', dueTime });
+});
+
+test.each([
+  ['noon', '12:00'],
+  ['12 noon', '12:00'],
+  ['12 pm noon', '12:00'],
+  ['midnight', '23:59'],
+  ['at 12 midnight', '23:59'],
+  ['ten a.m.', '10:00'],
+  ['six thirty am', '06:30'],
+  ['six-thirty am', '06:30'],
+  ['six oh five am', '06:05'],
+  ["9 o'clock", '09:00'],
+  ['9 o’ clock pm', '21:00'],
+  ['half past six', '18:30'],
+  ['at half six', '18:30'],
+  ['quarter to 7', '06:45'],
+  ['a quarter after 7', '07:15'],
+  ['at ten to six', '17:50'],
+  ['quarter to 12 am', '23:45'],
+])('reads a time in words: %s', (phrase, dueTime) => {
+  expect(parseLine(`task ${phrase}`)).toMatchObject({ title: 'task', dueTime });
+});
+
+test.each([
+  ['2-4pm', '14:00'],
+  ['from 2 to 4pm', '14:00'],
+  ['11-1pm', '11:00'],
+  ['11-1am', '23:00'],
+  ['9am - 5pm', '09:00'],
+  ['14:00-15:00', '14:00'],
+  ['10 to noon', '10:00'],
+  ['between 2 and 4 pm', '14:00'],
+  ['friday between 2 and 4', '14:00'],
+])('reads a range by its start: %s', (phrase, dueTime) => {
+  expect(parseLine(`task ${phrase}`)).toMatchObject({ title: 'task', dueTime });
+});
+
+test.each([
+  ['stand-up at 9', 'stand-up', '09:00'],
+  ['stand-up at nine', 'stand-up', '09:00'],
+  ['call at about 5ish', 'call', '17:00'],
+  ['call at 8 sharp', 'call', '08:00'],
+  ['call at 4, then go', 'call, then go', '16:00'],
+  ['call at 4 friday', 'call', '16:00'],
+  ['lunch at 1 with Sam', 'lunch with Sam', '13:00'],
+])(
+  'reads a bare hour after at before a boundary: %s',
+  (line, title, dueTime) => {
+    expect(parseLine(line)).toMatchObject({ title, dueTime });
+  },
+);
+
+test.each([
+  ['alarm for 7', 'alarm', '07:00'],
+  ['alarm 7 friday', 'alarm', '07:00'],
+  ['meeting for 3 friday', 'meeting', '15:00'],
+  ['send by 5 friday', 'send', '17:00'],
+  ['eat eight tonight', 'eat', '20:00'],
+  ['go friday 9.30', 'go', '09:30'],
+  ['go two thirty friday', 'go', '14:30'],
+  ['go friday evening 7', 'go', '19:00'],
+  ['call john 3:15', 'call john', '15:15'],
+])('reads a bare hour in other clear contexts: %s', (line, title, dueTime) => {
+  expect(parseLine(line)).toMatchObject({ title, dueTime });
+});
+
+test.each([
+  'look at 3 flats',
+  'look at one more',
+  'look at 1040',
+  'party at 123 Main St',
+  'call 25:00',
+  'call 13 am',
+  'call at 0',
+  'table for 6',
+  'increase by 5',
+  'finish by 2030',
+  'read 5 to 10 pages',
+  'choose between 2',
+  'pay 9.30',
+  'john 3:16',
+  'psalm 23:10',
+  '1:10 scale',
+  'log 1:30 hours',
+  'log 1500 hours',
+  'study 5 hrs',
+  'midnight mass',
+  'morning pages',
+  'take 2 at night',
+  'i am',
+  'meeting with pm',
+  'one-off fee',
+])('keeps as text: %s', line => {
+  expect(parseLine(line)).toEqual(createTextResult(line));
+});
+
+test.each([
+  ['table for 6 tonight', 'table for 6', '2027-01-11'],
+  ['read chapter 8 tonight', 'read chapter 8', '2027-01-11'],
+  ['buy 6 tonight', 'buy 6', '2027-01-11'],
+])('keeps a count beside a date in the title: %s', (line, title, dueDate) => {
+  expect(parseLine(line)).toMatchObject({ title, dueDate });
+});
