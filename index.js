@@ -1,0 +1,30 @@
+import './global.css';
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createBackupFiles } from './src/adapters/backupFiles';
+import { createBilling } from './src/adapters/billing';
+import { createClock } from './src/adapters/clock';
+import { DateTimePicker } from './src/adapters/DateTimePicker';
+import { createDeviceLocale } from './src/adapters/deviceLocale';
+import { createHaptics } from './src/adapters/haptics';
+import { createNotifier } from './src/adapters/notifier';
+import { createSplash } from './src/adapters/splash';
+import { createStorage } from './src/adapters/storage';
+
+const services = {
+  storage: createStorage(),
+  clock: createClock(),
+  notifier: createNotifier(),
+  billing: createBilling(),
+  backupFiles: createBackupFiles(),
+  deviceLocale: createDeviceLocale(),
+  haptics: createHaptics(),
+  splash: createSplash(),
+  DateTimePicker,
+};
+
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => Root);
