@@ -27,7 +27,11 @@ module.exports = {
         (_, role) => `rgb(var(--color-${role}) / <alpha-value>)`,
       ),
     },
-    fontSize: mapValues(TYPE_SCALE, sizes => sizes.map(toPixels)),
+    fontSize: {
+      ...mapValues(TYPE_SCALE, sizes => sizes.map(toPixels)),
+      // A line height moves the text of a one-line input off centre on iOS.
+      input: toPixels(TYPE_SCALE.row[0]),
+    },
     extend: {
       borderRadius: mapValues(RADII, toPixels),
       spacing: mapValues(SIZES, toPixels),

@@ -78,6 +78,7 @@ export const TYPE_SCALE = {
   heading: [17, 22],
   row: [16, 21],
   section: [15, 20],
+  control: [14, 19],
   caption: [13, 18],
   axis: [11, 14],
 };
@@ -87,3 +88,5 @@ export const RADII = { sheet: 28, card: 22, control: 16, tile: 12 };
 export const SIZES = { gutter: 20, touch: 44, row: 56, content: 600 };
 
 export const DURATIONS_MS = { fade: 160, sheet: 240, hold: 420, chart: 400 };
+
+export const TAB_BAR = { height: 66, sideMargin: 16, minBottomMargin: 12 };

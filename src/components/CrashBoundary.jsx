@@ -1,0 +1,19 @@
+import { Component } from 'react';
+import { CrashScreen } from './CrashScreen';
+
+/** Replaces its children after a render error. Retry mounts them again. */
+export class CrashBoundary extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  render() {
+    return this.state.hasCrashed ? (
+      <CrashScreen onRetry={() => this.setState({ hasCrashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

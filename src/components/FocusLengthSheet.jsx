@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isValidFocusLength } from '../domain/focus/session';
+import { Button } from './Button';
+import { FocusPresets } from './FocusPresets';
+import { Sheet } from './overlays/Sheet';
+import { TextField } from './TextField';
+
+/** Closes with the chosen number of minutes. */
+export const FocusLengthSheet = ({
+  title,
+  minutes,
+  hasPresets = false,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const [text, setText] = useState(String(minutes));
+  const [error, setError] = useState(null);
+
+  const editText = nextText => {
+    setText(nextText);
+    setError(null);
+  };
+
+  const submitLength = () => {
+    const typedMinutes = Number(text);
+    if (isValidFocusLength(typedMinutes)) {
+      onClose(typedMinutes);
+    } else {
+      setError(t('errors.focusLengthInvalid'));
+    }
+  };
+
+  return (
+    <Sheet title={title} onDismiss={onClose}>
+      <View className="gap-4">
+        {hasPresets && <FocusPresets minutes={minutes} onChange={onClose} />}
+        <TextField
+          label={t('focus.customLabel')}
+          value={text}
+          error={error}
+          inputMode="numeric"
+          autoFocus={!hasPresets}
+          selectTextOnFocus
+          submitBehavior="submit"
+          onChangeText={editText}
+          onSubmitEditing={submitLength}
+        />
+        <Button
+          label={t('focus.setLength')}
+          tone="focus"
+          onPress={submitLength}
+        />
+      </View>
+    </Sheet>
+  );
+};

@@ -1,0 +1,58 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/**
+ * A tappable row: `icon` or `leading`, a label, a `value` text, an `accessory`
+ * element and a chevron.
+ */
+export const ListRow = ({
+  icon,
+  iconTone,
+  leading,
+  label,
+  caption,
+  tone,
+  value,
+  accessory,
+  hasChevron = true,
+  className = '',
+  ...touchableProps
+}) => (
+  <Touchable
+    className={`min-h-row flex-row items-center gap-3 px-4 py-2 ${className}`}
+    {...touchableProps}
+  >
+    {icon && (
+      <View className="w-6 items-center">
+        <Icon icon={icon} tone={iconTone ?? tone ?? 'foreground-muted'} />
+      </View>
+    )}
+    {leading}
+    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="max-w-full">
+        <AppText variant="row" tone={tone} numberOfLines={2}>
+          {label}
+        </AppText>
+        {caption && (
+          <AppText variant="caption" tone="foreground-muted">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText
+          tone="foreground-muted"
+          className="max-w-full"
+          numberOfLines={1}
+        >
+          {value}
+        </AppText>
+      )}
+    </View>
+    {accessory}
+    {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
+  </Touchable>
+);

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.4 },
+});
+
+/** The base of every control: a button with pressed and disabled states. */
+export const Touchable = ({ role = 'button', disabled, style, ...props }) => {
+  const [isPressed, setIsPressed] = useState(false);
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, isPressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+};

@@ -1,0 +1,94 @@
+import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppTextInput } from '../AppTextInput';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { createDraft, dismissToken, setDraftText } from './draft';
+import { EntryPreview } from './EntryPreview';
+import { useAnnounceEntry } from './useAnnounceEntry';
+import { useEntryParser } from './useEntryParser';
+import { useSaveEntry } from './useSaveEntry';
+
+const SubmitButton = ({ onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('entry.submit')}
+      className="h-touch w-touch items-center justify-center"
+      onPress={onPress}
+    >
+      <View className="h-10 w-10 items-center justify-center rounded-full bg-primary">
+        <Icon icon={faArrowUp} tone="on-primary" />
+      </View>
+    </Touchable>
+  );
+};
+
+/**
+ * Holds its own draft, so a keystroke renders nothing outside it. Its `ref` has
+ * `focusInput(text?)`. An entry without a tag goes into `categoryId`.
+ */
+export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(createDraft);
+  const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  const saveEntry = useSaveEntry(categoryId);
+  const announceEntry = useAnnounceEntry(categoryId);
+  const parseEntry = useEntryParser();
+  const entry = parseEntry(draft);
+
+  useImperativeHandle(ref, () => ({
+    focusInput(text) {
+      if (text) {
+        setDraft(createDraft(text));
+      }
+      inputRef.current.focus();
+    },
+  }));
+
+  const submitDraft = async () => {
+    const task = await saveEntry(draft);
+    if (task) {
+      setDraft(createDraft());
+      announceEntry(task);
+    }
+    inputRef.current?.focus();
+  };
+
+  return (
+    <Card
+      className={`border-2 ${isFocused ? 'border-primary' : 'border-card'}`}
+    >
+      <View className="flex-row items-center gap-3 pl-4 pr-1">
+        <Icon icon={faPlus} size={15} tone="primary" />
+        <AppTextInput
+          ref={inputRef}
+          label={t('entry.label')}
+          placeholder={placeholder}
+          value={draft.text}
+          className="min-h-[52px] flex-1 py-2 text-input"
+          autoCapitalize="none"
+          returnKeyType="done"
+          submitBehavior="submit"
+          onChangeText={text =>
+            setDraft(current => setDraftText(current, text))
+          }
+          onSubmitEditing={submitDraft}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+        {entry.title !== '' && <SubmitButton onPress={submitDraft} />}
+      </View>
+      <EntryPreview
+        entry={entry}
+        hasDismissedTokens={draft.dismissedTokens.length > 0}
+        onDismissToken={token => setDraft(dismissToken(draft, token))}
+      />
+    </Card>
+  );
+});

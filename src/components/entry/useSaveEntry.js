@@ -1,0 +1,53 @@
+import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
+import { useTranslation } from 'react-i18next';
+import { useActions } from '../../context/StoreContext';
+import { isHabit } from '../../domain/habits/schedule';
+import { findTaskError } from '../../domain/tasks/task';
+import { useConfirm } from '../hooks/useConfirm';
+import { useFeatureGate } from '../hooks/useFeatureGate';
+import { dismissToken } from './draft';
+import { useEntryParser } from './useEntryParser';
+
+/**
+ * Returns `saveEntry(draft)`, which asks what the entry needs and then stores
+ * it. It resolves to the new task, or to undefined when the draft must be kept.
+ */
+export function useSaveEntry(defaultCategoryId) {
+  const { t } = useTranslation();
+  const { addTask } = useActions();
+  const parseEntry = useEntryParser();
+  const requestFeature = useFeatureGate();
+  const askConfirmation = useConfirm();
+
+  const askToCreateCategory = name =>
+    askConfirmation({
+      icon: faHashtag,
+      tone: 'focus',
+      title: t('entry.createCategoryTitle', { name }),
+      message: t('entry.createCategoryMessage'),
+      confirmLabel: t('entry.createCategory'),
+      cancelLabel: t('entry.keepTag'),
+    });
+
+  return async function saveEntry(draft) {
+    const entry = parseEntry(draft);
+    if (
+      findTaskError(entry) ||
+      (isHabit(entry) && !(await requestFeature('habits')))
+    ) {
+      return undefined;
+    }
+    if (entry.newCategoryName) {
+      const isAccepted = await askToCreateCategory(entry.newCategoryName);
+      if (isAccepted === undefined) {
+        return undefined;
+      }
+      if (!isAccepted || !(await requestFeature('categories'))) {
+        const tag = entry.tokens.find(token => token.type === 'category');
+        return saveEntry(dismissToken(draft, tag));
+      }
+    }
+    const categoryId = entry.categoryId ?? defaultCategoryId;
+    return addTask({ ...entry, categoryId, rawInput: draft.text }).task;
+  };
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { useAppStore } from '../../context/StoreContext';
+import { useShowToast } from '../../context/ToastContext';
+import { getReminderTaskId } from '../../domain/reminders/notificationIds';
+import { findById } from '../../utils/collections';
+
+/** Opens the task or the timer of a tapped notification, once `isReady`. */
+export function useNotificationPresses(navigationRef, isReady) {
+  const { t } = useTranslation();
+  const { notifier } = useServices();
+  const store = useAppStore();
+  const showToast = useShowToast();
+
+  useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
+    return notifier.subscribeToPress(notificationId => {
+      const taskId = getReminderTaskId(notificationId);
+      if (taskId === null) {
+        navigationRef.navigate('Tabs', { screen: 'Focus' }, { pop: true });
+      } else if (findById(store.getState().tasks, taskId)) {
+        navigationRef.navigate('TaskEditor', { taskId });
+      } else {
+        showToast({ message: t('errors.taskMissing'), isError: true });
+      }
+    });
+  }, [isReady, navigationRef, notifier, showToast, store, t]);
+}

@@ -1,0 +1,26 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useMemo } from 'react';
+import { SIZES } from '../../constants/tokens';
+import { useTabBarLayout } from './useTabBarLayout';
+
+/** Props for a screen's scroll view: gutters, width limit and tab bar clearance. */
+export function useScrollProps() {
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const { bottomMargin, clearance } = useTabBarLayout();
+  const paddingBottom = isInTab ? clearance : bottomMargin + SIZES.gutter;
+  return useMemo(
+    () => ({
+      keyboardShouldPersistTaps: 'handled',
+      showsVerticalScrollIndicator: false,
+      contentContainerStyle: {
+        flexGrow: 1,
+        width: '100%',
+        maxWidth: SIZES.content,
+        alignSelf: 'center',
+        paddingHorizontal: SIZES.gutter,
+        paddingBottom,
+      },
+    }),
+    [paddingBottom],
+  );
+}
