@@ -1,0 +1,47 @@
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { AppNotices } from './src/components/AppNotices';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { OverlayHost } from './src/components/overlays/OverlayHost';
+import { ToastHost } from './src/components/overlays/ToastHost';
+import { OverlayProvider } from './src/context/OverlayContext';
+import { ServicesContext } from './src/context/ServicesContext';
+import { StoreProvider } from './src/context/StoreContext';
+import { ThemeProvider } from './src/context/ThemeContext';
+import { ToastProvider } from './src/context/ToastContext';
+import { i18n } from './src/localization/i18n';
+import { RootStack } from './src/stacks/RootStack';
+
+const AppContent = () => (
+  <ToastProvider>
+    <OverlayProvider>
+      <OverlayHost>
+        <RootStack />
+      </OverlayHost>
+      <ToastHost />
+      <AppNotices />
+    </OverlayProvider>
+  </ToastProvider>
+);
+
+export const App = ({ services }) => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <I18nextProvider i18n={i18n}>
+        <ServicesContext value={services}>
+          <StoreProvider>
+            <ThemeProvider>
+              <CrashBoundary>
+                <AppContent />
+              </CrashBoundary>
+            </ThemeProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </I18nextProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);

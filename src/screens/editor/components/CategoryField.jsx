@@ -1,0 +1,39 @@
+import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
+import { useTranslation } from 'react-i18next';
+import { ColorDot } from '../../../components/ColorDot';
+import { useCreateCategory } from '../../../components/hooks/useCreateCategory';
+import { ListRow } from '../../../components/ListRow';
+import { usePresentOverlay } from '../../../context/OverlayContext';
+import { useAppState } from '../../../context/StoreContext';
+import { findById } from '../../../utils/collections';
+import { CategoryPickerSheet, NEW_CATEGORY } from './CategoryPickerSheet';
+
+export const CategoryField = ({ draft, onChange }) => {
+  const { t } = useTranslation();
+  const presentOverlay = usePresentOverlay();
+  const createCategory = useCreateCategory();
+  const category = useAppState(state =>
+    findById(state.categories, draft.categoryId),
+  );
+
+  const pickCategory = async () => {
+    const choice = await presentOverlay(CategoryPickerSheet, {
+      categoryId: category?.id ?? null,
+    });
+    const categoryId =
+      choice === NEW_CATEGORY ? (await createCategory())?.id : choice;
+    if (categoryId !== undefined) {
+      onChange({ categoryId });
+    }
+  };
+
+  return (
+    <ListRow
+      icon={faHashtag}
+      label={t('editor.category')}
+      value={category?.name ?? t('lists.inbox')}
+      accessory={category && <ColorDot color={category.color} />}
+      onPress={pickCategory}
+    />
+  );
+};

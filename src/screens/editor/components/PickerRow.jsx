@@ -1,0 +1,70 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { useServices } from '../../../context/ServicesContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { useFormatOptions } from '../../../context/useFormatOptions';
+
+/** A row that opens the system's picker. `onClear` adds a clear button. */
+export const PickerRow = ({
+  mode,
+  instant,
+  clearLabel,
+  onPick,
+  onClear,
+  ...rowProps
+}) => {
+  const { DateTimePicker } = useServices();
+  const { scheme, colors } = useTheme();
+  const { uses24HourClock, weekStart } = useFormatOptions();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const togglePicker = () => {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  };
+
+  const clearValue = () => {
+    setIsOpen(false);
+    onClear();
+  };
+
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <ListRow
+          className="flex-1"
+          aria-expanded={isOpen}
+          hasChevron={!onClear}
+          onPress={togglePicker}
+          {...rowProps}
+        />
+        {onClear && (
+          <View className="-ml-5">
+            <IconButton
+              isPlain
+              icon={faXmark}
+              tone="outline"
+              label={clearLabel}
+              onPress={clearValue}
+            />
+          </View>
+        )}
+      </View>
+      {isOpen && (
+        <DateTimePicker
+          mode={mode}
+          value={instant}
+          colorScheme={scheme}
+          accentColor={colors.primary}
+          uses24HourClock={uses24HourClock}
+          weekStart={weekStart}
+          onChange={onPick}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+};

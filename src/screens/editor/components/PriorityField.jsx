@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+
+const PRIORITIES = [0, 1, 2, 3];
+
+export const PriorityField = ({ draft, onChange }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('editor.priority')} />
+      <SegmentedControl
+        label={t('editor.priority')}
+        options={PRIORITIES.map(value => ({
+          value,
+          label: t(`priority.${value}`),
+        }))}
+        value={draft.priority}
+        onChange={priority => onChange({ priority })}
+      />
+    </>
+  );
+};

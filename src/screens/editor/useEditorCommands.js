@@ -1,0 +1,73 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useConfirmDiscard } from '../../components/hooks/useConfirmDiscard';
+import { useFeatureGate } from '../../components/hooks/useFeatureGate';
+import { useTaskCommands } from '../../components/tasks/useTaskCommands';
+import { useAppStore } from '../../context/StoreContext';
+import { useShowToast } from '../../context/ToastContext';
+import { isHabit } from '../../domain/habits/schedule';
+
+/** The ways out of the editor. Any other asks before it drops unsaved changes. */
+export function useEditorCommands({ task, changes, draft, isDirty }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { actions, getState } = useAppStore();
+  const { deleteTask } = useTaskCommands();
+  const requestFeature = useFeatureGate();
+  const confirmDiscard = useConfirmDiscard();
+  const showToast = useShowToast();
+  const isFinished = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isFinished.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function finishEditing(navigateAway) {
+    if (!isFinished.current) {
+      isFinished.current = true;
+      Keyboard.dismiss();
+      navigateAway();
+    }
+  }
+
+  async function saveChanges() {
+    if (!isDirty) {
+      return true;
+    }
+    const isNewHabit = isHabit(draft) && !isHabit(task);
+    if (isNewHabit && !(await requestFeature('habits'))) {
+      return false;
+    }
+    return !actions.updateTask(task.id, changes).error;
+  }
+
+  async function saveAndClose() {
+    if (await saveChanges()) {
+      finishEditing(() => navigation.goBack());
+    }
+  }
+
+  async function saveAndStartFocus() {
+    if (!(await saveChanges())) {
+      return;
+    }
+    const plannedMinutes = getState().settings.defaultFocusMin;
+    const { error } = actions.startFocus({ plannedMinutes, taskId: task.id });
+    if (error === 'sessionLive') {
+      showToast({ message: t('errors.sessionLive'), isError: true });
+    }
+    finishEditing(() => navigation.popTo('Tabs', { screen: 'Focus' }));
+  }
+
+  async function deleteAndClose() {
+    if (await deleteTask(task, { isAlwaysConfirmed: true })) {
+      finishEditing(() => navigation.goBack());
+    }
+  }
+
+  return { saveAndClose, saveAndStartFocus, deleteAndClose };
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { Touchable } from '../../../components/Touchable';
+import { formatCount } from '../../../utils/formatting';
+import { FIXED_LISTS } from '../fixedLists';
+
+export const FixedListTile = ({ listName, count }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, tone } = FIXED_LISTS[listName];
+  const title = t(`lists.${listName}`);
+  return (
+    <Touchable
+      aria-label={`${title}, ${count}`}
+      className="grow basis-2/5"
+      onPress={() => navigation.navigate('FixedList', { listName })}
+    >
+      <Card className="grow gap-3.5 p-4">
+        <View className="flex-row flex-wrap items-center justify-between">
+          <IconTile icon={icon} tone={tone} size={40} />
+          <AppText variant="figure">{formatCount(count)}</AppText>
+        </View>
+        <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+};
