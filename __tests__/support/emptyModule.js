@@ -1,0 +1,1 @@
+// Jest resolves global.css to this file; only Metro compiles the stylesheet.

@@ -1,0 +1,72 @@
+const playwright = require('@playwright/test');
+
+const START_TIME = new Date('2027-01-11T10:15:00-05:00');
+const ANIMATION_MS = 600;
+
+function createAppDriver(page) {
+  // Inactive screens stay in the page, under aria-hidden.
+  const getControl = (role, name) =>
+    page.getByRole(role, { name, exact: typeof name === 'string' }).last();
+  const pressControl = (role, name) => getControl(role, name).click();
+
+  return {
+    page,
+    getControl,
+    pressControl,
+    pressButton: name => pressControl('button', name),
+    openTab: name => pressControl('tab', name),
+    getText: text =>
+      page
+        .getByText(text, { exact: typeof text === 'string' })
+        .filter({ visible: true })
+        .last(),
+    waitForAnimations: () => page.waitForTimeout(ANIMATION_MS),
+    advanceClock: minuteCount =>
+      page.evaluate(count => window.preview.advanceClock(count), minuteCount),
+
+    /** @param {string} query a scenario name, optionally followed by `&free` */
+    async openScenario(query) {
+      await page.goto(`/?scenario=${query}`);
+      await getControl('textbox', 'New task').waitFor({ timeout: 90000 });
+    },
+
+    /** Calls a method of a fake, then returns the app to the foreground. */
+    callService: (...call) =>
+      page.evaluate(([serviceName, methodName, ...args]) => {
+        window.preview.services[serviceName][methodName](...args);
+        window.preview.returnToForeground();
+      }, call),
+
+    async submitEntry(text) {
+      await getControl('textbox', 'New task').fill(text);
+      await page.keyboard.press('Enter');
+    },
+
+    /** A positive `distance` drags right. The button stays down until `page.mouse.up()`. */
+    async dragElement(locator, distance) {
+      const { x, y, width, height } = await locator.boundingBox();
+      const startX = x + width / 2 - distance / 2;
+      await page.mouse.move(startX, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(startX + distance, y + height / 2, { steps: 12 });
+    },
+  };
+}
+
+/** Adds the `app` fixture, which starts on a fixed Monday and fails on a console error. */
+const test = playwright.test.extend({
+  app: async ({ page }, runTest) => {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        errors.push(message.text());
+      }
+    });
+    await page.clock.setSystemTime(START_TIME);
+    await runTest({ ...createAppDriver(page), errors });
+    playwright.expect(errors).toEqual([]);
+  },
+});
+
+module.exports = { test, expect: playwright.expect };

@@ -1,0 +1,59 @@
+const path = require('node:path');
+const { expect, test } = require('./app');
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
+
+const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+};
+
+/** Runs in the page. Keeps a toast or a loading state up for all its pictures. */
+function suspendLongTimers() {
+  const startTimer = window.setTimeout;
+  window.setTimeout = (callback, delayMs, ...args) =>
+    delayMs >= 3000 ? 0 : startTimer(callback, delayMs, ...args);
+}
+
+async function findSeriousViolations(page) {
+  await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  const { violations } = await page.evaluate(() => window.axe.run('#root'));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
+      ),
+    );
+}
+
+/**
+ * Declares a test for each state. It reaches the state once, then writes
+ * `<viewport>-<theme>/<name>.png` for every viewport and theme, and runs the
+ * accessibility scan in both themes.
+ * @param {Record<string, (app: object) => Promise<void>>} reachStateByName
+ */
+function captureStates(reachStateByName) {
+  Object.entries(reachStateByName).forEach(([name, reachState]) => {
+    test(name, async ({ app, page }) => {
+      await page.addInitScript(suspendLongTimers);
+      await reachState(app);
+      for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
+        await page.setViewportSize(viewport);
+        for (const colorScheme of ['light', 'dark']) {
+          await page.emulateMedia({ colorScheme });
+          await app.waitForAnimations();
+          await page.screenshot({
+            path: `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${name}.png`,
+          });
+          if (viewportName === 'phone') {
+            expect.soft(await findSeriousViolations(page)).toEqual([]);
+          }
+        }
+      }
+    });
+  });
+}
+
+module.exports = { captureStates };
