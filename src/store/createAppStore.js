@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { hasPremium } from '../domain/premium/limits';
 import { createDefaultSettings } from '../domain/settings';
 import { getLocalDate } from '../utils/dates';
+import { createBackupActions } from './actions/backupActions';
 import { createCategoryActions } from './actions/categoryActions';
 import { createFocusActions } from './actions/focusActions';
 import { createPremiumActions } from './actions/premiumActions';
@@ -102,6 +103,7 @@ export function createAppStore(services) {
     ...createFocusActions(context),
     ...createSettingsActions(context),
     ...createPremiumActions(context),
+    ...createBackupActions(context),
   };
   return { ...store, actions };
 }

@@ -1,0 +1,27 @@
+import { FORMAT_VERSION } from '../../constants/app';
+import { createTimestamp, getLocalDate } from '../../utils/dates';
+import { isLiveSession } from '../focus/session';
+import { getPreferences } from '../settings';
+import { BACKUP_APP_ID } from './backupSchema';
+
+/**
+ * Leaves out the live session and the premium settings.
+ * @param {Date} now
+ * @returns {{fileName: string, text: string}} `text` is for parseBackup
+ */
+export function createBackup(data, now) {
+  const { tasks, habitChecks, categories, focusSessions, settings } = data;
+  return {
+    fileName: `${BACKUP_APP_ID}-backup-${getLocalDate(now)}.json`,
+    text: JSON.stringify({
+      app: BACKUP_APP_ID,
+      version: FORMAT_VERSION,
+      exportedAt: createTimestamp(now),
+      tasks,
+      habitChecks,
+      categories,
+      focusSessions: focusSessions.filter(session => !isLiveSession(session)),
+      settings: getPreferences(settings),
+    }),
+  };
+}

@@ -1,0 +1,124 @@
+import * as v from 'valibot';
+import { FORMAT_VERSION } from '../../constants/app';
+import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
+import { getCategoryNameKey } from '../categories/category';
+import { isLiveSession } from '../focus/session';
+import { BackupError } from './BackupError';
+import { BACKUP_APP_ID, backupSchema } from './backupSchema';
+
+const MAX_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1000 * 1000;
+
+const getId = record => record.id;
+
+// [collection, field that is reported, key that must be unique]
+const UNIQUE_KEYS = [
+  ['tasks', 'id', getId],
+  ['habitChecks', 'id', getId],
+  ['habitChecks', 'date', check => check.date + check.taskId],
+  ['categories', 'id', getId],
+  ['categories', 'name', category => getCategoryNameKey(category.name)],
+  ['focusSessions', 'id', getId],
+];
+
+/** @throws {BackupError} when a file of `byteCount` bytes is too large to read */
+export function assertBackupSize(byteCount) {
+  if (byteCount > MAX_BYTE_COUNT) {
+    throw new BackupError(
+      'tooLarge',
+      `size ${byteCount} exceeds the limit of ${MAX_BACKUP_MEGABYTES} MB`,
+    );
+  }
+}
+
+function parseJson(text) {
+  // trim() also removes a byte-order mark.
+  const json = text.trim();
+  if (json === '') {
+    throw new BackupError('empty', 'text is empty');
+  }
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new BackupError('notJson', `text is not JSON: ${error.message}`);
+  }
+}
+
+function assertSupportedOrigin(value) {
+  if (value?.app !== BACKUP_APP_ID) {
+    throw new BackupError('otherApp', `expected "${BACKUP_APP_ID}"`, ['app']);
+  }
+  if (Number.isInteger(value.version) && value.version > FORMAT_VERSION) {
+    throw new BackupError(
+      'newerVersion',
+      `${value.version} is newer than the supported ${FORMAT_VERSION}`,
+      ['version'],
+    );
+  }
+}
+
+function parseFields(value) {
+  const { output, issues } = v.safeParse(backupSchema, value, {
+    abortEarly: true,
+  });
+  if (!issues) {
+    return output;
+  }
+  const [{ input, message, path }] = issues;
+  const keys = path.map(item => item.key);
+  throw input === undefined
+    ? new BackupError('missingField', 'required field is missing', keys)
+    : new BackupError('invalidField', message, keys);
+}
+
+function assertUniqueKeys(backup) {
+  UNIQUE_KEYS.forEach(([collectionName, fieldName, getKey]) => {
+    const keys = new Set();
+    backup[collectionName].forEach((record, index) => {
+      if (keys.add(getKey(record)).size === index) {
+        throw new BackupError(
+          'duplicateField',
+          `"${record[fieldName]}" duplicates an earlier record`,
+          [collectionName, index, fieldName],
+        );
+      }
+    });
+  });
+}
+
+function clearDanglingLinks(records, fieldName, ids) {
+  return records.map(record =>
+    record[fieldName] === null || ids.has(record[fieldName])
+      ? record
+      : { ...record, [fieldName]: null },
+  );
+}
+
+/**
+ * Validates the whole of `text`. Dangling links become null; orphaned checks
+ * and live sessions are dropped; `settings` holds only the preferences.
+ * @returns {{exportedAt: string, tasks: object[], habitChecks: object[],
+ *   categories: object[], focusSessions: object[], settings: object}}
+ * @throws {BackupError} for the first fault
+ */
+export function parseBackup(text) {
+  assertBackupSize(text.length);
+  const value = parseJson(text);
+  assertSupportedOrigin(value);
+  const backup = parseFields(value);
+  assertUniqueKeys(backup);
+
+  const { exportedAt, tasks, habitChecks, categories, settings } = backup;
+  const taskIds = new Set(tasks.map(getId));
+  const categoryIds = new Set(categories.map(getId));
+  const finishedSessions = backup.focusSessions.filter(
+    session => !isLiveSession(session),
+  );
+  return {
+    exportedAt,
+    tasks: clearDanglingLinks(tasks, 'categoryId', categoryIds),
+    habitChecks: habitChecks.filter(check => taskIds.has(check.taskId)),
+    categories,
+    focusSessions: clearDanglingLinks(finishedSessions, 'taskId', taskIds),
+    settings,
+  };
+}
