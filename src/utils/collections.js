@@ -13,14 +13,26 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+// Searches backwards: new records are appended, and are the ones in use.
+function findIndexById(records, id) {
+  let index = records.length - 1;
+  while (index >= 0 && records[index].id !== id) {
+    index -= 1;
+  }
+  return index;
+}
+
 export function findById(records, id) {
-  return records.find(record => record.id === id);
+  return records[findIndexById(records, id)];
 }
 
 export function replaceRecord(records, replacement) {
-  return records.map(record =>
-    record.id === replacement.id ? replacement : record,
-  );
+  const index = findIndexById(records, replacement.id);
+  const nextRecords = records.slice();
+  if (index >= 0) {
+    nextRecords[index] = replacement;
+  }
+  return nextRecords;
 }
 
 export function removeById(records, id) {

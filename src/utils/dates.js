@@ -103,11 +103,6 @@ export function createPreciseTimestamp(instant) {
   return moment(instant).format('YYYY-MM-DDTHH:mm:ss.SSSZ');
 }
 
-/** Orders by instant, also when the UTC offsets differ. */
-export function compareTimestamps(first, second) {
-  return Date.parse(first) - Date.parse(second);
-}
-
 /** The date on the wall clock when `timestamp` was recorded. */
 export function getTimestampDate(timestamp) {
   return timestamp.slice(0, 10);

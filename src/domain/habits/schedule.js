@@ -1,7 +1,7 @@
+import { memoizeByIdentity } from '../../utils/collections';
 import {
   addDays,
   getDayNumberWeekday,
-  getLaterDate,
   getTimestampDate,
   toDayNumber,
 } from '../../utils/dates';
@@ -26,17 +26,31 @@ export function getRepeatWeekdays({ repeatRule, repeatDays }) {
   return WEEKDAYS_BY_RULE[repeatRule] ?? repeatDays;
 }
 
+/** @returns {string | null} the earliest of `dates` from `lowerBound` on */
+function findEarliestDate(dates, lowerBound = '') {
+  let earliestDate = null;
+  dates.forEach(date => {
+    if ((earliestDate === null || date < earliestDate) && date >= lowerBound) {
+      earliestDate = date;
+    }
+  });
+  return earliestDate;
+}
+
+const findFirstCheckDate = memoizeByIdentity(findEarliestDate);
+
 /** The first date of the task's current repeat rule. */
 export function getRuleStartDate(task, checkedDates) {
   const lastSchedule = task.pastSchedules?.[task.pastSchedules.length - 1];
   const lowerBound = lastSchedule ? addDays(lastSchedule.endDate, 1) : '';
-  let startDate = task.dueDate ?? getTimestampDate(task.createdAt);
-  checkedDates.forEach(date => {
-    if (date < startDate && date >= lowerBound) {
-      startDate = date;
-    }
-  });
-  return getLaterDate(startDate, lowerBound);
+  const startDate = task.dueDate ?? getTimestampDate(task.createdAt);
+  if (startDate <= lowerBound) {
+    return lowerBound;
+  }
+  const checkDate = lastSchedule
+    ? findEarliestDate(checkedDates, lowerBound)
+    : findFirstCheckDate(checkedDates);
+  return checkDate !== null && checkDate < startDate ? checkDate : startDate;
 }
 
 function createPeriod(rule, startDate, endDay) {

@@ -1,12 +1,21 @@
 import { createTimestamp, getLocalDate } from '../../utils/dates';
+import { deriveIndex, getCheckedDates } from './checkIndex';
 
 /** Adds today's check of `taskId`, or removes it when it exists. */
 export function toggleCheck(habitChecks, taskId, { id, now }) {
   const date = getLocalDate(now);
-  const otherChecks = habitChecks.filter(
-    check => check.date !== date || check.taskId !== taskId,
-  );
-  return otherChecks.length < habitChecks.length
-    ? otherChecks
-    : [...habitChecks, { id, taskId, date, checkedAt: createTimestamp(now) }];
+  const dates = new Set(getCheckedDates(habitChecks, taskId));
+  let nextChecks;
+  if (dates.has(date)) {
+    dates.delete(date);
+    nextChecks = habitChecks.filter(
+      check => check.date !== date || check.taskId !== taskId,
+    );
+  } else {
+    dates.add(date);
+    const checkedAt = createTimestamp(now);
+    nextChecks = habitChecks.concat({ id, taskId, date, checkedAt });
+  }
+  deriveIndex(habitChecks, nextChecks, { taskId, dates });
+  return nextChecks;
 }

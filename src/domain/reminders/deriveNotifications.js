@@ -1,4 +1,5 @@
 import { MAX_PENDING_NOTIFICATIONS } from '../../constants/limits';
+import { memoizeByIdentity } from '../../utils/collections';
 import {
   fromDayNumber,
   getLocalDate,
@@ -64,11 +65,15 @@ function listHabitOccurrences(habits, habitChecks, today) {
   return occurrences;
 }
 
+const listRemindedTasks = memoizeByIdentity(tasks =>
+  tasks.filter(
+    task => task.status === 'open' && task.reminderOn && task.dueTime !== null,
+  ),
+);
+
 function listReminders({ tasks, habitChecks }, now, slotCount) {
   const today = getLocalDate(now);
-  const remindedTasks = tasks.filter(
-    task => task.status === 'open' && task.reminderOn && task.dueTime !== null,
-  );
+  const remindedTasks = listRemindedTasks(tasks);
   const taskOccurrences = remindedTasks
     .filter(
       task => !isHabit(task) && task.dueDate !== null && task.dueDate >= today,

@@ -1,4 +1,3 @@
-import { compareTimestamps } from '../../utils/dates';
 import { compareStrings } from '../../utils/text';
 import { isHabit } from '../habits/schedule';
 
@@ -14,7 +13,7 @@ export function compareWithinDay(first, second) {
   return (
     compareOptional(first.dueTime, second.dueTime) ||
     second.priority - first.priority ||
-    compareTimestamps(first.createdAt, second.createdAt)
+    Date.parse(first.createdAt) - Date.parse(second.createdAt)
   );
 }
 
@@ -28,4 +27,12 @@ export function compareByDueDate(first, second) {
     compareOptional(getSortDate(first), getSortDate(second)) ||
     compareWithinDay(first, second)
   );
+}
+
+/** Parses each timestamp once, since the list holds years of tasks. */
+export function sortByNewestCompletion(doneTasks) {
+  return doneTasks
+    .map(task => ({ task, completedMs: Date.parse(task.completedAt) }))
+    .sort((first, second) => second.completedMs - first.completedMs)
+    .map(({ task }) => task);
 }

@@ -1,12 +1,12 @@
 import { groupBy } from '../../utils/collections';
-import {
-  addDays,
-  compareTimestamps,
-  getTimestampDate,
-} from '../../utils/dates';
+import { addDays, getTimestampDate } from '../../utils/dates';
 import { isHabit } from '../habits/schedule';
 import { isListedToday, isUpcoming } from './filters';
-import { compareByDueDate, compareWithinDay } from './order';
+import {
+  compareByDueDate,
+  compareWithinDay,
+  sortByNewestCompletion,
+} from './order';
 
 /**
  * Each builder returns only its non-empty sections.
@@ -25,14 +25,14 @@ function buildKindSections(tasks, kinds, getKind) {
     }));
 }
 
-function buildDaySections(tasks, getDate, compareTasks) {
+function buildDaySections(tasks, getDate, sortTasks) {
   const tasksByDate = groupBy(tasks, getDate);
   return Array.from(tasksByDate.keys())
     .sort()
     .map(date => ({
       kind: 'day',
       date,
-      tasks: tasksByDate.get(date).sort(compareTasks),
+      tasks: sortTasks(tasksByDate.get(date)),
     }));
 }
 
@@ -53,7 +53,7 @@ export function buildUpcomingSections(tasks, today) {
   return buildDaySections(
     tasks.filter(task => isUpcoming(task, today)),
     task => task.dueDate,
-    compareWithinDay,
+    dayTasks => dayTasks.sort(compareWithinDay),
   );
 }
 
@@ -61,7 +61,7 @@ export function buildCompletedSections(tasks) {
   return buildDaySections(
     tasks.filter(task => task.status === 'done'),
     task => getTimestampDate(task.completedAt),
-    (first, second) => compareTimestamps(second.completedAt, first.completedAt),
+    sortByNewestCompletion,
   ).reverse();
 }
 

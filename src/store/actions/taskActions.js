@@ -15,9 +15,14 @@ import {
 } from '../../domain/tasks/task';
 import { findById, replaceRecord } from '../../utils/collections';
 import { createTimestamp } from '../../utils/dates';
+import { isTask } from '../persistence/shapes';
 import { prepareCategory } from './categoryActions';
 
 function findSaveError(task, previousTask, state) {
+  // One malformed record would make the next launch reject every task.
+  if (!isTask(task)) {
+    return 'taskInvalid';
+  }
   const isNewHabit = isHabit(task) && !(previousTask && isHabit(previousTask));
   const isOverLimit = isNewHabit && !isFeatureAllowed('habits', state);
   return findTaskError(task) ?? (isOverLimit ? 'habitLimit' : null);

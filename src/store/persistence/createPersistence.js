@@ -27,8 +27,17 @@ export function createPersistence({ storage, clock }) {
   let unreadableEntries = [];
 
   function serializeEntry([key, value]) {
-    const serializeValue = listSerializers[key] ?? JSON.stringify;
-    return [key, value === null ? null : serializeValue(value)];
+    if (value === null) {
+      return [key, null];
+    }
+    if (listSerializers[key]) {
+      return [key, listSerializers[key](value)];
+    }
+    // The long lists are too slow to check here; their actions check new records.
+    if (!SHAPE_CHECKS[key](value)) {
+      throw new Error(`The next launch would reject this value of "${key}"`);
+    }
+    return [key, JSON.stringify(value)];
   }
 
   /** @returns {{data: object, unreadableKeys: string[]}} absent keys are omitted */

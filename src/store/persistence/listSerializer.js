@@ -1,10 +1,12 @@
 const CHUNK_SIZE = 64;
 
-function hasSameRecords(first, second) {
-  return (
-    first.length === second.length &&
-    first.every((record, index) => record === second[index])
-  );
+function hasSameRecords(first, second, start, end) {
+  for (let index = start; index < end; index += 1) {
+    if (first[index] !== second[index]) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /**
@@ -12,20 +14,23 @@ function hasSameRecords(first, second) {
  * records. It reuses the text of each chunk whose records did not change.
  */
 export function createListSerializer() {
-  let chunks = [];
+  let previousList = [];
+  let previousTexts = [];
 
   return function serializeList(list) {
-    const nextChunks = [];
+    const texts = [];
     for (let start = 0; start < list.length; start += CHUNK_SIZE) {
-      const records = list.slice(start, start + CHUNK_SIZE);
-      const chunk = chunks[nextChunks.length];
-      nextChunks.push(
-        chunk && hasSameRecords(chunk.records, records)
-          ? chunk
-          : { records, text: JSON.stringify(records).slice(1, -1) },
+      const end = start + CHUNK_SIZE;
+      texts.push(
+        hasSameRecords(list, previousList, start, end)
+          ? previousTexts[texts.length]
+          : JSON.stringify(list.slice(start, end)).slice(1, -1),
       );
     }
-    chunks = nextChunks;
-    return `[${chunks.map(chunk => chunk.text).join(',')}]`;
+    previousList = list;
+    previousTexts = texts;
+    // One join copies the text once; adding the brackets afterwards would twice.
+    const parts = texts.flatMap(text => [',', text]).slice(1);
+    return ['[', ...parts, ']'].join('');
   };
 }

@@ -23,7 +23,7 @@ const isPastScheduleList = createListCheck(
     hasValidRule(rule),
 );
 
-function isTask(task) {
+export function isTask(task) {
   return (
     typeof task?.id === 'string' &&
     typeof task.title === 'string' &&

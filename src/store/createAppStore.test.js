@@ -1,0 +1,86 @@
+import {
+  createEntry,
+  createServicesWith,
+  installFakeTimers,
+  openStore,
+  openStoreWith,
+} from '../../__tests__/support/launchStore';
+import { createHabit, TODAY } from '../../__tests__/support/records';
+
+installFakeTimers();
+
+test("starts empty, with the week start of the device's region", () => {
+  const services = createServicesWith();
+  services.deviceLocale.setPreferences({ weekStart: 0 });
+
+  expect(openStore(services).getState()).toMatchObject({
+    tasks: [],
+    today: TODAY,
+    isPremium: false,
+    unreadableKeys: [],
+    settings: { weekStart: 0 },
+  });
+});
+
+test('stores the format version with the first write', () => {
+  const { actions, services } = openStoreWith();
+  const { task } = actions.addTask(createEntry());
+
+  expect(services.storage.getEntries()).toEqual({
+    formatVersion: '1',
+    tasks: JSON.stringify([task]),
+  });
+});
+
+test('writes only the collections that an action changed', () => {
+  const habit = createHabit();
+  const { actions, services } = openStoreWith({
+    formatVersion: 1,
+    tasks: [habit],
+  });
+  const setText = jest.spyOn(services.storage, 'set');
+  actions.toggleTask(habit.id);
+  actions.addTask(createEntry());
+
+  expect(setText.mock.calls.map(([key]) => key)).toEqual([
+    'habitChecks',
+    'tasks',
+  ]);
+});
+
+test('reports each failed write and shows no change', () => {
+  const { actions, getState, services } = openStoreWith();
+  services.storage.failWrites();
+  expect(actions.addTask(createEntry())).toEqual({ error: 'storage' });
+  const firstFailure = getState().failure;
+  actions.addTask(createEntry());
+
+  expect(getState()).toMatchObject({ tasks: [], failure: { kind: 'storage' } });
+  expect(getState().failure).not.toBe(firstFailure);
+});
+
+test('refuses settings that the next launch would reject', () => {
+  const { actions, services } = openStoreWith();
+
+  expect(actions.updateSettings({ theme: 'sepia' })).toEqual({
+    error: 'storage',
+  });
+  expect(openStore(services).getState().unreadableKeys).toEqual([]);
+});
+
+test('applies the free limits from the instant that premium expires', () => {
+  const { actions } = openStoreWith({
+    tasks: [createHabit(), createHabit(), createHabit()],
+  });
+  actions.applyPremiumStatus({
+    active: true,
+    plan: 'week',
+    expiresAt: '2027-01-11T11:00:00-05:00',
+  });
+  const addHabit = () => actions.addTask(createEntry({ repeatRule: 'daily' }));
+  expect(addHabit().error).toBeUndefined();
+
+  jest.setSystemTime(new Date('2027-01-11T11:00:00'));
+
+  expect(addHabit().error).toBe('habitLimit');
+});
