@@ -1,0 +1,74 @@
+import { parseBackup } from '../../src/domain/backup/parseBackup';
+import { computeStatistics } from '../../src/domain/statistics/computeStatistics';
+import backup from '../fixtures/version1.backup.json';
+import storedValues from '../fixtures/version1.store.json';
+import {
+  advanceSeconds,
+  createServicesWith,
+  installFakeTimers,
+  launchStore,
+  openStoreWith,
+  PREMIUM_STATUS,
+} from '../support/launchStore';
+import { NOW } from '../support/records';
+
+// The fixtures stand for data on users' phones. Never edit them: when a test
+// here fails, the build needs a migration.
+
+installFakeTimers();
+
+function getCollections({
+  tasks,
+  habitChecks,
+  categories,
+  focusSessions,
+  settings,
+}) {
+  return { tasks, habitChecks, categories, focusSessions, settings };
+}
+
+function importFixture() {
+  const store = openStoreWith();
+  store.actions.applyPremiumStatus(PREMIUM_STATUS);
+  store.actions.importBackup(parseBackup(JSON.stringify(backup)));
+  return store;
+}
+
+test('the version 1 store opens whole', () => {
+  expect(openStoreWith(storedValues).getState()).toMatchObject({
+    ...getCollections(storedValues),
+    unreadableKeys: [],
+    isPremium: true,
+  });
+});
+
+test('the live session and the reminder of the version 1 store go on', async () => {
+  const services = createServicesWith(storedValues);
+  services.notifier.setPermission('granted');
+  const { getState } = await launchStore(services);
+  await advanceSeconds(12 * 60);
+
+  expect(getState().focusSessions[2]).toMatchObject({
+    state: 'completed',
+    activeSeconds: 1500,
+  });
+  expect(services.notifier.getPending()).toMatchObject([{ title: 'pay rent' }]);
+});
+
+test('the version 1 backup imports whole', () => {
+  expect(importFixture().getState()).toMatchObject(getCollections(backup));
+});
+
+test.each([
+  ['store', () => openStoreWith(storedValues)],
+  ['backup', importFixture],
+])('the history of the version 1 %s keeps its meaning', (_, openFixture) => {
+  const options = { range: '30d', pageIndex: 0, now: NOW, weekStart: 0 };
+
+  expect(computeStatistics(openFixture().getState(), options)).toMatchObject({
+    completedCount: 5,
+    plannedCount: 11,
+    focusSeconds: 2100,
+    habitStreaks: [{ currentStreak: 3, bestStreak: 3 }],
+  });
+});
