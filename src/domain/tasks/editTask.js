@@ -2,10 +2,12 @@ import { addDays, getLaterDate } from '../../utils/dates';
 import { normalizeWhitespace } from '../../utils/text';
 import { getRuleStartDate, isHabit } from '../habits/schedule';
 
-function hasSameRule(task, editedTask) {
+/** The start date of a habit is part of its schedule. */
+function hasSameSchedule(task, editedTask) {
   return (
     task.repeatRule === editedTask.repeatRule &&
-    task.repeatDays.join() === editedTask.repeatDays.join()
+    task.repeatDays.join() === editedTask.repeatDays.join() &&
+    (!isHabit(task) || task.dueDate === editedTask.dueDate)
   );
 }
 
@@ -20,13 +22,14 @@ function normalizeFields(task) {
   };
 }
 
-function getConversionFields(task, changes, today) {
+/** A new habit, or a new start date, starts no earlier than `today`. */
+function getStartFields(task, changes, today) {
   const editedTask = { ...task, ...changes };
-  if (isHabit(task) === isHabit(editedTask)) {
-    return {};
+  if (!isHabit(editedTask)) {
+    return isHabit(task) ? { dueDate: changes.dueDate ?? null } : {};
   }
-  if (isHabit(task)) {
-    return { dueDate: changes.dueDate ?? null };
+  if (isHabit(task) && task.dueDate === editedTask.dueDate) {
+    return {};
   }
   return {
     dueDate: getLaterDate(editedTask.dueDate ?? today, today),
@@ -64,9 +67,9 @@ export function editTask(task, changes, { checkedDates, today }) {
   const editedTask = normalizeFields({
     ...task,
     ...changes,
-    ...getConversionFields(task, changes, today),
+    ...getStartFields(task, changes, today),
   });
-  return hasSameRule(task, editedTask)
+  return hasSameSchedule(task, editedTask)
     ? editedTask
     : { ...editedTask, ...getEndedRuleFields(task, checkedDates, today) };
 }

@@ -117,6 +117,36 @@ describe('a schedule change', () => {
     ]);
   });
 
+  test('includes a later start date, which pauses the habit', () => {
+    const dates = ['2027-01-05'];
+    const habit = applyEdit(
+      createHabit(),
+      { dueDate: '2027-01-20' },
+      { dates },
+    );
+
+    expect(
+      ['2027-01-10', TODAY, '2027-01-20'].map(date =>
+        isScheduledOn(habit, new Set(dates), date),
+      ),
+    ).toEqual([true, false, true]);
+  });
+
+  test.each(['2027-01-02', null])(
+    'to the start date %s schedules no further past day',
+    dueDate => {
+      const habit = applyEdit(createHabit({ dueDate: '2027-01-10' }), {
+        dueDate,
+      });
+
+      expect(
+        ['2027-01-09', '2027-01-10', TODAY].map(date =>
+          isScheduledOn(habit, new Set(), date),
+        ),
+      ).toEqual([false, true, true]);
+    },
+  );
+
   test('is not recorded when only the title changes', () => {
     expect(applyEdit(createHabit(), { title: 'Read' })).not.toHaveProperty(
       'pastSchedules',
