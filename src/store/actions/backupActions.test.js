@@ -1,0 +1,152 @@
+import {
+  advanceSeconds,
+  createEntry,
+  getStoredState,
+  installFakeTimers,
+  openStore,
+  openStoreWith,
+  PREMIUM_STATUS,
+} from '../../../__tests__/support/launchStore';
+import { createTask, NOW } from '../../../__tests__/support/records';
+import { SCENARIOS } from '../../../dev/sampleData/scenarios';
+import { parseBackup } from '../../domain/backup/parseBackup';
+import { createBackupText } from '../../domain/backup/testSupport/createBackupValue';
+
+installFakeTimers();
+
+function openPremiumStore(values = { tasks: [createTask()] }) {
+  const store = openStoreWith(values);
+  store.actions.applyPremiumStatus(PREMIUM_STATUS);
+  return store;
+}
+
+function pickFile({ actions, services }, file) {
+  services.backupFiles.setNextPickedFile(file);
+  return actions.pickBackup();
+}
+
+async function exportEraseAndImport(store) {
+  await store.actions.exportBackup();
+  await store.actions.eraseAllData();
+  const [file] = store.services.backupFiles.getSharedFiles();
+  const { backup } = await pickFile(store, file);
+  store.actions.importBackup(backup);
+}
+
+test.each(['sample', 'crowded', 'empty'])(
+  'restores the %s scenario after an erase and a restart',
+  async name => {
+    const store = openPremiumStore(SCENARIOS[name](NOW));
+    store.actions.updateSettings({ theme: 'dark', defaultFocusMin: 50 });
+    const expectedState = getStoredState(store);
+
+    await exportEraseAndImport(store);
+
+    expect(getStoredState(openStore(store.services))).toEqual(expectedState);
+  },
+);
+
+test('restores the records that the actions themselves write', async () => {
+  const store = openPremiumStore({});
+  const { actions } = store;
+  const { task } = actions.addTask(
+    createEntry({ repeatRule: 'daily', newCategoryName: 'Health' }),
+  );
+  actions.toggleTask(task.id);
+  for (const changes of [
+    { repeatRule: 'weekly', repeatDays: [4, 2] },
+    { repeatRule: 'none', notes: 'Paused' },
+    { repeatRule: 'weekdays' },
+  ]) {
+    actions.startFocus({ plannedMinutes: 25, taskId: task.id });
+    await advanceSeconds(90.4);
+    actions.stopFocus();
+    await advanceSeconds(2 * 86400);
+    actions.updateTask(task.id, changes);
+  }
+  const expectedState = getStoredState(store);
+  expect(expectedState.tasks[0].pastSchedules).toHaveLength(3);
+
+  await exportEraseAndImport(store);
+
+  expect(getStoredState(store)).toStrictEqual(expectedState);
+});
+
+test('refuses all three actions without Premium', async () => {
+  const store = openStoreWith({ tasks: [createTask()] });
+  const expectedState = getStoredState(store);
+  const text = createBackupText();
+
+  const results = [
+    await store.actions.exportBackup(),
+    await pickFile(store, { text }),
+    store.actions.importBackup(parseBackup(text)),
+  ];
+
+  expect(results).toEqual(Array(3).fill({ error: 'backupLocked' }));
+  expect(store.services.backupFiles.getSharedFiles()).toEqual([]);
+  expect(getStoredState(store)).toEqual(expectedState);
+});
+
+test('changes nothing until the picked backup is imported', async () => {
+  const store = openPremiumStore();
+  const expectedState = getStoredState(store);
+
+  const { backup } = await pickFile(store, { text: createBackupText() });
+
+  expect(backup.tasks).toHaveLength(2);
+  expect(getStoredState(store)).toEqual(expectedState);
+});
+
+test('returns no backup when the picker is dismissed', async () => {
+  expect(await pickFile(openPremiumStore(), null)).toEqual({ backup: null });
+});
+
+test('returns the code and the path of an invalid field', async () => {
+  const text = createBackupText(['tasks.1.priority', 9]);
+
+  expect(await pickFile(openPremiumStore(), { text })).toEqual({
+    error: 'invalidField',
+    path: ['tasks', 1, 'priority'],
+  });
+});
+
+test('refuses a file by its reported size', async () => {
+  const file = { text: createBackupText(), byteCount: 50000001 };
+
+  expect((await pickFile(openPremiumStore(), file)).error).toBe('tooLarge');
+});
+
+test('reports a failure of the file system', async () => {
+  const { actions, services } = openPremiumStore();
+  services.backupFiles.setFailure(new Error('ENOSPC'));
+
+  expect((await actions.exportBackup()).error).toBe('exportFailed');
+  expect((await actions.pickBackup()).error).toBe('unreadable');
+});
+
+test("keeps the premium fields and ends the timer, whatever the file's settings say", () => {
+  const store = openPremiumStore();
+  store.actions.startFocus({ plannedMinutes: 25 });
+  const backup = parseBackup(
+    createBackupText(['settings.premiumActive', false]),
+  );
+
+  store.actions.importBackup(backup);
+
+  const { settings, focusSessions } = store.getState();
+  expect(settings).toMatchObject({ premiumActive: true, theme: 'dark' });
+  expect(focusSessions).toEqual(backup.focusSessions);
+});
+
+test('keeps the old data when a write fails midway', () => {
+  const store = openPremiumStore();
+  const expectedState = getStoredState(store);
+  store.services.storage.failWrites({ afterCount: 3 });
+
+  const result = store.actions.importBackup(parseBackup(createBackupText()));
+
+  expect(result).toEqual({ error: 'storage' });
+  expect(getStoredState(store)).toEqual(expectedState);
+  expect(getStoredState(openStore(store.services))).toEqual(expectedState);
+});
