@@ -1,0 +1,62 @@
+const { captureStates } = require('../support/captureStates');
+
+async function openSettings(app, query = 'sample') {
+  await app.openScenario(query);
+  await app.pressButton('Settings');
+}
+
+async function openRow(app, name) {
+  await openSettings(app);
+  await app.pressButton(name);
+}
+
+async function chooseFile(app, file) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('Import backup');
+  await (await fileChooser).setFiles(file);
+}
+
+captureStates({
+  settings: openSettings,
+  'settings-denied': async app => {
+    await openSettings(app, 'sample&free');
+    await app.callService('notifier', 'setPermission', 'denied');
+  },
+  'settings-exact-alarms': async app => {
+    await openSettings(app);
+    await app.callService('notifier', 'setCanScheduleExactly', false);
+    await app.pressButton('Not now');
+  },
+  'settings-restoring': async app => {
+    await openSettings(app);
+    await app.callService('billing', 'setMode', 'silent');
+    await app.pressButton('Restore purchases');
+    await app.getText(/^Sorrel \d/).scrollIntoViewIfNeeded();
+  },
+  'settings-theme': app => openRow(app, /^Theme/),
+  'settings-focus-length': app => openRow(app, /^Focus length/),
+  'settings-privacy': app => openRow(app, 'Privacy'),
+  'settings-terms': app => openRow(app, 'Terms'),
+  'settings-erase': async app => {
+    await openRow(app, 'Erase all data');
+    await app.getControl('textbox', 'Type ERASE to confirm').fill('ERASE');
+  },
+  'settings-import-preview': async app => {
+    await openSettings(app, 'baseline');
+    const download = app.page.waitForEvent('download');
+    await app.pressButton('Export backup');
+    const filePath = await (await download).path();
+    await openSettings(app);
+    await chooseFile(app, filePath);
+    await app.getControl('button', 'Replace my data').waitFor();
+  },
+  'settings-import-error': async app => {
+    await openSettings(app);
+    await chooseFile(app, {
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from('{"app":"sorrel","version":1,"tasks":[{"id'),
+    });
+    await app.getControl('button', 'OK').waitFor();
+  },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { PlanCard } from './PlanCard';
+
+/** The plans, the Subscribe button and the selected plan's renewal terms. */
+export const PlanOffer = ({ offer, isDisabled }) => {
+  const { t } = useTranslation();
+  const { plans, selectedPlan, selectPlan, purchasePlan } = offer;
+  const isPurchasing = offer.status === 'purchasing';
+  return (
+    <>
+      <View
+        role="radiogroup"
+        aria-label={t('premium.plan')}
+        className="flex-row flex-wrap gap-3"
+      >
+        {plans.map(plan => (
+          <PlanCard
+            key={plan.id}
+            plan={plan}
+            isSelected={plan === selectedPlan}
+            disabled={isDisabled || isPurchasing}
+            onPress={() => selectPlan(plan.id)}
+          />
+        ))}
+      </View>
+      <Button
+        label={t('paywall.subscribe')}
+        isBusy={isPurchasing}
+        disabled={isDisabled}
+        onPress={purchasePlan}
+      />
+      <AppText
+        variant="caption"
+        tone="foreground-muted"
+        className="text-center"
+      >
+        {t('paywall.renewal', {
+          price: selectedPlan.priceText,
+          unit: t(`paywall.periods.${selectedPlan.period}.unit`),
+        })}
+      </AppText>
+    </>
+  );
+};

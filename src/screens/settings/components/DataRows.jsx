@@ -1,0 +1,72 @@
+import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { faUpload } from '@fortawesome/free-solid-svg-icons/faUpload';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useAppState } from '../../../context/StoreContext';
+import { isFeatureAllowed } from '../../../domain/premium/limits';
+import { useBackupCommands } from '../useBackupCommands';
+import { useEraseCommand } from '../useEraseCommand';
+import { ActionRow } from './ActionRow';
+
+// With larger text, a pill beside the label leaves no room for its words.
+const MAX_PILL_FONT_SCALE = 1.3;
+
+function useLockProps() {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isAllowed = useAppState(state => isFeatureAllowed('backup', state));
+  if (isAllowed) {
+    return {};
+  }
+  return fontScale > MAX_PILL_FONT_SCALE
+    ? { caption: t('premium.name') }
+    : { accessory: <Pill label={t('premium.name')} tone="streak" /> };
+}
+
+export const DataRows = () => {
+  const { t } = useTranslation();
+  const lockProps = useLockProps();
+  const { busyCommand, exportBackup, importBackup } = useBackupCommands();
+  const eraseAllData = useEraseCommand();
+  const isAnyBusy = busyCommand !== null;
+
+  return (
+    <>
+      <SectionHeader title={t('settings.data')} />
+      <RowGroup>
+        <ActionRow
+          icon={faUpload}
+          label={t('backup.export')}
+          isBusy={busyCommand === 'export'}
+          disabled={isAnyBusy}
+          onPress={exportBackup}
+          {...lockProps}
+        />
+        <ActionRow
+          icon={faDownload}
+          label={t('backup.import')}
+          isBusy={busyCommand === 'import'}
+          disabled={isAnyBusy}
+          onPress={importBackup}
+          {...lockProps}
+        />
+        <ListRow
+          icon={faTrash}
+          label={t('erase.action')}
+          tone="danger"
+          disabled={isAnyBusy}
+          onPress={eraseAllData}
+        />
+      </RowGroup>
+      <AppText variant="caption" tone="foreground-muted" className="px-1 pt-2">
+        {t('settings.dataNote')}
+      </AppText>
+    </>
+  );
+};

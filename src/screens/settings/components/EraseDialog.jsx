@@ -1,0 +1,58 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { TextField } from '../../../components/TextField';
+
+/** Closes with true once the user has typed the word, in any letter case. */
+export const EraseDialog = ({ onClose }) => {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [error, setError] = useState(null);
+  const word = t('erase.word');
+  const isMatch = text.trim().toUpperCase() === word;
+
+  const editText = nextText => {
+    setText(nextText);
+    setError(null);
+  };
+
+  const submitText = () =>
+    isMatch ? onClose(true) : setError(t('erase.mismatch', { word }));
+
+  return (
+    <Dialog
+      icon={faTrash}
+      tone="danger"
+      title={t('erase.title')}
+      message={t('erase.message')}
+      onDismiss={onClose}
+    >
+      <TextField
+        label={t('erase.label', { word })}
+        value={text}
+        error={error}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={editText}
+        onSubmitEditing={submitText}
+      />
+      <Button
+        label={t('erase.confirm')}
+        tone="danger"
+        className="mt-2"
+        disabled={!isMatch}
+        onPress={submitText}
+      />
+      <Button
+        label={t('common.cancel')}
+        variant="quiet"
+        onPress={() => onClose(false)}
+      />
+    </Dialog>
+  );
+};

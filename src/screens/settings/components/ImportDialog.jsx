@@ -1,0 +1,49 @@
+import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { useAppStore } from '../../../context/StoreContext';
+import { useFormatOptions } from '../../../context/useFormatOptions';
+import { countRecords } from '../../../domain/backup/countRecords';
+import { getTimestampDate, getTimestampTime } from '../../../utils/dates';
+import { formatDate, formatTime } from '../../../utils/formatting';
+import { CountTable } from './CountTable';
+
+/** Previews `backup` beside the current data. Closes with true to import it. */
+export const ImportDialog = ({ backup, onClose }) => {
+  const { t } = useTranslation();
+  const { getState } = useAppStore();
+  const formatOptions = useFormatOptions();
+  // Taken once, because the import runs while the dialog fades out.
+  const [currentCounts] = useState(() => countRecords(getState()));
+  const { exportedAt } = backup;
+
+  return (
+    <Dialog
+      icon={faDownload}
+      tone="streak"
+      title={t('backup.preview.title')}
+      message={t('backup.preview.message', {
+        date: formatDate(getTimestampDate(exportedAt), 'short', formatOptions),
+        time: formatTime(getTimestampTime(exportedAt), formatOptions),
+      })}
+      onDismiss={onClose}
+    >
+      <CountTable
+        currentCounts={currentCounts}
+        incomingCounts={countRecords(backup)}
+      />
+      <Button
+        label={t('backup.preview.confirm')}
+        tone="danger"
+        onPress={() => onClose(true)}
+      />
+      <Button
+        label={t('common.cancel')}
+        variant="quiet"
+        onPress={() => onClose(false)}
+      />
+    </Dialog>
+  );
+};

@@ -1,0 +1,54 @@
+import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
+import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
+import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useRestorePurchases } from '../../../components/hooks/useRestorePurchases';
+import { Icon } from '../../../components/Icon';
+import { useManageSubscription } from '../../../components/legal/useManageSubscription';
+import { usePlanStatus } from '../../../components/legal/usePlanStatus';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { ActionRow } from './ActionRow';
+
+export const PremiumRows = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { planName, expiryText } = usePlanStatus();
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const manageSubscription = useManageSubscription();
+
+  return (
+    <>
+      <SectionHeader title={t('premium.name')} detail={expiryText} />
+      <RowGroup>
+        <ListRow
+          icon={faCrown}
+          iconTone="streak"
+          label={t('premium.plan')}
+          value={planName}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        <ActionRow
+          icon={faRotateRight}
+          label={t('premium.restore')}
+          hasChevron={false}
+          isBusy={isRestoring}
+          onPress={restorePurchases}
+        />
+        {/* Also on the free plan: a subscription on hold is fixed or cancelled there. */}
+        <ListRow
+          icon={faCreditCard}
+          label={t('premium.manage')}
+          accessory={
+            <Icon icon={faArrowUpRightFromSquare} size={12} tone="outline" />
+          }
+          hasChevron={false}
+          onPress={manageSubscription}
+        />
+      </RowGroup>
+    </>
+  );
+};

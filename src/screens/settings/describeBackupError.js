@@ -1,0 +1,27 @@
+import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
+import { formatCount } from '../../utils/formatting';
+
+/** ['tasks', 3, 'dueDate'] becomes "due date of task 4". */
+function describePath(path, t) {
+  const [collectionName, index, fieldName] = path;
+  if (typeof index !== 'number') {
+    return t(`backup.fields.${path[path.length - 1]}`);
+  }
+  const record = t(`backup.records.${collectionName}`, {
+    position: formatCount(index + 1),
+  });
+  return fieldName === undefined
+    ? t('backup.recordSubject', { record })
+    : t('backup.fieldSubject', {
+        field: t(`backup.fields.${fieldName}`),
+        record,
+      });
+}
+
+/** Words the failed result of a backup action for the user. */
+export function describeBackupError({ error, path = [] }, t) {
+  return t(`backup.errors.${error}`, {
+    subject: path.length > 0 ? describePath(path, t) : '',
+    megabytes: MAX_BACKUP_MEGABYTES,
+  });
+}
