@@ -15,7 +15,10 @@ async function runSession(app, minuteCount) {
 
 captureStates({
   focus: openFocus,
-  'focus-running': app => runSession(app, 8),
+  'focus-running': async app => {
+    await runSession(app, 8);
+    await app.getText(/^1[67]:/).waitFor();
+  },
   'focus-completed': app => runSession(app, 25),
   'focus-paused': async app => {
     await runSession(app, 8);
@@ -25,6 +28,7 @@ captureStates({
     await runSession(app, 25);
     await app.pressButton('Take a 5-min break');
     await app.advanceClock(1);
+    await app.getText(/^0[34]:/).waitFor();
   },
   'focus-custom-length': async app => {
     await openFocus(app);

@@ -3,11 +3,16 @@ const { expect, test } = require('./app');
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 
-const VIEWPORTS = {
-  phone: { width: 390, height: 844 },
-  small: { width: 320, height: 568 },
-  tablet: { width: 820, height: 1180 },
+const DEVICES = {
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
 };
+
+async function emulateDevice(page, devTools, { width, height, insets }) {
+  await page.setViewportSize({ width, height });
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
 
 /** Runs in the page. Keeps a toast or a loading state up for all its pictures. */
 function suspendLongTimers() {
@@ -30,7 +35,7 @@ async function findSeriousViolations(page) {
 
 /**
  * Declares a test for each state. It reaches the state once, then writes
- * `<viewport>-<theme>/<name>.png` for every viewport and theme, and runs the
+ * `<device>-<theme>/<name>.png` for every device and theme, and runs the
  * accessibility scan in both themes.
  * @param {Record<string, (app: object) => Promise<void>>} reachStateByName
  */
@@ -38,16 +43,18 @@ function captureStates(reachStateByName) {
   Object.entries(reachStateByName).forEach(([name, reachState]) => {
     test(name, async ({ app, page }) => {
       await page.addInitScript(suspendLongTimers);
+      const devTools = await page.context().newCDPSession(page);
+      await emulateDevice(page, devTools, DEVICES.phone);
       await reachState(app);
-      for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
-        await page.setViewportSize(viewport);
+      for (const [deviceName, device] of Object.entries(DEVICES)) {
+        await emulateDevice(page, devTools, device);
         for (const colorScheme of ['light', 'dark']) {
           await page.emulateMedia({ colorScheme });
           await app.waitForAnimations();
           await page.screenshot({
-            path: `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${name}.png`,
+            path: `${OUTPUT_DIRECTORY}/${deviceName}-${colorScheme}/${name}.png`,
           });
-          if (viewportName === 'phone') {
+          if (deviceName === 'phone') {
             expect.soft(await findSeriousViolations(page)).toEqual([]);
           }
         }

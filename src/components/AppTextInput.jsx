@@ -8,7 +8,12 @@ const styles = StyleSheet.create({
 });
 
 /** A bare text input in the theme's colours. */
-export const AppTextInput = ({ label, className = '', ...inputProps }) => {
+export const AppTextInput = ({
+  label,
+  className = '',
+  submitBehavior,
+  ...inputProps
+}) => {
   const { colors, scheme } = useTheme();
   return (
     <TextInput
@@ -19,6 +24,9 @@ export const AppTextInput = ({ label, className = '', ...inputProps }) => {
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      submitBehavior={submitBehavior}
+      // The older form of submitBehavior, and the only one that the preview reads.
+      blurOnSubmit={submitBehavior && submitBehavior === 'blurAndSubmit'}
       {...inputProps}
     />
   );

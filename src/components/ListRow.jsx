@@ -26,7 +26,7 @@ export const ListRow = ({
     {...touchableProps}
   >
     {icon && (
-      <View className="w-6 items-center">
+      <View className="w-[26px] items-center">
         <Icon icon={icon} tone={iconTone ?? tone ?? 'foreground-muted'} />
       </View>
     )}

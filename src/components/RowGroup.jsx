@@ -5,7 +5,7 @@ import { Divider } from './Divider';
 /** A card of rows with a divider between each two. */
 export const RowGroup = ({
   children,
-  dividerClassName = 'ml-[52px]',
+  dividerClassName = 'ml-[54px]',
   ...cardProps
 }) => (
   <Card {...cardProps}>

@@ -7,15 +7,26 @@ const styles = StyleSheet.create({
 });
 
 /** The base of every control: a button with pressed and disabled states. */
-export const Touchable = ({ role = 'button', disabled, style, ...props }) => {
+export const Touchable = ({
+  role = 'button',
+  disabled,
+  style,
+  onPress,
+  ...props
+}) => {
   const [isPressed, setIsPressed] = useState(false);
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={onPress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[style, isPressed && styles.pressed, disabled && styles.disabled]}
+      style={[
+        style,
+        isPressed && onPress && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...props}
     />
   );

@@ -8,7 +8,7 @@ import { ColorDot } from '../ColorDot';
 import { Icon } from '../Icon';
 import { StreakPill } from '../StreakPill';
 import { Touchable } from '../Touchable';
-import { describeTask } from './describeTask';
+import { describeTask, hasActiveReminder } from './describeTask';
 
 const Detail = ({ icon, color, text, tone = 'foreground-muted' }) => (
   <View className="max-w-full flex-row items-center gap-1">
@@ -38,9 +38,10 @@ export const TaskSummary = ({
   const { title, priority } = task;
   const label = [
     title,
-    ...details.map(detail => detail.spokenText ?? detail.text),
-    priority > 0 && t('priority.label', { level: t(`priority.${priority}`) }),
+    ...details.map(detail => detail.text),
     streak > 0 && t('task.streak', { count: streak }),
+    priority > 0 && t('priority.label', { level: t(`priority.${priority}`) }),
+    hasActiveReminder(task) && t('task.reminderOn'),
   ].filter(Boolean);
 
   return (

@@ -37,15 +37,12 @@ function describeDate(task, { showsDate, formatOptions, t }) {
     : null;
 }
 
-function describeTime({ dueTime, reminderOn, status }, { formatOptions, t }) {
-  const text = formatTime(dueTime, formatOptions);
-  return reminderOn && status === 'open'
-    ? { icon: faBell, text, spokenText: t('task.reminderAt', { time: text }) }
-    : { icon: faClock, text };
+export function hasActiveReminder({ dueTime, reminderOn, status }) {
+  return dueTime !== null && reminderOn && status === 'open';
 }
 
 /**
- * @returns {{text: string, icon?, color?, tone?, spokenText?: string}[]} the
+ * @returns {{text: string, icon?, color?, tone?}[]} the
  * details under the title of a task's row
  */
 export function describeTask(task, options) {
@@ -56,7 +53,10 @@ export function describeTask(task, options) {
       text: formatRepeat(task, formatOptions),
     },
     describeDate(task, options),
-    task.dueTime && describeTime(task, options),
+    task.dueTime && {
+      icon: hasActiveReminder(task) ? faBell : faClock,
+      text: formatTime(task.dueTime, formatOptions),
+    },
     category && { color: category.color, text: category.name },
     task.notes && { icon: faAlignLeft, text: t('task.note') },
   ].filter(Boolean);

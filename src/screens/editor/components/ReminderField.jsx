@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useAppState } from '../../../context/StoreContext';
 
-function getBlockerKey({ settings, notificationPermission }) {
+/** Why no reminder would arrive, as a text key, or null. */
+function getBlockerKey({ settings, notificationPermission }, draft) {
+  if (draft.dueTime === null) {
+    return 'editor.reminderNeedsTime';
+  }
+  if (!draft.reminderOn) {
+    return null;
+  }
   if (!settings.remindersOn) {
     return 'editor.remindersOff';
   }
@@ -14,15 +21,14 @@ function getBlockerKey({ settings, notificationPermission }) {
 
 export const ReminderField = ({ draft, onChange }) => {
   const { t } = useTranslation();
-  const blockerKey = useAppState(getBlockerKey);
+  const blockerKey = useAppState(state => getBlockerKey(state, draft));
   const hasTime = draft.dueTime !== null;
-  const isOn = hasTime && draft.reminderOn;
   return (
     <SwitchRow
       icon={faBell}
       label={t('editor.remindMe')}
-      caption={isOn && blockerKey ? t(blockerKey) : undefined}
-      isOn={isOn}
+      caption={blockerKey && t(blockerKey)}
+      isOn={hasTime && draft.reminderOn}
       disabled={!hasTime}
       onChange={reminderOn => onChange({ reminderOn })}
     />

@@ -1,5 +1,4 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
-import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { OptionRow } from '../../../components/overlays/OptionRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { CardSlice } from '../../../components/tasks/CardSlice';
+import { CheckCircle } from '../../../components/tasks/CheckCircle';
 import { TextField } from '../../../components/TextField';
 import { useAppState } from '../../../context/StoreContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
@@ -25,7 +25,8 @@ function describeOption(task, formatOptions) {
   }
   const caption =
     task.dueDate && formatRelativeDate(task.dueDate, formatOptions);
-  return { icon: faCircleCheck, label: task.title, caption };
+  const leading = <CheckCircle isChecked={false} priority={task.priority} />;
+  return { leading, label: task.title, caption };
 }
 
 /** Closes with the id of an open task, or null for none. */
@@ -66,6 +67,7 @@ export const TaskPickerSheet = ({ taskId, onClose }) => {
       <View className="pb-3">
         <TextField
           label={t('focus.searchTasks')}
+          placeholder={t('focus.searchPlaceholder')}
           value={query}
           autoCapitalize="none"
           returnKeyType="search"

@@ -12,21 +12,19 @@ export const FixedListTile = ({ listName, count }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, tone } = FIXED_LISTS[listName];
-  const title = t(`lists.${listName}`);
   return (
     <Touchable
-      aria-label={`${title}, ${count}`}
       className="grow basis-2/5"
       onPress={() => navigation.navigate('FixedList', { listName })}
     >
-      <Card className="grow gap-3.5 p-4">
+      <Card className="grow flex-col-reverse gap-3.5 p-4">
+        <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit>
+          {t(`lists.${listName}`)}
+        </AppText>
         <View className="flex-row flex-wrap items-center justify-between">
           <IconTile icon={icon} tone={tone} size={40} />
           <AppText variant="figure">{formatCount(count)}</AppText>
         </View>
-        <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit>
-          {title}
-        </AppText>
       </Card>
     </Touchable>
   );
