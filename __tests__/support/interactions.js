@@ -59,3 +59,9 @@ export function swipeRow(task, direction) {
     direction === 'right' ? 150 : -150,
   );
 }
+
+export function listRowTitles() {
+  return screen
+    .queryAllByRole('checkbox')
+    .map(row => row.props.accessibilityLabel);
+}

@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressElement,
+  submitEntry,
+  typeText,
+} from '../support/interactions';
+import { createCategory } from '../support/records';
+import { readStored, relaunchApp, renderApp } from '../support/renderApp';
+
+function getEntryInput() {
+  return screen.getByLabelText('New task');
+}
+
+describe('the preview', () => {
+  test.each([
+    ['report friday', 'Fri, Jan 15'],
+    ['report friday 3pm', '3:00 PM'],
+    ['report 8am', 'Tomorrow, 8:00 AM'],
+    ['report !med', 'Medium'],
+    ['report #WORK', 'Work'],
+    ['report #bills', 'bills · new'],
+    ['report every mon and thu', 'Mon, Thu'],
+  ])('"%s" shows the chip "%s"', async (text, label) => {
+    await renderApp({ data: { categories: [createCategory()] } });
+
+    typeText('New task', text);
+
+    expect(
+      screen.getByRole('button', { name: `Remove ${label}` }),
+    ).toBeOnTheScreen();
+  });
+
+  test("follows the device's date order and clock", async () => {
+    await renderApp({
+      prepareServices: ({ deviceLocale }) =>
+        deviceLocale.setPreferences({
+          dateOrder: 'DMY',
+          uses24HourClock: true,
+        }),
+    });
+
+    typeText('New task', 'flight 12/3 3pm');
+
+    expect(screen.getByText('Fri, 12 Mar')).toBeOnTheScreen();
+    expect(screen.getByText('15:00')).toBeOnTheScreen();
+  });
+
+  test('keeps a chip dismissed while typing goes on', async () => {
+    await renderApp();
+    typeText('New task', 'print friday');
+    await pressButton('Remove Fri, Jan 15');
+
+    typeText('New task', 'print friday menu');
+
+    expect(screen.queryByText('Fri, Jan 15')).toBeNull();
+  });
+
+  test('forgets a dismissed chip once the line is emptied', async () => {
+    await renderApp();
+    typeText('New task', 'print friday');
+    await pressButton('Remove Fri, Jan 15');
+
+    typeText('New task', '');
+    typeText('New task', 'call friday');
+
+    expect(screen.getByText('Fri, Jan 15')).toBeOnTheScreen();
+  });
+});
+
+describe('Return', () => {
+  test('empties the bar and keeps the keyboard', async () => {
+    await renderApp();
+
+    await submitEntry('water plants today');
+
+    expect(getEntryInput()).toHaveDisplayValue('');
+    expect(getEntryInput()).toHaveProp('submitBehavior', 'submit');
+  });
+
+  test('saves a task that survives a restart', async () => {
+    const services = await renderApp();
+    await submitEntry('water plants today');
+
+    await relaunchApp(services);
+
+    expect(
+      screen.getByRole('checkbox', { name: 'water plants' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('does nothing on blank input', async () => {
+    const services = await renderApp();
+
+    await submitEntry('   ');
+
+    expect(readStored(services, 'tasks')).toEqual([]);
+  });
+
+  test('keeps a title of over 200 characters in the bar, with a message', async () => {
+    const services = await renderApp();
+
+    await submitEntry('a'.repeat(201));
+
+    expect(
+      screen.getByText('A title can have 200 characters. This one has 201.'),
+    ).toBeOnTheScreen();
+    expect(getEntryInput()).toHaveDisplayValue('a'.repeat(201));
+    expect(readStored(services, 'tasks')).toEqual([]);
+  });
+
+  test('keeps the line in the bar when the write fails', async () => {
+    const services = await renderApp();
+    services.storage.failWrites();
+
+    await submitEntry('water plants today');
+
+    expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+    expect(getEntryInput()).toHaveDisplayValue('water plants today');
+  });
+});
+
+describe('the category prompt', () => {
+  test('leaves a declined tag in the title', async () => {
+    const services = await renderApp();
+    await submitEntry('pay rent #bills');
+
+    await pressButton('Keep in title');
+
+    expect(readStored(services, 'tasks')).toMatchObject([
+      { title: 'pay rent #bills', categoryId: null },
+    ]);
+  });
+
+  test('returns to the unsaved line when dismissed', async () => {
+    const services = await renderApp();
+    await submitEntry('pay rent #bills');
+
+    await pressElement(
+      screen.getByTestId('backdrop', { includeHiddenElements: true }),
+    );
+
+    expect(readStored(services, 'tasks')).toEqual([]);
+    expect(getEntryInput()).toHaveDisplayValue('pay rent #bills');
+  });
+});
+
+describe('a task that Today does not list', () => {
+  test.each([
+    ['report', 'Added to Inbox', 'Inbox'],
+    ['report friday', 'Added for Fri, Jan 15', 'Upcoming'],
+    ['report #work', 'Added to Work', 'Work'],
+    ['report every friday', 'Added to Habits', 'Habits'],
+  ])('"%s" says "%s", and View opens %s', async (text, message, listTitle) => {
+    await renderApp({ data: { categories: [createCategory()] } });
+    await submitEntry(text);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+
+    await pressButton('View');
+
+    expect(screen.getByRole('heading', { name: listTitle })).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'report' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,147 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Platform,
+  ScrollView,
+  StatusBar,
+} from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {
+  listRowTitles,
+  pressButton,
+  pressControl,
+  typeText,
+  waitForAnimations,
+} from '../support/interactions';
+import { createTask, TODAY } from '../support/records';
+import { readStored, renderApp } from '../support/renderApp';
+
+const data = { tasks: [createTask({ title: 'Report', dueDate: TODAY })] };
+
+async function emitSystemEvent(eventName, payload) {
+  act(() => DeviceEventEmitter.emit(eventName, payload));
+  await waitForAnimations();
+}
+
+describe('the keyboard', () => {
+  afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide')));
+
+  test('hides the tab bar', async () => {
+    await renderApp({ data });
+
+    await emitSystemEvent('keyboardDidShow', {
+      endCoordinates: { height: 300 },
+    });
+
+    expect(screen.queryByTestId('tab-Today')).toBeNull();
+  });
+
+  test('does not take the first tap on a chip or a row', async () => {
+    await renderApp({ data });
+
+    expect(
+      screen.UNSAFE_getByType(ScrollView).props.keyboardShouldPersistTaps,
+    ).toBe('handled');
+  });
+});
+
+describe('the dark theme', () => {
+  const darkData = { ...data, settings: { theme: 'dark' } };
+
+  test('has a light status bar', async () => {
+    await renderApp({ data: darkData });
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+      'light-content',
+    );
+  });
+
+  test('has a dark keyboard', async () => {
+    await renderApp({ data: darkData });
+
+    expect(screen.getByLabelText('New task')).toHaveProp(
+      'keyboardAppearance',
+      'dark',
+    );
+  });
+});
+
+describe('a screen reader', () => {
+  async function runRowAction(actionName) {
+    fireEvent(
+      screen.getByRole('button', { name: 'Report' }),
+      'accessibilityAction',
+      { nativeEvent: { actionName } },
+    );
+    await waitForAnimations();
+  }
+
+  test('can postpone a row without a swipe', async () => {
+    const services = await renderApp({ data });
+
+    await runRowAction('postpone');
+
+    expect(readStored(services, 'tasks')[0].dueDate).toBe('2027-01-12');
+  });
+
+  test('can delete a row without a swipe', async () => {
+    await renderApp({ data });
+
+    await runRowAction('delete');
+
+    expect(listRowTitles()).toEqual([]);
+  });
+
+  test('hears a toast', async () => {
+    await renderApp({ data });
+
+    await pressControl('checkbox', 'Report');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Task completed',
+    );
+  });
+});
+
+test('dragging a sheet down closes it', async () => {
+  await renderApp({ data });
+  await pressButton('Report');
+
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [
+    { state: State.ACTIVE },
+    { state: State.END, translationY: 200 },
+  ]);
+  await waitForAnimations();
+
+  expect(screen.queryByText('Edit task')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  describe('Android Back', () => {
+    test('closes only the top layer', async () => {
+      await renderApp({ data });
+      await pressButton('Report');
+      await pressButton(/^Category/);
+
+      await emitSystemEvent('hardwareBackPress');
+
+      expect(screen.queryByText('New category')).toBeNull();
+      expect(screen.getByText('Edit task')).toBeOnTheScreen();
+    });
+
+    test('asks before it drops unsaved changes', async () => {
+      await renderApp({ data });
+      await pressButton('Report');
+      typeText('Title', 'Annual report');
+
+      await emitSystemEvent('hardwareBackPress');
+
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+  });
+}
