@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../../utils/formatting';
+import { createDurationAxis } from '../charts/axes';
+import { BarChart } from '../charts/BarChart';
+import { ChangePill } from '../components/ChangePill';
+import { ChartCard } from '../components/ChartCard';
+import { DayDetailsButton } from '../components/DayDetailsButton';
+import { formatSpokenReading } from '../readings';
+import { FocusBreakdown } from './FocusBreakdown';
+import { useBucketChart } from './useBucketChart';
+
+function describeFocus(bucket, statistics, t) {
+  const { focusSeconds, sessionCount } = bucket ?? statistics;
+  const detail = bucket
+    ? t('focus.sessionCount', { count: sessionCount })
+    : t('stats.perDay', {
+        average: formatDuration(statistics.focusSecondsPerDay),
+      });
+  return {
+    figure: formatDuration(focusSeconds),
+    detail: sessionCount === 0 ? t('stats.focus.noSessions') : detail,
+  };
+}
+
+export const FocusCard = memo(period => {
+  const { t } = useTranslation();
+  const { statistics, categories } = period;
+  const { bucket, scope, date, chartProps } = useBucketChart(period);
+  const values = statistics.buckets.map(item => item.focusSeconds);
+  const hasSessions = statistics.sessionCount > 0;
+  const reading = {
+    title: t('stats.focus.title'),
+    scope,
+    ...describeFocus(bucket, statistics, t),
+  };
+  const accessory = bucket ? (
+    date && <DayDetailsButton date={date} tone="focus" />
+  ) : (
+    <ChangePill change={statistics.comparison.focusPercentage} tone="focus" />
+  );
+
+  return (
+    <ChartCard testID="focus-card" reading={reading} accessory={accessory}>
+      <BarChart
+        {...chartProps}
+        testID="focus-chart"
+        height={hasSessions ? 112 : 56}
+        axis={createDurationAxis(values)}
+        series={[{ tone: 'focus', values }]}
+        summary={t('stats.focus.summary', {
+          total: formatDuration(statistics.focusSeconds),
+        })}
+        valueText={formatSpokenReading(reading)}
+      />
+      {hasSessions && (
+        <FocusBreakdown statistics={statistics} categories={categories} />
+      )}
+    </ChartCard>
+  );
+});

@@ -1,0 +1,78 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText, MAX_FONT_SCALE } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { StreakPill } from '../../../components/StreakPill';
+import { Touchable } from '../../../components/Touchable';
+import { findById } from '../../../utils/collections';
+import { formatRate } from '../../../utils/statisticsFormatting';
+import { HabitStrip } from '../charts/HabitStrip';
+import { HabitLegend } from '../components/HabitLegend';
+import { TitledCard } from '../components/TitledCard';
+import { useCollapsedList } from '../components/useCollapsedList';
+
+const COLLAPSED_ROW_COUNT = 5;
+// Fits "100%", so that the strips of all rows line up.
+const RATE_WIDTH = 38;
+
+const HabitRow = ({ habit, streak }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const label = t('stats.habits.row', {
+    title: habit.title,
+    streak: streak.currentStreak,
+    completed: streak.completedCount,
+    planned: streak.plannedCount,
+  });
+  return (
+    <Touchable
+      aria-label={label}
+      className="gap-2 border-t border-border py-3"
+      onPress={() => navigation.navigate('HabitHistory', { taskId: habit.id })}
+    >
+      <View className="flex-row items-center gap-2.5">
+        <AppText variant="row" className="flex-1" numberOfLines={2}>
+          {habit.title}
+        </AppText>
+        <StreakPill streak={streak.currentStreak} />
+        <Icon icon={faChevronRight} size={12} tone="outline" />
+      </View>
+      <View className="flex-row items-center gap-2">
+        <HabitStrip cells={streak.strip} />
+        <AppText
+          variant="caption"
+          tone="foreground-muted"
+          className="text-right"
+          style={{ minWidth: RATE_WIDTH * fontScale }}
+        >
+          {formatRate(streak.completionRate)}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+export const HabitStreaksCard = memo(({ statistics, tasks }) => {
+  const { t } = useTranslation();
+  const { visibleItems, toggleButton } = useCollapsedList(
+    statistics.habitStreaks,
+    COLLAPSED_ROW_COUNT,
+  );
+  return (
+    <TitledCard testID="habits-card" title={t('stats.habits.title')}>
+      {visibleItems.map(streak => (
+        <HabitRow
+          key={streak.taskId}
+          habit={findById(tasks, streak.taskId)}
+          streak={streak}
+        />
+      ))}
+      <HabitLegend statuses={['done', 'missed', 'unscheduled']} />
+      {toggleButton}
+    </TitledCard>
+  );
+});

@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { formatCount, formatDuration } from '../../../utils/formatting';
+import { formatRate } from '../../../utils/statisticsFormatting';
+import { ChangePill } from '../components/ChangePill';
+import { FigureRow } from '../components/FigureRow';
+import {
+  formatDayCount,
+  formatDoneCount,
+  formatPlannedCount,
+} from '../readings';
+
+const NARROW_WINDOW_WIDTH = 360;
+const MAX_RING_FONT_SCALE = 1.1;
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
+const RateChange = ({ ratePoints, range, isBrief }) => {
+  const { t } = useTranslation();
+  const amount =
+    ratePoints === 0
+      ? t('stats.summary.same')
+      : t('stats.summary.points', { count: Math.abs(ratePoints) });
+  const label = t(`stats.summary.comparison.${isBrief ? 'brief' : range}`, {
+    amount,
+  });
+  return (
+    <View className="mt-2">
+      <ChangePill change={ratePoints} amount={amount} label={label} />
+    </View>
+  );
+};
+
+export const SummaryCard = memo(({ statistics, range }) => {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const isStacked = fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const { completionRate, completedCount, plannedCount } = statistics;
+  const { ratePoints } = statistics.comparison;
+  const rateText = formatRate(completionRate);
+  const figures = [
+    {
+      label: t('stats.summary.tasksDone'),
+      value: formatCount(statistics.taskCount),
+    },
+    {
+      label: t('stats.summary.focus'),
+      value: formatDuration(statistics.focusSeconds),
+    },
+    {
+      label: t('stats.summary.topStreak'),
+      value: formatDayCount(statistics.topStreak, t),
+    },
+  ];
+
+  return (
+    <Card testID="summary-card" className="gap-3.5 p-4">
+      <View className={`gap-4 ${isStacked ? '' : 'flex-row items-center'}`}>
+        <ProgressRing
+          progress={(completionRate ?? 0) / 100}
+          size={isNarrow ? 92 : 104}
+          strokeWidth={isNarrow ? 10 : 12}
+          trackTone="card-muted"
+          label={`${t('stats.summary.rate')}, ${completionRate === null ? t('stats.nothingPlanned') : rateText}`}
+        >
+          <AppText variant="figure" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
+            {rateText}
+          </AppText>
+        </ProgressRing>
+        <View className={isStacked ? '' : 'flex-1'}>
+          <AppText variant="caption" tone="foreground-muted">
+            {t('stats.summary.rate')}
+          </AppText>
+          <View
+            accessible
+            className="flex-row flex-wrap items-baseline gap-x-1.5"
+          >
+            <AppText variant="figure">
+              {formatDoneCount(completedCount, t)}
+            </AppText>
+            <AppText variant="caption" tone="foreground-muted">
+              {formatPlannedCount(plannedCount, t)}
+            </AppText>
+          </View>
+          {ratePoints !== null && (
+            <RateChange
+              ratePoints={ratePoints}
+              range={range}
+              isBrief={isNarrow}
+            />
+          )}
+        </View>
+      </View>
+      <Divider />
+      <FigureRow figures={figures} />
+    </Card>
+  );
+});

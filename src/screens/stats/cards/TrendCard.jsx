@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRate } from '../../../utils/statisticsFormatting';
+import { RATE_AXIS } from '../charts/axes';
+import { Legend } from '../charts/Legend';
+import { LineChart } from '../charts/LineChart';
+import { ChartCard } from '../components/ChartCard';
+import { DayDetailsButton } from '../components/DayDetailsButton';
+import { formatSpokenReading } from '../readings';
+import { useBucketChart } from './useBucketChart';
+
+function compareRates({ completionRate }, previous, t) {
+  const figure = formatRate(completionRate);
+  if (completionRate === null) {
+    return { figure, detail: t('stats.nothingPlanned') };
+  }
+  if (previous.completionRate === null) {
+    return { figure };
+  }
+  const rate = formatRate(previous.completionRate);
+  return { figure, detail: t('stats.trend.was', { rate }) };
+}
+
+function listRates({ buckets }) {
+  return buckets.map(bucket => bucket.completionRate);
+}
+
+export const TrendCard = memo(period => {
+  const { t } = useTranslation();
+  const { statistics, range } = period;
+  const { previous } = statistics;
+  const { bucket, scope, date, chartProps } = useBucketChart(period);
+  const periodRates = compareRates(statistics, previous, t);
+  const reading = bucket
+    ? {
+        title: t('stats.trend.selectedTitle'),
+        scope,
+        ...compareRates(bucket, previous.buckets[chartProps.selectedIndex], t),
+      }
+    : { title: t('stats.trend.title'), ...periodRates };
+  const legendItems = [
+    {
+      swatch: 'line',
+      label: t('stats.trend.current', { range: t(`stats.ranges.${range}`) }),
+    },
+    { swatch: 'thinLine', label: t('stats.trend.previous') },
+  ];
+
+  return (
+    <ChartCard
+      testID="trend-card"
+      reading={reading}
+      accessory={date && <DayDetailsButton date={date} />}
+    >
+      <LineChart
+        {...chartProps}
+        testID="trend-chart"
+        height={96}
+        axis={RATE_AXIS}
+        values={listRates(statistics)}
+        previousValues={listRates(previous)}
+        summary={t('stats.trend.summary', {
+          reading: formatSpokenReading(periodRates),
+        })}
+        valueText={formatSpokenReading(reading)}
+      />
+      {previous.completionRate !== null && <Legend items={legendItems} />}
+    </ChartCard>
+  );
+});

@@ -1,0 +1,127 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { DURATIONS_MS } from '../../../constants/tokens';
+import { useTheme } from '../../../context/ThemeContext';
+import { sumBy } from '../../../domain/statistics/arithmetic';
+import { AxisLabel } from './AxisLabel';
+import { createBarPath } from './paths';
+import { Plot } from './Plot';
+
+const BAR_SHARE = 0.62;
+const MAX_BAR_WIDTH = 36;
+const BAR_RADIUS = 7;
+const MIN_BAR_HEIGHT = 4;
+const ZERO_BAR_HEIGHT = 2;
+const BREAK_OFFSET = 16;
+
+const styles = StyleSheet.create({
+  bars: { position: 'absolute', transformOrigin: 'bottom' },
+});
+
+function useGrowthStyle() {
+  const growth = useSharedValue(0);
+  useEffect(() => {
+    growth.value = withTiming(1, { duration: DURATIONS_MS.chart });
+  }, [growth]);
+  return useAnimatedStyle(() => ({ transform: [{ scaleY: growth.value }] }));
+}
+
+const Bars = ({ series, axis, geometry }) => {
+  const { colors } = useTheme();
+  const growthStyle = useGrowthStyle();
+  const { width, bandWidth, top, baseline, getX, getY } = geometry;
+  const barWidth = Math.min(MAX_BAR_WIDTH, bandWidth * BAR_SHARE);
+  const sumLayers = (layers, index) =>
+    sumBy(layers, ({ values }) => values[index]);
+  const totals = series[0].values.map((_, index) => sumLayers(series, index));
+  const outlierIndex = totals.findIndex(total => total > axis.maximum);
+
+  function drawBar(index, offset, height, radius) {
+    const x = getX(index) - barWidth / 2;
+    const y = baseline - offset - height;
+    return createBarPath({ x, y, width: barWidth, height }, radius);
+  }
+
+  function drawSegment(layerIndex, value, index) {
+    if (value === 0) {
+      return '';
+    }
+    const total = totals[index];
+    const barHeight = baseline - getY(Math.min(total, axis.maximum));
+    const unitHeight = Math.max(MIN_BAR_HEIGHT, barHeight) / total;
+    const valueBelow = sumLayers(series.slice(0, layerIndex), index);
+    const radius = valueBelow + value === total ? BAR_RADIUS : 0;
+    return drawBar(index, valueBelow * unitHeight, value * unitHeight, radius);
+  }
+
+  const zeroPath = totals
+    .map((total, index) =>
+      total === 0 ? drawBar(index, 0, ZERO_BAR_HEIGHT, BAR_RADIUS) : '',
+    )
+    .join('');
+
+  return (
+    <>
+      <Animated.View style={[styles.bars, growthStyle]}>
+        <Svg width={width} height={baseline}>
+          <Path d={zeroPath} fill={colors.border} />
+          {series.map(({ tone, values }, layerIndex) => (
+            <Path
+              key={tone}
+              d={values
+                .map((value, index) => drawSegment(layerIndex, value, index))
+                .join('')}
+              fill={colors[tone]}
+            />
+          ))}
+          {outlierIndex >= 0 && (
+            <Path
+              d={`M${getX(outlierIndex) - barWidth / 2 - 1} ${top + BREAK_OFFSET}l${barWidth + 2} ${-barWidth / 4}`}
+              stroke={colors.card}
+              strokeWidth={3}
+            />
+          )}
+        </Svg>
+      </Animated.View>
+      {outlierIndex >= 0 && (
+        <AxisLabel
+          isEmphasized
+          text={axis.formatValue(totals[outlierIndex])}
+          x={getX(outlierIndex)}
+          y={0}
+        />
+      )}
+    </>
+  );
+};
+
+/**
+ * A bar above the axis maximum is drawn broken, with its value on top.
+ * @param {{tone: string, values: number[]}[]} series stacked from the bottom
+ */
+export const BarChart = ({ series, ...plotProps }) => (
+  <Plot
+    {...plotProps}
+    renderMarks={geometry => (
+      <Bars series={series} axis={plotProps.axis} geometry={geometry} />
+    )}
+  />
+);
+
+/** Two series for `values`, so that the bar at `peakIndex` stands out. */
+export function createPeakSeries(values, peakIndex) {
+  const filterValues = isPeak =>
+    values.map((value, index) =>
+      (index === peakIndex) === isPeak ? value : 0,
+    );
+  return [
+    { tone: 'primary-soft', values: filterValues(false) },
+    { tone: 'primary', values: filterValues(true) },
+  ];
+}

@@ -1,0 +1,98 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../../../context/ThemeContext';
+import { AxisLabel, useAxisFont } from './AxisLabel';
+import { ChartSurface } from './ChartSurface';
+import { layoutLabels } from './layoutLabels';
+import { findBandIndex } from './scale';
+import { useChartWidth } from './useChartWidth';
+
+const LABEL_GAP = 5;
+const MIN_TICK_LENGTH = 3;
+const BAND_OVERHANG = 8;
+
+/**
+ * The axes, selection band and touch surface of a bar or line chart.
+ * @param {Axis} axis axes.js
+ * @param {(?string)[][]} labelSets layoutLabels.js
+ * @param {(geometry: Object) => React.ReactNode} renderMarks
+ */
+export const Plot = ({ height, axis, labelSets, renderMarks, ...surface }) => {
+  const { colors } = useTheme();
+  const { width, onLayout } = useChartWidth();
+  const { characterWidth, lineHeight } = useAxisFont();
+  const { selectedIndex } = surface;
+  const bandCount = labelSets[0].length;
+  const { ticks } = axis;
+  const tickTexts = ticks.map(axis.formatValue);
+  const tickLength = Math.max(
+    MIN_TICK_LENGTH,
+    ...tickTexts.map(text => text.length),
+  );
+  const plotWidth = width - tickLength * characterWidth - 2 * LABEL_GAP;
+  const bandWidth = plotWidth / bandCount;
+  const top = lineHeight + LABEL_GAP;
+  const baseline = top + height;
+  const bottom = baseline + lineHeight + 2 * LABEL_GAP;
+  const getX = index => (index + 0.5) * bandWidth;
+  const getY = value => baseline - (height * value) / axis.maximum;
+  const labels = layoutLabels(labelSets, { bandWidth, width, characterWidth });
+  const hasLabelPerBand = labels.length === bandCount;
+
+  return (
+    <ChartSurface
+      {...surface}
+      itemCount={bandCount}
+      findIndex={({ x }) => findBandIndex(x, bandWidth, bandCount)}
+      style={{ height: bottom }}
+      onLayout={onLayout}
+    >
+      {selectedIndex !== null && (
+        <View
+          className={`absolute rounded-[10px] ${hasLabelPerBand ? 'bg-card-muted' : 'bg-border'}`}
+          style={{
+            left: selectedIndex * bandWidth,
+            width: bandWidth,
+            top: top - BAND_OVERHANG,
+            height: (hasLabelPerBand ? bottom : baseline) - top + BAND_OVERHANG,
+          }}
+        />
+      )}
+      <View className="absolute">
+        <Svg width={plotWidth} height={baseline + 1}>
+          <Path
+            d={ticks
+              .slice(1)
+              .map(tick => `M0 ${getY(tick)}H${plotWidth}`)
+              .join('')}
+            stroke={colors.border}
+            strokeDasharray={[2, 4]}
+          />
+          <Path
+            d={`M0 ${baseline + 0.5}H${plotWidth}`}
+            stroke={colors.border}
+          />
+        </Svg>
+      </View>
+      {renderMarks({ width, bandWidth, top, baseline, getX, getY })}
+      {ticks.map((tick, index) => (
+        <AxisLabel
+          key={index}
+          text={tickTexts[index]}
+          align="right"
+          x={width}
+          y={getY(tick) - lineHeight / 2}
+        />
+      ))}
+      {labels.map(({ index, text, center }) => (
+        <AxisLabel
+          key={index}
+          text={text}
+          x={center}
+          y={baseline + LABEL_GAP}
+          isEmphasized={index === selectedIndex}
+        />
+      ))}
+    </ChartSurface>
+  );
+};

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { formatWeekday } from '../../../utils/formatting';
+import { formatRate } from '../../../utils/statisticsFormatting';
+import { RATE_AXIS } from '../charts/axes';
+import { BarChart, createPeakSeries } from '../charts/BarChart';
+import { listWeekdayLabelSets } from '../charts/labelSets';
+import { ChartCard } from '../components/ChartCard';
+import { describeProgress, formatSpokenReading } from '../readings';
+import { useSelection } from '../useSelection';
+
+function describeWeekdays({ bestWeekday, completionRate }, selectedRow, t) {
+  if (selectedRow) {
+    const weekday = formatWeekday(selectedRow.weekday, 'long');
+    return {
+      scope: t('stats.hours.weekdays', { weekday }),
+      ...describeProgress(selectedRow, t),
+    };
+  }
+  return bestWeekday === null
+    ? { figure: formatRate(completionRate), detail: t('habitHistory.overall') }
+    : {
+        figure: formatWeekday(bestWeekday, 'long'),
+        detail: t('habitHistory.mostReliable'),
+      };
+}
+
+function formatSpokenRate({ weekday, completionRate }, t) {
+  const rate =
+    completionRate === null
+      ? t('habitHistory.notScheduled')
+      : formatRate(completionRate);
+  return `${formatWeekday(weekday, 'long')} ${rate}`;
+}
+
+export const WeekdayCard = ({ taskId, history }) => {
+  const { t } = useTranslation();
+  const { weekdayRates, bestWeekday } = history;
+  const selection = useSelection(taskId);
+  const weekdays = weekdayRates.map(row => row.weekday);
+  const reading = {
+    title: t('habitHistory.byWeekday'),
+    ...describeWeekdays(history, weekdayRates[selection.selectedIndex], t),
+  };
+  return (
+    <ChartCard testID="weekday-card" reading={reading}>
+      <BarChart
+        {...selection}
+        testID="weekday-chart"
+        height={72}
+        axis={RATE_AXIS}
+        labelSets={listWeekdayLabelSets(weekdays)}
+        series={createPeakSeries(
+          weekdayRates.map(row => row.completionRate ?? 0),
+          weekdays.indexOf(bestWeekday),
+        )}
+        summary={t('habitHistory.weekdaySummary', {
+          rates: weekdayRates.map(row => formatSpokenRate(row, t)).join(', '),
+        })}
+        valueText={formatSpokenReading(reading)}
+      />
+    </ChartCard>
+  );
+};

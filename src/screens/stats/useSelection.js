@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+/**
+ * The selected item of one chart, as the props that the charts take. It returns
+ * to `initialIndex` when `scopeKey` changes, such as on another page.
+ */
+export function useSelection(scopeKey, initialIndex = null) {
+  const [selection, setSelection] = useState(null);
+  const selectedIndex =
+    selection?.scopeKey === scopeKey ? selection.index : initialIndex;
+  return {
+    selectedIndex,
+    onSelect: index => {
+      if (index !== selectedIndex) {
+        setSelection({ scopeKey, index });
+      }
+    },
+  };
+}
