@@ -52,6 +52,23 @@ test('starts a habit on its earliest check when that is earlier', () => {
   ]);
 });
 
+test('does not delay the start to a later first check', () => {
+  expect(
+    listScheduledDays(createHabit({ dueDate: '2027-01-09' }), ['2027-01-10']),
+  ).toEqual([9, 10]);
+});
+
+test('starts the current rule at a check on the day after a past rule', () => {
+  const habit = createHabit({
+    dueDate: '2027-02-01',
+    pastSchedules: [PAST_DAILY],
+  });
+
+  expect(listScheduledDays(habit, ['2027-01-07'])).toEqual([
+    4, 5, 6, 7, 8, 9, 10,
+  ]);
+});
+
 test('applies a past rule to its own days and the current rule after them', () => {
   const habit = createHabit({
     repeatRule: 'weekly',

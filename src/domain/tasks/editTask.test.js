@@ -61,6 +61,12 @@ describe('a task that becomes a habit', () => {
     ).toBe(expected);
   });
 
+  test('has no past schedule', () => {
+    expect(applyEdit(createTask(), { repeatRule: 'daily' })).not.toHaveProperty(
+      'pastSchedules',
+    );
+  });
+
   test('is open again', () => {
     expect(applyEdit(createDoneTask(), { repeatRule: 'daily' })).toMatchObject({
       status: 'open',

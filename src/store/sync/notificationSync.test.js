@@ -132,6 +132,17 @@ describe('permission', () => {
     },
   );
 
+  test('is not requested on a change of theme', async () => {
+    const { actions, notifier } = await launchWith({
+      tasks: [task],
+      permission: 'undetermined',
+    });
+    actions.updateSettings({ theme: 'dark' });
+    await flushPromises();
+
+    expect(notifier.getPermissionRequestCount()).toBe(0);
+  });
+
   test('is requested when reminders are turned on', async () => {
     const { actions, notifier } = await launchWith({
       tasks: [task],
