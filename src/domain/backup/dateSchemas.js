@@ -10,8 +10,9 @@ const DATE_SOURCE = '\\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])';
 const TIME_SOURCE = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 const DATE_PATTERN = new RegExp(`^${DATE_SOURCE}$`);
 const TIME_PATTERN = new RegExp(`^${TIME_SOURCE}$`);
+const OFFSET_SOURCE = 'Z|[+-](?:[01]\\d|2[0-3]):?[0-5]\\d';
 const TIMESTAMP_PATTERN = new RegExp(
-  `^${DATE_SOURCE}T${TIME_SOURCE}:[0-5]\\d(?:\\.\\d{1,9})?(?:Z|[+-]${TIME_SOURCE})$`,
+  `^${DATE_SOURCE}[T ]${TIME_SOURCE}:[0-5]\\d(?:\\.\\d{1,9})?(?:${OFFSET_SOURCE})$`,
 );
 
 const SHORTEST_MONTH_DAY_COUNT = 28;
@@ -40,10 +41,7 @@ function formatOffset(offsetMinutes) {
 }
 
 /** Gives a `Z` timestamp the device's offset. moment is too slow per record. */
-function toOffsetTimestamp(timestamp) {
-  if (!timestamp.endsWith('Z')) {
-    return timestamp;
-  }
+function applyDeviceOffset(timestamp) {
   const instant = new Date(`${timestamp.slice(0, 19)}Z`);
   const offsetMinutes = -Math.round(instant.getTimezoneOffset());
   const wallClock = new Date(
@@ -51,6 +49,17 @@ function toOffsetTimestamp(timestamp) {
   ).toISOString();
   const fraction = timestamp.slice(19, -1).replace(/^\.0+$/, '');
   return `${wallClock.slice(0, 19)}${fraction}${formatOffset(offsetMinutes)}`;
+}
+
+/** Readers expect the `T`, and an offset as ±HH:mm. */
+function normalizeTimestamp(text) {
+  const timestamp = text.replace(' ', 'T');
+  if (timestamp.endsWith('Z')) {
+    return applyDeviceOffset(timestamp);
+  }
+  return timestamp[timestamp.length - 3] === ':'
+    ? timestamp
+    : `${timestamp.slice(0, -2)}:${timestamp.slice(-2)}`;
 }
 
 const supportedYear = v.check(
@@ -78,6 +87,6 @@ export const timestampSchema = v.pipe(
     text => TIMESTAMP_PATTERN.test(text) && isRealDate(text),
     'expected a real ISO timestamp with a UTC offset',
   ),
-  v.transform(toOffsetTimestamp),
+  v.transform(normalizeTimestamp),
   supportedYear,
 );

@@ -52,6 +52,15 @@ test.each([
   expect(tasks[0].completedAt).toBe(createTimestamp(Date.parse(timestamp)));
 });
 
+test.each(['2027-01-11 10:15:00+05:30', '2027-01-11T10:15:00+0530'])(
+  'writes %s in the stored form',
+  timestamp => {
+    const { exportedAt } = parseEdited(['exportedAt', timestamp]);
+
+    expect(exportedAt).toBe('2027-01-11T10:15:00+05:30');
+  },
+);
+
 test('writes an eastern offset with its minutes, and keeps the milliseconds', () => {
   const spy = jest
     .spyOn(Date.prototype, 'getTimezoneOffset')
