@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useRestorePurchases } from '../../components/hooks/useRestorePurchases';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -13,11 +13,19 @@ import { SubscribedSection } from './components/SubscribedSection';
 import { useClosePaywall } from './useClosePaywall';
 import { useOffer } from './useOffer';
 
+// A shorter window drops the logo, to keep the price and the terms in view.
+const MIN_REGULAR_HEIGHT = 740;
+const PHONE_HEIGHT = 844;
+
 /** `route.params.feature` is the locked feature that opened it, if any. */
 export const PaywallScreen = ({ route }) => {
   const { t } = useTranslation();
   const feature = route.params?.feature;
   const isPremium = useAppState(state => state.isPremium);
+  const { height } = useWindowDimensions();
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  // Centring instead would move the page whenever the offer's state changes.
+  const paddingTop = Math.max(0, (height - PHONE_HEIGHT) / 2);
   const offer = useOffer();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const closePaywall = useClosePaywall(isPremium && feature !== undefined);
@@ -39,9 +47,12 @@ export const PaywallScreen = ({ route }) => {
 
   return (
     <ScrollScreen header={header}>
-      <View className="gap-3">
-        <Headline reason={isPremium ? 'subscribed' : (feature ?? 'general')} />
-        <BenefitList />
+      <View className="gap-3" style={{ paddingTop }}>
+        <Headline
+          reason={isPremium ? 'subscribed' : (feature ?? 'general')}
+          isCompact={isCompact}
+        />
+        <BenefitList isCompact={isCompact} />
         {isPremium ? (
           <SubscribedSection onClose={closePaywall} />
         ) : (

@@ -15,13 +15,13 @@ const BENEFITS = [
   { feature: 'backup', icon: faBoxArchive, tone: 'danger' },
 ];
 
-export const BenefitList = () => {
+export const BenefitList = ({ isCompact }) => {
   const { t } = useTranslation();
   return (
-    <Card className="gap-3 p-4">
+    <Card className={isCompact ? 'gap-1.5 px-4 py-3' : 'gap-3 p-4'}>
       {BENEFITS.map(({ feature, icon, tone }) => (
         <View key={feature} className="flex-row items-center gap-3">
-          <IconTile icon={icon} tone={tone} />
+          <IconTile icon={icon} tone={tone} size={isCompact ? 28 : 36} />
           <AppText variant="row" className="flex-1">
             {t(`paywall.benefits.${feature}`)}
           </AppText>

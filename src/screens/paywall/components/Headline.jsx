@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import {
   FREE_CATEGORY_LIMIT,
@@ -7,16 +7,12 @@ import {
 } from '../../../constants/limits';
 import { Logo } from './Logo';
 
-// In a shorter window, the logo would push the prices off the screen.
-const MIN_HEIGHT_FOR_LOGO = 700;
-
 /** `reason` is a Feature, 'general' or 'subscribed'. */
-export const Headline = ({ reason }) => {
+export const Headline = ({ reason, isCompact }) => {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   return (
     <View className="items-center gap-3 pb-1">
-      {height >= MIN_HEIGHT_FOR_LOGO && <Logo size={72} />}
+      {!isCompact && <Logo size={72} />}
       <View className="gap-1">
         <AppText role="heading" variant="title" className="text-center">
           {t('paywall.title')}

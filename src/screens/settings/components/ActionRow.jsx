@@ -8,8 +8,7 @@ export const ActionRow = ({ isBusy, ...rowProps }) => {
   const busyProps = isBusy && {
     accessory: <ActivityIndicator aria-hidden color={colors.primary} />,
     hasChevron: false,
-    disabled: false,
-    onPress: undefined,
+    disabled: true,
   };
   return <ListRow aria-busy={isBusy} {...rowProps} {...busyProps} />;
 };

@@ -20,7 +20,10 @@ const Banner = ({ icon, textKey, onPress }) => {
           {t(`${textKey}.title`)}
         </AppText>
         <AppText>{t(`${textKey}.message`)}</AppText>
-        <Touchable className="min-h-touch justify-center" onPress={onPress}>
+        <Touchable
+          className="min-h-touch justify-center py-2"
+          onPress={onPress}
+        >
           <AppText variant="section" tone="streak">
             {t(`${textKey}.action`)}
           </AppText>
