@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressControl,
+  submitEntry,
+  typeText,
+} from '../support/interactions';
+import { createCategory, createHabit } from '../support/records';
+import {
+  advanceTime,
+  readStored,
+  renderApp,
+  returnToForeground,
+} from '../support/renderApp';
+
+const DATA_OVER_LIMITS = {
+  tasks: ['Read', 'Run', 'Stretch', 'Write'].map(title =>
+    createHabit({ title }),
+  ),
+  categories: ['A', 'B', 'C', 'D', 'E', 'Sixth'].map(name =>
+    createCategory({ name }),
+  ),
+};
+
+async function renderAfterLapse() {
+  const services = await renderApp({ data: DATA_OVER_LIMITS, isPremium: true });
+  services.billing.setMode('expired');
+  await returnToForeground();
+  return services;
+}
+
+test('a lapse deletes nothing, and locks new habits', async () => {
+  const services = await renderAfterLapse();
+
+  await submitEntry('meditate every day');
+
+  expect(screen.getByText('Sorrel Premium')).toBeOnTheScreen();
+  expect(readStored(services, 'tasks')).toEqual(DATA_OVER_LIMITS.tasks);
+  expect(readStored(services, 'categories')).toHaveLength(6);
+});
+
+test('a habit over the limit can still be checked and edited', async () => {
+  const services = await renderAfterLapse();
+
+  await pressControl('checkbox', 'Write');
+  await pressButton(/^Write/);
+  typeText('Title', 'Write a page');
+  await pressControl('radio', 'Weekdays');
+  await pressButton('Save');
+
+  expect(readStored(services, 'habitChecks')).toHaveLength(1);
+  expect(readStored(services, 'tasks')[3]).toMatchObject({
+    title: 'Write a page',
+    repeatRule: 'weekdays',
+  });
+});
+
+test('a category over the limit still takes tasks', async () => {
+  const services = await renderAfterLapse();
+
+  await submitEntry('buy seeds #sixth');
+
+  expect(readStored(services, 'tasks')[4].categoryId).toBe(
+    DATA_OVER_LIMITS.categories[5].id,
+  );
+});
+
+test('Premium lasts offline until its expiry, and then backups lock', async () => {
+  await renderApp({
+    data: { settings: { premiumExpiresAt: '2027-01-11T10:16:00' } },
+    isPremium: true,
+    prepareServices: ({ billing }) => billing.setMode('offline'),
+  });
+  await pressButton('Settings');
+  expect(screen.getByText('Yearly Premium')).toBeOnTheScreen();
+
+  await advanceTime(60000);
+  expect(screen.getByText('Free')).toBeOnTheScreen();
+  await pressButton(/^Export backup/);
+
+  expect(screen.getByText('Sorrel Premium')).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+const fs = require('node:fs');
+const { expect, test } = require('../support/app');
+
+async function exportBackup(app) {
+  const download = app.page.waitForEvent('download');
+  await app.pressButton('Export backup');
+  return fs.readFileSync(await (await download).path(), 'utf8');
+}
+
+async function chooseFile(app, text) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('Import backup');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
+
+function parseContent(text) {
+  return { ...JSON.parse(text), exportedAt: null };
+}
+
+test('export, erase and import restore every record', async ({ app }) => {
+  await app.openScenario('sample');
+  await app.pressButton('Settings');
+  const text = await exportBackup(app);
+
+  await app.pressButton('Erase all data');
+  await app.getControl('textbox', 'Type ERASE to confirm').fill('ERASE');
+  await app.pressButton('Erase everything');
+  await expect(
+    app.getText('Nothing planned. Type a task above.'),
+  ).toBeVisible();
+
+  await app.pressButton('Settings');
+  await chooseFile(app, text);
+  await app.pressButton('Replace my data');
+  await expect(app.getText('Backup imported')).toBeVisible();
+
+  expect(parseContent(await exportBackup(app))).toEqual(parseContent(text));
+  await app.pressButton('Back');
+  await expect(app.getControl('checkbox', 'Call dentist')).toBeVisible();
+});
+
+test('a truncated backup is refused and changes nothing', async ({ app }) => {
+  await app.openScenario('sample');
+  await app.pressButton('Settings');
+  const text = await exportBackup(app);
+
+  await chooseFile(app, text.slice(0, text.length / 2));
+  await expect(app.getText(/damaged, cut short/)).toBeVisible();
+  await app.pressButton('OK');
+
+  expect(parseContent(await exportBackup(app))).toEqual(parseContent(text));
+});
