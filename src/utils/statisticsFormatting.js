@@ -3,6 +3,8 @@ import { i18n } from '../localization/i18n';
 import { padTwoDigits } from './dates';
 import { formatCount, formatDate, formatRelativeDate } from './formatting';
 
+const TRAILING_YEAR = /,? \d{4}$/;
+
 /** @param {?number} rate 0 to 100; null when nothing is planned */
 export function formatRate(rate) {
   return rate === null ? '—' : `${rate}%`;
@@ -48,11 +50,11 @@ export function formatPeriod({ startDate, endDate }, range, formatOptions) {
     : `${start} – ${end.replace(`${formatMonth(endDate, 'short')} `, '')}`;
 }
 
-/** The bucket's day, or its month in the '12m' range. */
+/** The bucket's day without its year, or its month in the '12m' range. */
 export function formatBucket({ startDate }, range, formatOptions) {
   return range === '12m'
     ? formatMonth(startDate, 'long')
-    : formatRelativeDate(startDate, formatOptions);
+    : formatRelativeDate(startDate, formatOptions).replace(TRAILING_YEAR, '');
 }
 
 function splitHour(hour) {

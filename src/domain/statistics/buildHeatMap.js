@@ -7,7 +7,6 @@ import { sumFocusSeconds } from './summarizeDays';
  * @property {string} date
  * @property {number} weekday 0 is Sunday
  * @property {number} completedCount
- * @property {number} plannedCount
  * @property {number} focusSeconds
  * @property {number} level 0 to 4 by completions; 1 for a day with focus only
  */
@@ -29,7 +28,6 @@ export function buildHeatMap(days, weekStart) {
       date: day.date,
       weekday: day.weekday,
       completedCount,
-      plannedCount: day.plannedCount,
       focusSeconds: sumFocusSeconds(day.sessions),
       level: Math.max(minimumLevel, getLevel(completedCount)),
     };

@@ -18,7 +18,6 @@ import { listDays, splitIntoWeeks } from './periods';
  * @property {number} currentStreak
  * @property {number} bestStreak
  * @property {number} checkCount
- * @property {number} plannedCount scheduled days from the start up to today
  * @property {?number} completionRate 0 to 100; null before the first scheduled day
  * @property {(HabitTotals & {weekday: number})[]} weekdayRates seven, from `weekStart`
  * @property {?number} bestWeekday null unless one weekday has the highest rate
@@ -94,7 +93,6 @@ export function computeHabitHistory(habit, habitChecks, options) {
     currentStreak: computeCurrentStreak(habit, checkedDates, today),
     bestStreak: computeBestStreak(habit, checkedDates, today),
     checkCount: totals.completedCount,
-    plannedCount: totals.plannedCount,
     completionRate: totals.completionRate,
     weekdayRates,
     bestWeekday: findBestWeekday(weekdayRates),

@@ -13,7 +13,6 @@ import { comparePeriods, summarizePeriod } from './summarizeDays';
 /**
  * Totals and DailyAverages (summarizeDays.js), HourTotals (hourTotals.js), and:
  * @typedef {Object} Statistics
- * @property {string} today
  * @property {boolean} hasActivity false selects the empty state; ignores the period
  * @property {boolean} hasEarlierPage
  * @property {Totals[]} buckets oldest first: days, or months for '12m'
@@ -65,7 +64,6 @@ export function computeStatistics(data, { range, pageIndex, now, weekStart }) {
   const habitStreaks = computeHabitStreaks(data, bucketDays, today);
 
   const figures = {
-    today,
     hasActivity: hasAnyActivity(data),
     hasEarlierPage: firstRecordDate < startDate,
     ...current,

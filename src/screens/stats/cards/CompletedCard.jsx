@@ -6,6 +6,7 @@ import { formatAverage } from '../../../utils/statisticsFormatting';
 import { createCountAxis } from '../charts/axes';
 import { BarChart } from '../charts/BarChart';
 import { Legend } from '../charts/Legend';
+import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChangePill } from '../components/ChangePill';
 import { ChartCard } from '../components/ChartCard';
 import { DayDetailsButton } from '../components/DayDetailsButton';
@@ -47,7 +48,7 @@ export const CompletedCard = memo(period => {
       <BarChart
         {...chartProps}
         testID="completed-chart"
-        height={112}
+        height={completedCount > 0 ? PLOT_HEIGHTS.tall : PLOT_HEIGHTS.empty}
         axis={createCountAxis(buckets.map(item => item.completedCount))}
         series={[
           { tone: 'primary', values: buckets.map(item => item.taskCount) },

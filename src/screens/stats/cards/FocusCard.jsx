@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../utils/formatting';
 import { createDurationAxis } from '../charts/axes';
 import { BarChart } from '../charts/BarChart';
+import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChangePill } from '../components/ChangePill';
 import { ChartCard } from '../components/ChartCard';
 import { DayDetailsButton } from '../components/DayDetailsButton';
@@ -45,7 +46,7 @@ export const FocusCard = memo(period => {
       <BarChart
         {...chartProps}
         testID="focus-chart"
-        height={hasSessions ? 112 : 56}
+        height={hasSessions ? PLOT_HEIGHTS.tall : PLOT_HEIGHTS.empty}
         axis={createDurationAxis(values)}
         series={[{ tone: 'focus', values }]}
         summary={t('stats.focus.summary', {

@@ -22,15 +22,12 @@ const HabitRow = ({ habit, streak }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const label = t('stats.habits.row', {
-    title: habit.title,
-    streak: streak.currentStreak,
+  const stripSummary = t('stats.habits.summary', {
     completed: streak.completedCount,
     planned: streak.plannedCount,
   });
   return (
     <Touchable
-      aria-label={label}
       className="gap-2 border-t border-border py-3"
       onPress={() => navigation.navigate('HabitHistory', { taskId: habit.id })}
     >
@@ -38,11 +35,16 @@ const HabitRow = ({ habit, streak }) => {
         <AppText variant="row" className="flex-1" numberOfLines={2}>
           {habit.title}
         </AppText>
-        <StreakPill streak={streak.currentStreak} />
+        <View
+          role="img"
+          aria-label={t('task.streak', { count: streak.currentStreak })}
+        >
+          <StreakPill streak={streak.currentStreak} />
+        </View>
         <Icon icon={faChevronRight} size={12} tone="outline" />
       </View>
       <View className="flex-row items-center gap-2">
-        <HabitStrip cells={streak.strip} />
+        <HabitStrip cells={streak.strip} summary={stripSummary} />
         <AppText
           variant="caption"
           tone="foreground-muted"

@@ -8,9 +8,12 @@ import { createCountAxis } from '../charts/axes';
 import { BarChart, createPeakSeries } from '../charts/BarChart';
 import { HeatGrid } from '../charts/HeatGrid';
 import { listHourLabelSets } from '../charts/labelSets';
+import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
 import { formatDoneCount, formatSpokenReading } from '../readings';
 import { useSelection } from '../useSelection';
+
+const GRID_ROW_HEIGHT = 19;
 
 function useHourChart({ statistics, periodKey }) {
   const { t } = useTranslation();
@@ -44,7 +47,7 @@ export const HourBarsCard = memo(period => {
     <ChartCard testID="hours-card" reading={reading}>
       <BarChart
         {...chartProps}
-        height={72}
+        height={PLOT_HEIGHTS.short}
         axis={createCountAxis(hourCounts)}
         series={createPeakSeries(hourCounts, busiestHour)}
         valueText={formatSpokenReading(reading)}
@@ -90,7 +93,7 @@ export const HourGridCard = memo(period => {
         <HeatGrid
           {...chartProps}
           cells={cells}
-          rowHeight={19}
+          rowHeight={GRID_ROW_HEIGHT}
           rowLabels={weekdayHours.map(row =>
             formatWeekday(row.weekday, 'short'),
           )}

@@ -21,13 +21,11 @@ const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 const RateChange = ({ ratePoints, range, isBrief }) => {
   const { t } = useTranslation();
-  const amount =
+  const amount = t('stats.summary.points', { count: Math.abs(ratePoints) });
+  const label =
     ratePoints === 0
-      ? t('stats.summary.same')
-      : t('stats.summary.points', { count: Math.abs(ratePoints) });
-  const label = t(`stats.summary.comparison.${isBrief ? 'brief' : range}`, {
-    amount,
-  });
+      ? t('stats.summary.noChange')
+      : t(`stats.summary.comparison.${isBrief ? 'brief' : range}`, { amount });
   return (
     <View className="mt-2">
       <ChangePill change={ratePoints} amount={amount} label={label} />

@@ -4,6 +4,7 @@ import { formatRate } from '../../../utils/statisticsFormatting';
 import { RATE_AXIS } from '../charts/axes';
 import { Legend } from '../charts/Legend';
 import { LineChart } from '../charts/LineChart';
+import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
 import { DayDetailsButton } from '../components/DayDetailsButton';
 import { formatSpokenReading } from '../readings';
@@ -15,7 +16,7 @@ function compareRates({ completionRate }, previous, t) {
     return { figure, detail: t('stats.nothingPlanned') };
   }
   if (previous.completionRate === null) {
-    return { figure };
+    return { figure, detail: t('stats.trend.noComparison') };
   }
   const rate = formatRate(previous.completionRate);
   return { figure, detail: t('stats.trend.was', { rate }) };
@@ -55,7 +56,7 @@ export const TrendCard = memo(period => {
       <LineChart
         {...chartProps}
         testID="trend-chart"
-        height={96}
+        height={PLOT_HEIGHTS.tall}
         axis={RATE_AXIS}
         values={listRates(statistics)}
         previousValues={listRates(previous)}

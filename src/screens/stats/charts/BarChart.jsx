@@ -37,32 +37,41 @@ const Bars = ({ series, axis, geometry }) => {
   const growthStyle = useGrowthStyle();
   const { width, bandWidth, top, baseline, getX, getY } = geometry;
   const barWidth = Math.min(MAX_BAR_WIDTH, bandWidth * BAR_SHARE);
-  const sumLayers = (layers, index) =>
-    sumBy(layers, ({ values }) => values[index]);
+  const sumLayers = (items, index) =>
+    sumBy(items, ({ values }) => values[index]);
   const totals = series[0].values.map((_, index) => sumLayers(series, index));
   const outlierIndex = totals.findIndex(total => total > axis.maximum);
 
-  function drawBar(index, offset, height, radius) {
+  function drawBar(index, height, radius) {
     const x = getX(index) - barWidth / 2;
-    const y = baseline - offset - height;
-    return createBarPath({ x, y, width: barWidth, height }, radius);
+    const box = { x, y: baseline - height, width: barWidth, height };
+    return createBarPath(box, radius);
   }
 
-  function drawSegment(layerIndex, value, index) {
-    if (value === 0) {
+  // A layer reaches down to the baseline, behind the layers below it. One that
+  // ends near the top is rounded just enough to stay inside the bar's corners.
+  function drawLayer(layerIndex, index) {
+    if (series[layerIndex].values[index] === 0) {
       return '';
     }
     const total = totals[index];
-    const barHeight = baseline - getY(Math.min(total, axis.maximum));
-    const unitHeight = Math.max(MIN_BAR_HEIGHT, barHeight) / total;
-    const valueBelow = sumLayers(series.slice(0, layerIndex), index);
-    const radius = valueBelow + value === total ? BAR_RADIUS : 0;
-    return drawBar(index, valueBelow * unitHeight, value * unitHeight, radius);
+    const barHeight = Math.max(
+      MIN_BAR_HEIGHT,
+      baseline - getY(Math.min(total, axis.maximum)),
+    );
+    const share = sumLayers(series.slice(0, layerIndex + 1), index) / total;
+    const barRadius = Math.min(BAR_RADIUS, barWidth / 2);
+    const radius = Math.max(0, barRadius - barHeight * (1 - share));
+    return drawBar(index, barHeight * share, radius);
   }
 
+  const layers = series.map(({ tone }, layerIndex) => ({
+    tone,
+    path: totals.map((_, index) => drawLayer(layerIndex, index)).join(''),
+  }));
   const zeroPath = totals
     .map((total, index) =>
-      total === 0 ? drawBar(index, 0, ZERO_BAR_HEIGHT, BAR_RADIUS) : '',
+      total === 0 ? drawBar(index, ZERO_BAR_HEIGHT, BAR_RADIUS) : '',
     )
     .join('');
 
@@ -71,14 +80,8 @@ const Bars = ({ series, axis, geometry }) => {
       <Animated.View style={[styles.bars, growthStyle]}>
         <Svg width={width} height={baseline}>
           <Path d={zeroPath} fill={colors.border} />
-          {series.map(({ tone, values }, layerIndex) => (
-            <Path
-              key={tone}
-              d={values
-                .map((value, index) => drawSegment(layerIndex, value, index))
-                .join('')}
-              fill={colors[tone]}
-            />
+          {layers.reverse().map(({ tone, path }) => (
+            <Path key={tone} d={path} fill={colors[tone]} />
           ))}
           {outlierIndex >= 0 && (
             <Path

@@ -15,7 +15,7 @@ const MIN_DASHED_WIDTH = 14;
  * One cell per bucket. A partial month is filled to its completion rate.
  * @param {{status: HabitStatus, completionRate: ?number}[]} cells
  */
-export const HabitStrip = ({ cells }) => {
+export const HabitStrip = ({ cells, summary }) => {
   const { colors } = useTheme();
   const { width, onLayout } = useChartWidth();
   const gap = Math.min(MAX_GAP, (width / cells.length) * GAP_SHARE);
@@ -41,7 +41,13 @@ export const HabitStrip = ({ cells }) => {
   }
 
   return (
-    <View className="flex-1" style={{ height: HEIGHT }} onLayout={onLayout}>
+    <View
+      role="img"
+      aria-label={summary}
+      className="flex-1 overflow-hidden"
+      style={{ height: HEIGHT }}
+      onLayout={onLayout}
+    >
       <View className="absolute">
         <Svg width={width} height={HEIGHT}>
           <Path d={drawCells(['missed', 'partial'])} fill={colors.border} />

@@ -7,12 +7,31 @@ import { layoutLabels } from './layoutLabels';
 import { findBandIndex } from './scale';
 import { useChartWidth } from './useChartWidth';
 
+export const PLOT_HEIGHTS = { tall: 108, short: 72, empty: 56 };
+
 const LABEL_GAP = 5;
 const MIN_TICK_LENGTH = 3;
-const BAND_OVERHANG = 8;
+const MARK_OVERHANG = 6;
+const RULE_WIDTH = 1.5;
+
+// In a dense chart a band would look like one more bar, so a rule replaces it.
+const SelectionMark = ({ isBand, x, bandWidth, top, baseline, bottom }) => {
+  const width = isBand ? bandWidth : RULE_WIDTH;
+  return (
+    <View
+      className={`absolute rounded-[10px] ${isBand ? 'bg-card-muted' : 'bg-outline'}`}
+      style={{
+        left: x - width / 2,
+        width,
+        top: top - MARK_OVERHANG,
+        height: (isBand ? bottom : baseline) - top + MARK_OVERHANG,
+      }}
+    />
+  );
+};
 
 /**
- * The axes, selection band and touch surface of a bar or line chart.
+ * The axes, selection mark and touch surface of a bar or line chart.
  * @param {Axis} axis axes.js
  * @param {(?string)[][]} labelSets layoutLabels.js
  * @param {(geometry: Object) => React.ReactNode} renderMarks
@@ -37,7 +56,6 @@ export const Plot = ({ height, axis, labelSets, renderMarks, ...surface }) => {
   const getX = index => (index + 0.5) * bandWidth;
   const getY = value => baseline - (height * value) / axis.maximum;
   const labels = layoutLabels(labelSets, { bandWidth, width, characterWidth });
-  const hasLabelPerBand = labels.length === bandCount;
 
   return (
     <ChartSurface
@@ -48,14 +66,13 @@ export const Plot = ({ height, axis, labelSets, renderMarks, ...surface }) => {
       onLayout={onLayout}
     >
       {selectedIndex !== null && (
-        <View
-          className={`absolute rounded-[10px] ${hasLabelPerBand ? 'bg-card-muted' : 'bg-border'}`}
-          style={{
-            left: selectedIndex * bandWidth,
-            width: bandWidth,
-            top: top - BAND_OVERHANG,
-            height: (hasLabelPerBand ? bottom : baseline) - top + BAND_OVERHANG,
-          }}
+        <SelectionMark
+          isBand={labels.length === bandCount}
+          x={getX(selectedIndex)}
+          bandWidth={bandWidth}
+          top={top}
+          baseline={baseline}
+          bottom={bottom}
         />
       )}
       <View className="absolute">

@@ -14,7 +14,7 @@ import { HabitLegend } from '../components/HabitLegend';
 import { Pager } from '../components/Pager';
 
 const PLAIN_DAY = {
-  className: '',
+  className: 'bg-card',
   tone: 'foreground-muted',
   variant: 'caption',
 };
@@ -38,7 +38,7 @@ const DayCircle = ({ day: { date, status }, formatOptions }) => {
       accessible
       role="img"
       aria-label={`${formatDate(date, 'long', formatOptions)}, ${t(`stats.habits.statuses.${status}`)}`}
-      className={`aspect-square w-[88%] max-w-10 items-center justify-center rounded-full ${className}`}
+      className={`aspect-square w-[88%] max-h-10 max-w-10 items-center justify-center rounded-full ${className}`}
     >
       <AppText
         variant={variant}

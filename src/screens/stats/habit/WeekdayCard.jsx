@@ -4,6 +4,7 @@ import { formatRate } from '../../../utils/statisticsFormatting';
 import { RATE_AXIS } from '../charts/axes';
 import { BarChart, createPeakSeries } from '../charts/BarChart';
 import { listWeekdayLabelSets } from '../charts/labelSets';
+import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
 import { describeProgress, formatSpokenReading } from '../readings';
 import { useSelection } from '../useSelection';
@@ -46,7 +47,7 @@ export const WeekdayCard = ({ taskId, history }) => {
       <BarChart
         {...selection}
         testID="weekday-chart"
-        height={72}
+        height={PLOT_HEIGHTS.short}
         axis={RATE_AXIS}
         labelSets={listWeekdayLabelSets(weekdays)}
         series={createPeakSeries(

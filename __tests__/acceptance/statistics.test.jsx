@@ -1,0 +1,40 @@
+import { openTab, pressControl } from '../support/interactions';
+import {
+  createCheck,
+  createDoneTask,
+  createHabit,
+  createTask,
+  TODAY,
+} from '../support/records';
+import { renderApp } from '../support/renderApp';
+import { getCard, openStats, readHeading } from '../support/statistics';
+
+test('4. a streak of 3 becomes 4 when the habit is checked today', async () => {
+  const habit = createHabit({ title: 'Stretch' });
+  const habitChecks = ['2027-01-08', '2027-01-09', '2027-01-10'].map(date =>
+    createCheck(habit, date),
+  );
+  await renderApp({ data: { tasks: [habit], habitChecks } });
+
+  await openStats();
+  expect(getCard('summary').getByText('3 days')).toBeOnTheScreen();
+  expect(getCard('habits').getByText('3')).toBeOnTheScreen();
+
+  await openTab('Today');
+  await pressControl('checkbox', /Stretch/);
+  await openTab('Stats');
+  expect(getCard('summary').getByText('4 days')).toBeOnTheScreen();
+  expect(getCard('habits').getByText('4')).toBeOnTheScreen();
+});
+
+test('7. three of four tasks due today show a 75% completion rate', async () => {
+  const doneTasks = [1, 2, 3].map(() => createDoneTask({ dueDate: TODAY }));
+  await renderApp({
+    data: { tasks: [...doneTasks, createTask({ dueDate: TODAY })] },
+  });
+
+  await openStats();
+
+  expect(readHeading('completed')).toBe('Completed · Today 3 of 4 75%');
+  expect(getCard('summary').getByText('75%')).toBeOnTheScreen();
+});
