@@ -3,8 +3,15 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+import { MAX_YEAR, MIN_YEAR } from '../constants/limits';
 
 const CENTERED_STYLE = { alignSelf: 'center' };
+
+// Keeps a date importable. Android's dialog is limited to 1900-2100 by default.
+const DATE_BOUNDS = {
+  minimumDate: new Date(MIN_YEAR, 0, 1),
+  maximumDate: new Date(MAX_YEAR, 11, 31),
+};
 
 /** iOS takes the week start and the 12/24-hour format from the system only. */
 const InlinePicker = ({ mode, value, colorScheme, accentColor, onChange }) => {
@@ -22,6 +29,7 @@ const InlinePicker = ({ mode, value, colorScheme, accentColor, onChange }) => {
       themeVariant={colorScheme}
       accentColor={accentColor}
       style={CENTERED_STYLE}
+      {...(mode === 'date' && DATE_BOUNDS)}
       onValueChange={(_event, date) => onChange(date)}
     />
   );

@@ -1,6 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { useHasLargeText } from './hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -20,39 +21,42 @@ export const ListRow = ({
   hasChevron = true,
   className = '',
   ...touchableProps
-}) => (
-  <Touchable
-    className={`min-h-row flex-row items-center gap-3 px-4 py-2 ${className}`}
-    {...touchableProps}
-  >
-    {icon && (
-      <View className="w-[26px] items-center">
-        <Icon icon={icon} tone={iconTone ?? tone ?? 'foreground-muted'} />
-      </View>
-    )}
-    {leading}
-    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-      <View className="max-w-full">
-        <AppText variant="row" tone={tone} numberOfLines={2}>
-          {label}
-        </AppText>
-        {caption && (
-          <AppText variant="caption" tone="foreground-muted">
-            {caption}
+}) => {
+  const hasLargeText = useHasLargeText();
+  return (
+    <Touchable
+      className={`min-h-row flex-row items-center gap-3 px-4 py-2 ${className}`}
+      {...touchableProps}
+    >
+      {icon && !hasLargeText && (
+        <View className="w-[26px] items-center">
+          <Icon icon={icon} tone={iconTone ?? tone ?? 'foreground-muted'} />
+        </View>
+      )}
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="max-w-full">
+          <AppText variant="row" tone={tone} numberOfLines={2}>
+            {label}
+          </AppText>
+          {caption && (
+            <AppText variant="caption" tone="foreground-muted">
+              {caption}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText
+            tone="foreground-muted"
+            className="max-w-full"
+            numberOfLines={1}
+          >
+            {value}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText
-          tone="foreground-muted"
-          className="max-w-full"
-          numberOfLines={1}
-        >
-          {value}
-        </AppText>
-      )}
-    </View>
-    {accessory}
-    {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
-  </Touchable>
-);
+      {accessory}
+      {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
+    </Touchable>
+  );
+};

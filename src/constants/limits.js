@@ -16,3 +16,8 @@ export const MAX_BACKUP_MEGABYTES = 50;
 
 export const TOAST_DURATION_MS = 5000;
 export const BILLING_TIMEOUT_MS = 15000;
+
+// Streaks and histories visit every day since a habit's start, and adding a day
+// to a date must keep its year at four digits.
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 9998;

@@ -1,10 +1,6 @@
 import * as v from 'valibot';
+import { MAX_YEAR, MIN_YEAR } from '../../constants/limits';
 import { padTwoDigits } from '../../utils/dates';
-
-// Streaks and histories visit every day since a habit's start, and adding a day
-// to a date must keep its year at four digits.
-const MIN_YEAR = 1900;
-const MAX_YEAR = 9998;
 
 const DATE_SOURCE = '\\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])';
 const TIME_SOURCE = '(?:[01]\\d|2[0-3]):[0-5]\\d';

@@ -77,13 +77,19 @@ export function createPremiumActions({
     );
   }
 
-  /** Resolves to `{ active }`. An answer after the timeout is still applied. */
+  /**
+   * Resolves to `{ active }`. Only the status check before it has a timeout,
+   * since a restore can wait for the user's store password.
+   */
   function restorePurchases() {
-    const restoration = billing.restore().then(status => ({
-      active: status.active,
-      ...applyPremiumStatus(status),
-    }));
-    return catchUnavailable(rejectAfterTimeout(restoration));
+    return catchUnavailable(
+      rejectAfterTimeout(billing.getStatus())
+        .then(() => billing.restore())
+        .then(status => ({
+          active: status.active,
+          ...applyPremiumStatus(status),
+        })),
+    );
   }
 
   return {

@@ -90,6 +90,17 @@ test.each(['loadPlans', 'restorePurchases'])(
   },
 );
 
+test('a restore waits for a password prompt beyond the timeout', async () => {
+  const { actions, services } = openStoreWith();
+  services.billing.restore = () =>
+    new Promise(resolve => setTimeout(resolve, 60000, PREMIUM_STATUS));
+
+  const result = actions.restorePurchases();
+  await advanceSeconds(60);
+
+  expect(await result).toEqual({ active: true });
+});
+
 test('a slow status check does not undo a later status', async () => {
   const { actions, getState } = openStoreInMode('slow');
   actions.refreshPremium();

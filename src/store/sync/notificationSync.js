@@ -38,18 +38,29 @@ export function createNotificationSync(store, { notifier, clock }) {
       : permission;
   }
 
-  // The timer completes at the instant of its alert, which must still sound.
-  function isDueTimerAlert(id) {
+  /**
+   * True when the time of `id` has come, but the system has not delivered it:
+   * an inexact alarm is late, and the timer completes at the instant of its alert.
+   */
+  function isAwaitingDelivery(id) {
     const notification = scheduledById.get(id);
-    const isTimer = ['focus', 'break'].includes(notification?.kind);
-    return isTimer && notification.at <= clock.getNow().getTime();
+    if (!notification || notification.at > clock.getNow().getTime()) {
+      return false;
+    }
+    return (
+      ['focus', 'break'].includes(notification.kind) ||
+      deriveNotifications(store.getState(), new Date(notification.at - 1)).some(
+        expected =>
+          expected.id === id && isSameNotification(expected, notification),
+      )
+    );
   }
 
   async function reconcilePending(notifications) {
     const pendingIds = new Set(await notifier.getPendingIds());
     const expectedIds = new Set(notifications.map(({ id }) => id));
     for (const id of pendingIds) {
-      if (!expectedIds.has(id) && !isDueTimerAlert(id)) {
+      if (!expectedIds.has(id) && !isAwaitingDelivery(id)) {
         await notifier.cancel(id);
         scheduledById.delete(id);
       }

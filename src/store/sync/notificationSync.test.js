@@ -104,6 +104,35 @@ describe('reminders', () => {
   });
 });
 
+describe('a reminder that the system is late with', () => {
+  async function launchWithLateReminder() {
+    const app = await launchWith({ tasks: [task] });
+    const pendingIds = await app.notifier.getPendingIds();
+    app.notifier.getPendingIds = async () => pendingIds;
+    jest.spyOn(app.notifier, 'cancel');
+    jest.setSystemTime(new Date(`${TODAY}T15:05:00`));
+    return app;
+  }
+
+  test('survives an unrelated change', async () => {
+    const { actions, notifier } = await launchWithLateReminder();
+
+    actions.addTask(createEntry());
+    await flushPromises();
+
+    expect(notifier.cancel).not.toHaveBeenCalled();
+  });
+
+  test('is cancelled when its task is completed', async () => {
+    const { actions, notifier } = await launchWithLateReminder();
+
+    actions.toggleTask(task.id);
+    await flushPromises();
+
+    expect(notifier.cancel).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('permission', () => {
   test('is not requested at launch, even with a reminder due', async () => {
     const { notifier } = await launchWith({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { LegalSheet } from '../../../components/legal/LegalSheet';
+import { LegalSheet } from '../../../components/LegalSheet';
 import { Touchable } from '../../../components/Touchable';
 import { usePresentOverlay } from '../../../context/OverlayContext';
 

@@ -2,7 +2,7 @@ import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { LegalSheet } from '../../../components/legal/LegalSheet';
+import { LegalSheet } from '../../../components/LegalSheet';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';

@@ -2,8 +2,8 @@ import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faUpload } from '@fortawesome/free-solid-svg-icons/faUpload';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { RowGroup } from '../../../components/RowGroup';
@@ -14,17 +14,14 @@ import { useBackupCommands } from '../useBackupCommands';
 import { useEraseCommand } from '../useEraseCommand';
 import { ActionRow } from './ActionRow';
 
-// With larger text, a pill beside the label leaves no room for its words.
-const MAX_PILL_FONT_SCALE = 1.3;
-
 function useLockProps() {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const isAllowed = useAppState(state => isFeatureAllowed('backup', state));
   if (isAllowed) {
     return {};
   }
-  return fontScale > MAX_PILL_FONT_SCALE
+  return hasLargeText
     ? { caption: t('premium.name') }
     : { accessory: <Pill label={t('premium.name')} tone="streak" /> };
 }

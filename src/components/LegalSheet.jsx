@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
-import { Sheet } from '../overlays/Sheet';
-import { RowGroup } from '../RowGroup';
+import { AppText } from './AppText';
+import { Sheet } from './overlays/Sheet';
+import { RowGroup } from './RowGroup';
 
 /** `page` is 'privacy' or 'terms'. */
 export const LegalSheet = ({ page, onClose }) => {
