@@ -55,7 +55,9 @@ function createAppDriver(page) {
 
 /** Adds the `app` fixture, which starts on a fixed Monday and fails on a console error. */
 const test = playwright.test.extend({
-  app: async ({ page }, runTest) => {
+  // Playwright's clock also replaces requestAnimationFrame, which timings need.
+  hasFixedTime: [true, { option: true }],
+  app: async ({ page, hasFixedTime }, runTest) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {
@@ -63,7 +65,9 @@ const test = playwright.test.extend({
         errors.push(message.text());
       }
     });
-    await page.clock.setSystemTime(START_TIME);
+    if (hasFixedTime) {
+      await page.clock.setSystemTime(START_TIME);
+    }
     await runTest({ ...createAppDriver(page), errors });
     playwright.expect(errors).toEqual([]);
   },
