@@ -20,7 +20,11 @@ export const EmptyState = ({
       >
         <Icon icon={icon} size={40} tone={tone} />
       </View>
-      <AppText role="heading" variant="heading" className="mt-4 text-center">
+      <AppText
+        role="heading"
+        variant="heading"
+        className="mt-4 max-w-[310px] text-center"
+      >
         {title}
       </AppText>
       <AppText tone="foreground-muted" className="mt-1.5 text-center">

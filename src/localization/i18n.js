@@ -1,13 +1,12 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import en from './en.json';
-import stats from './stats.en.json';
 
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: { ...en, ...stats } } },
+  resources: { en: { translation: en } },
   initAsync: false,
   // React Native renders text as text, so HTML escaping would corrupt titles.
   interpolation: { escapeValue: false },
