@@ -2,11 +2,13 @@ const { test } = require('../support/app');
 
 const SCENARIO_NAMES = ['baseline', 'tenfold'];
 const RUN_COUNT = 5;
+// Only the label of a row lists details after a comma.
+const ROW_LABEL = /, /;
 
 /** [label, role, name, whether Back follows], in the order of one tour. */
 const STEPS = [
-  ['Tick a habit', 'checkbox', /^Stretch/],
-  ['Open the editor', 'button', /^Stretch/],
+  ['Tick the first row', 'checkbox', /./],
+  ['Open the editor', 'button', ROW_LABEL],
   ['Close the editor', 'button', 'Close'],
   ['Lists', 'tab', 'Lists'],
   ['Inbox', 'button', /^Inbox/, true],
@@ -14,7 +16,7 @@ const STEPS = [
   ['Completed', 'button', /^Completed/, true],
   ['A category', 'button', /^Work/, true],
   ['Habits', 'button', /^Habits/],
-  ['One habit', 'button', /^Stretch/, true],
+  ['One habit', 'button', ROW_LABEL, true],
   ['Focus', 'tab', 'Focus'],
   ['Task picker', 'button', 'Link a task'],
   ['Close the picker', 'button', 'Close'],

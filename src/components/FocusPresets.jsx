@@ -11,7 +11,7 @@ const PresetChip = ({ label, isSelected, ...touchableProps }) => {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      className={`min-h-touch min-w-touch grow items-center justify-center rounded-full px-2.5 ${isSelected ? 'bg-focus' : 'bg-card'}`}
+      className={`min-h-touch min-w-touch grow items-center justify-center rounded-full px-2 ${isSelected ? 'bg-focus' : 'bg-card'}`}
       style={shadows.card}
       {...touchableProps}
     >
@@ -32,7 +32,7 @@ export const FocusPresets = ({ minutes, onChange, onCustomPress }) => {
     <View
       role="radiogroup"
       aria-label={t('focus.length')}
-      className="flex-row flex-wrap gap-2"
+      className="flex-row flex-wrap gap-1.5"
     >
       {FOCUS_PRESET_MINUTES.map(preset => (
         <PresetChip

@@ -1,12 +1,16 @@
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
+import { useHasLargeText } from './hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** @param {{value, label: string, icon?, accessibilityLabel?: string}[]} options */
 export const SegmentedControl = ({ label, options, value, onChange }) => {
   const { shadows } = useTheme();
+  // A minimum width evens out the segments, and a longer label still fits.
+  const rowWidthClass = options.length > 3 ? 'min-w-[22%]' : 'min-w-[31%]';
+  const widthClass = useHasLargeText() ? 'min-w-[50%]' : rowWidthClass;
   return (
     <View
       role="radiogroup"
@@ -24,7 +28,7 @@ export const SegmentedControl = ({ label, options, value, onChange }) => {
             aria-checked={isSelected}
             aria-label={option.accessibilityLabel}
             hitSlop={{ top: 4, bottom: 4 }}
-            className={`min-h-10 grow flex-row items-center justify-center gap-1.5 rounded-tile px-2 ${isSelected ? 'bg-primary' : 'bg-card'}`}
+            className={`min-h-10 grow ${widthClass} flex-row items-center justify-center gap-1.5 rounded-tile px-2 ${isSelected ? 'bg-primary' : 'bg-card'}`}
             onPress={() => onChange(option.value)}
           >
             {option.icon && <Icon icon={option.icon} size={11} tone={tone} />}

@@ -8,7 +8,7 @@ import { ListRow } from './ListRow';
 
 const THUMB_TRAVEL = 18;
 
-const SwitchTrack = ({ isOn }) => {
+const SwitchTrack = ({ isOn, disabled }) => {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -20,7 +20,7 @@ const SwitchTrack = ({ isOn }) => {
   }));
   return (
     <View
-      className={`w-12 rounded-full p-[3px] ${isOn ? 'bg-primary' : 'bg-outline'}`}
+      className={`w-12 rounded-full p-[3px] ${isOn ? 'bg-primary' : 'bg-outline'} ${disabled ? 'opacity-40' : ''}`}
     >
       <Animated.View style={thumbStyle}>
         <View className="h-6 w-6 rounded-full bg-thumb" />
@@ -29,14 +29,15 @@ const SwitchTrack = ({ isOn }) => {
   );
 };
 
-/** A row that is one switch as a whole. */
-export const SwitchRow = ({ isOn, onChange, ...rowProps }) => (
+/** A row that is one switch as a whole. Disabled, its text stays readable. */
+export const SwitchRow = ({ isOn, disabled, onChange, ...rowProps }) => (
   <ListRow
     role="switch"
     aria-checked={isOn}
-    accessory={<SwitchTrack isOn={isOn} />}
+    aria-disabled={disabled}
+    accessory={<SwitchTrack isOn={isOn} disabled={disabled} />}
     hasChevron={false}
-    onPress={() => onChange(!isOn)}
+    onPress={disabled ? undefined : () => onChange(!isOn)}
     {...rowProps}
   />
 );

@@ -41,10 +41,11 @@ export const OverlayProvider = ({ children }) => {
           closeOverlay(key);
           resolve(result);
         };
+        const content = <Component {...props} onClose={onClose} />;
         Keyboard.dismiss();
         setOverlays(current => [
           ...current,
-          { key, Component, props: { ...props, onClose }, isClosing: false },
+          { key, content, isClosing: false },
         ]);
       }),
     [closeOverlay],

@@ -16,15 +16,13 @@ export const OverlayHost = ({ children }) => {
       >
         {children}
       </View>
-      {overlays.map(({ key, Component, props, isClosing }) => (
+      {overlays.map(({ key, content, isClosing }) => (
         <WindowLayer key={key} isModal={!isClosing}>
           <GestureHandlerRootView
             aria-hidden={key !== topOverlay?.key}
             style={StyleSheet.absoluteFill}
           >
-            <IsClosingContext value={isClosing}>
-              <Component {...props} />
-            </IsClosingContext>
+            <IsClosingContext value={isClosing}>{content}</IsClosingContext>
           </GestureHandlerRootView>
         </WindowLayer>
       ))}

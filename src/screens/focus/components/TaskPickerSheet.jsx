@@ -79,6 +79,7 @@ export const TaskPickerSheet = ({ taskId, onClose }) => {
         data={options}
         keyExtractor={item => String(item.id)}
         renderItem={renderOption}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         ListFooterComponent={

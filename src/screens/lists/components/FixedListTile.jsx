@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount } from '../../../utils/formatting';
@@ -11,16 +12,15 @@ import { FIXED_LISTS } from '../fixedLists';
 export const FixedListTile = ({ listName, count }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { icon, tone } = FIXED_LISTS[listName];
   return (
     <Touchable
-      className="grow basis-2/5"
+      className={hasLargeText ? 'w-full' : 'grow basis-2/5'}
       onPress={() => navigation.navigate('FixedList', { listName })}
     >
       <Card className="grow flex-col-reverse gap-3.5 p-4">
-        <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit>
-          {t(`lists.${listName}`)}
-        </AppText>
+        <AppText variant="button">{t(`lists.${listName}`)}</AppText>
         <View className="flex-row flex-wrap items-center justify-between">
           <IconTile icon={icon} tone={tone} size={40} />
           <AppText variant="figure">{formatCount(count)}</AppText>
