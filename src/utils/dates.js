@@ -4,8 +4,15 @@ import moment from 'moment';
 // ISO string with a UTC offset, an `instant` is a Date, and a `dayNumber`
 // counts calendar days since 1970-01-01.
 
+export const MILLISECONDS_PER_MINUTE = 60000;
+export const MILLISECONDS_PER_DAY = 86400000;
+
+// Weekday 0 is Sunday.
+export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+export const WORK_DAYS = [1, 2, 3, 4, 5];
+export const WEEKEND_DAYS = [0, 6];
+
 const DATE_FORMAT = 'YYYY-MM-DD';
-const MILLISECONDS_PER_DAY = 86400000;
 const EPOCH_WEEKDAY = 4;
 
 // Streaks and statistics convert the same few hundred days many times.
@@ -14,6 +21,17 @@ const dateByDayNumber = new Map();
 
 export function padTwoDigits(value) {
   return value < 10 ? `0${value}` : `${value}`;
+}
+
+/** `month` runs from 1 to 12. The result need not be a real date. */
+export function createDate(year, month, day) {
+  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+}
+
+/** `month` runs from 1 to 12. */
+export function countMonthDays(year, month) {
+  // Day 0 of the following month is the last day of `month`.
+  return new Date(Date.UTC(year, month, 0)).getUTCDate();
 }
 
 export function toDayNumber(date) {
@@ -50,22 +68,25 @@ export function countDaysBetween(startDate, endDate) {
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
-/** 0 is Sunday. */
 export function getDayNumberWeekday(dayNumber) {
   return (((dayNumber + EPOCH_WEEKDAY) % 7) + 7) % 7;
 }
 
-/** 0 is Sunday. */
 export function getWeekday(date) {
   return getDayNumberWeekday(toDayNumber(date));
 }
 
 export function listWeekdays(weekStart) {
-  return [0, 1, 2, 3, 4, 5, 6].map(offset => (weekStart + offset) % 7);
+  return ALL_WEEKDAYS.map(offset => (weekStart + offset) % 7);
+}
+
+/** The index of `weekday` in a week that begins on `weekStart`. */
+export function getIndexInWeek(weekday, weekStart) {
+  return (weekday - weekStart + 7) % 7;
 }
 
 export function getWeekStartDate(date, weekStart) {
-  return addDays(date, -((getWeekday(date) - weekStart + 7) % 7));
+  return addDays(date, -getIndexInWeek(getWeekday(date), weekStart));
 }
 
 export function getMonthStartDate(date) {
@@ -76,9 +97,23 @@ export function getLaterDate(firstDate, secondDate) {
   return firstDate > secondDate ? firstDate : secondDate;
 }
 
+/** @returns {string | null} the earliest of `dates` from `lowerBound` on */
+export function findEarliestDate(dates, lowerBound = '') {
+  let earliestDate = null;
+  dates.forEach(date => {
+    if ((earliestDate === null || date < earliestDate) && date >= lowerBound) {
+      earliestDate = date;
+    }
+  });
+  return earliestDate;
+}
+
 export function getLocalDate(instant) {
-  const month = padTwoDigits(instant.getMonth() + 1);
-  return `${instant.getFullYear()}-${month}-${padTwoDigits(instant.getDate())}`;
+  return createDate(
+    instant.getFullYear(),
+    instant.getMonth() + 1,
+    instant.getDate(),
+  );
 }
 
 export function getLocalTime(instant) {

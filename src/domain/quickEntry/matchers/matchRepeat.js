@@ -1,11 +1,9 @@
-import { listWeekdays } from '../../../utils/dates';
+import { ALL_WEEKDAYS } from '../../../utils/dates';
 import { isAtTitleEnd } from '../conditions';
 import { PLURAL_WEEKDAYS } from '../lexicon/calendarWords';
 import { readDayPart } from '../readers/readDayPart';
 import { readWeekdayList } from '../readers/readWeekdayList';
 import { skipWord } from '../readers/readWords';
-
-const EVERY_DAY = listWeekdays(0);
 
 export const REPEAT_FIRST_WORDS = [
   'every',
@@ -18,7 +16,7 @@ export const REPEAT_FIRST_WORDS = [
 function readAfterEvery(words, index) {
   const unitIndex = skipWord(words, index, 'single');
   if (words[unitIndex] === 'day') {
-    return { weekdays: EVERY_DAY, endIndex: unitIndex + 1 };
+    return { weekdays: ALL_WEEKDAYS, endIndex: unitIndex + 1 };
   }
   if (words[unitIndex] === 'week') {
     const list = readWeekdayList(words, skipWord(words, unitIndex + 1, 'on'));
@@ -26,7 +24,7 @@ function readAfterEvery(words, index) {
   }
   // The part of day in "every morning" becomes a time token of its own.
   return readDayPart(words, unitIndex)?.hasPreposition === false
-    ? { weekdays: EVERY_DAY, endIndex: unitIndex }
+    ? { weekdays: ALL_WEEKDAYS, endIndex: unitIndex }
     : readWeekdayList(words, unitIndex);
 }
 
@@ -36,7 +34,7 @@ function readSchedule(words, index) {
     return readAfterEvery(words, index + 1);
   }
   if (word === 'everyday' || word === 'daily') {
-    return { weekdays: EVERY_DAY, endIndex: index + 1 };
+    return { weekdays: ALL_WEEKDAYS, endIndex: index + 1 };
   }
   return word === 'weekdays' || words[index - 1] === 'on'
     ? readWeekdayList(words, index)
@@ -68,6 +66,10 @@ export function matchRepeat(words, index) {
     return null;
   }
   const { weekdays, endIndex } = applyExceptions(words, schedule);
+  // "every week except friday" leaves no day to repeat on.
+  if (weekdays.length === 0 && endIndex > schedule.endIndex) {
+    return { type: 'text', endIndex };
+  }
   const isAdjective =
     words[index] === 'daily' ||
     (words[index] === 'weekdays' && words[index - 1] !== 'on');

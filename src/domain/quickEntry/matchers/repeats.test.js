@@ -94,6 +94,8 @@ test.each([
   'sync every 2 weeks on friday',
   'card every year on march 3',
   'card march 3 every year',
+  'swim every week except friday',
+  'swim every weekend except sat and sun',
 ])('keeps a repeat that a task cannot hold as text, whole: %s', line => {
   expect(parseLine(line)).toEqual(createTextResult(line));
 });
