@@ -2,7 +2,7 @@ import { BackupError } from '../../domain/backup/BackupError';
 import { createBackup } from '../../domain/backup/createBackup';
 import { assertBackupSize, parseBackup } from '../../domain/backup/parseBackup';
 import { isFeatureAllowed } from '../../domain/premium/limits';
-import { replaceAllData } from './settingsActions';
+import { replaceAllData } from './replaceAllData';
 
 const LOCKED_RESULT = { error: 'backupLocked' };
 

@@ -1,28 +1,6 @@
 import { isValidFocusLength } from '../../domain/focus/session';
-import { createDefaultSettings, getPreferences } from '../../domain/settings';
-
-/** Replaces every record and preference, or none. The premium fields stay. */
-export function replaceAllData({ getCurrentState, commitChanges }, data) {
-  const { tasks, habitChecks, categories, focusSessions } = data;
-  const state = getCurrentState();
-  const settings = { ...state.settings, ...getPreferences(data.settings) };
-  return commitChanges(
-    {
-      tasks,
-      habitChecks,
-      categories,
-      focusSessions,
-      focusBreak: null,
-      settings,
-    },
-    {
-      transientState: {
-        completedSessionId: null,
-        replacementCount: state.replacementCount + 1,
-      },
-    },
-  );
-}
+import { createDefaultSettings } from '../../domain/settings';
+import { replaceAllData } from './replaceAllData';
 
 export function createSettingsActions(context) {
   const { services, persistence, getCurrentState, setState, commitChanges } =
@@ -33,6 +11,11 @@ export function createSettingsActions(context) {
     return isValidFocusLength(settings.defaultFocusMin)
       ? commitChanges({ settings })
       : { error: 'focusLengthInvalid' };
+  }
+
+  /** Asynchronous, so that a failure rejects like that of the other erase steps. */
+  async function purgeStorage() {
+    persistence.purgeOldData();
   }
 
   /** 'eraseIncomplete' means that the records are gone, but a copy may remain. */
@@ -47,14 +30,15 @@ export function createSettingsActions(context) {
     if (result.error) {
       return result;
     }
-    try {
-      persistence.purgeOldData();
-      await services.backupFiles.deleteCachedFiles();
-      await services.notifier.clearDelivered();
-      return {};
-    } catch {
-      return { error: 'eraseIncomplete' };
-    }
+    // Each step runs even if another one fails.
+    const outcomes = await Promise.allSettled([
+      purgeStorage(),
+      services.backupFiles.deleteCachedFiles(),
+      services.notifier.clearDelivered(),
+    ]);
+    return outcomes.some(({ status }) => status === 'rejected')
+      ? { error: 'eraseIncomplete' }
+      : {};
   }
 
   /** Moves the unreadable text to its recovery key, so the notice shows once. */

@@ -106,6 +106,18 @@ describe('eraseAllData', () => {
     expect(getState().tasks).toEqual([]);
   });
 
+  test('removes delivered notifications when an exported file remains', async () => {
+    const { actions, services } = await launchStore(createServicesWith());
+    actions.addTask(createEntry({ dueDate: TODAY, dueTime: '10:16' }));
+    await advanceSeconds(120);
+    expect(services.notifier.getDelivered()).toHaveLength(1);
+    services.backupFiles.setFailure(new Error('Busy'));
+
+    await actions.eraseAllData();
+
+    expect(services.notifier.getDelivered()).toEqual([]);
+  });
+
   test('reports a failed write and keeps the data', async () => {
     const { actions, getState, services } = openStoreWith(data);
     services.storage.failWrites();

@@ -3,30 +3,18 @@ import { findCategoryByName } from '../../domain/categories/category';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
 import { toggleCheck } from '../../domain/habits/toggleCheck';
-import { isFeatureAllowed } from '../../domain/premium/limits';
 import { editTask } from '../../domain/tasks/editTask';
 import { isListedToday, isOpenOneOff } from '../../domain/tasks/filters';
 import { removeTask, restoreTask } from '../../domain/tasks/removeTask';
 import {
   createTask,
-  findTaskError,
   getPostponedDate,
   getToggledFields,
 } from '../../domain/tasks/task';
 import { findById, replaceRecord } from '../../utils/collections';
 import { createTimestamp } from '../../utils/dates';
-import { isTask } from '../persistence/shapes';
 import { prepareCategory } from './categoryActions';
-
-function findSaveError(task, previousTask, state) {
-  // One malformed record would make the next launch reject every task.
-  if (!isTask(task)) {
-    return 'taskInvalid';
-  }
-  const isNewHabit = isHabit(task) && !(previousTask && isHabit(previousTask));
-  const isOverLimit = isNewHabit && !isFeatureAllowed('habits', state);
-  return findTaskError(task) ?? (isOverLimit ? 'habitLimit' : null);
-}
+import { findSaveError } from './findSaveError';
 
 /** The category may have been added while the draft waited behind a prompt. */
 function resolveCategory(name, state) {

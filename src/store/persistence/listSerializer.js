@@ -29,7 +29,7 @@ export function createListSerializer() {
     }
     previousList = list;
     previousTexts = texts;
-    // One join copies the text once; adding the brackets afterwards would twice.
+    // The brackets are part of the join, so that the text is copied only once.
     const parts = texts.flatMap(text => [',', text]).slice(1);
     return ['[', ...parts, ']'].join('');
   };
