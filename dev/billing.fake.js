@@ -3,7 +3,7 @@ import {
   PERIOD_BY_PLAN_ID,
   PLAN_IDS,
 } from '../src/adapters/billingPlans';
-import { createTimestamp } from '../src/utils/dates';
+import { createTimestamp, MILLISECONDS_PER_DAY } from '../src/utils/dates';
 
 export const BILLING_MODES = [
   'ok',
@@ -17,7 +17,6 @@ export const BILLING_MODES = [
 ];
 
 const SLOW_RESPONSE_MS = 3000;
-const MILLISECONDS_PER_DAY = 86400000;
 const DAY_COUNT_BY_PERIOD = { week: 7, year: 365 };
 const PRICE_TEXT_BY_PERIOD = { week: '$1.99', year: '$29.99' };
 

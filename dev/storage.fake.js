@@ -37,9 +37,5 @@ export function createFakeStorage(initialEntries = {}) {
       remainingSuccessCount = afterCount;
       remainingFailureCount = count;
     },
-
-    restoreWrites() {
-      remainingFailureCount = 0;
-    },
   };
 }

@@ -1,6 +1,11 @@
 import moment from 'moment';
 import { i18n } from '../localization/i18n';
-import { countDaysBetween, listWeekdays, padTwoDigits } from './dates';
+import {
+  countDaysBetween,
+  listWeekdays,
+  padTwoDigits,
+  WEEKEND_DAYS,
+} from './dates';
 
 const DATE_PATTERNS = {
   MDY: {
@@ -47,10 +52,9 @@ export function formatTime(time, { uses24HourClock }) {
 
 /** @param {'narrow' | 'short' | 'long'} length M | Mon | Monday */
 export function formatWeekday(weekday, length) {
-  const name = moment.weekdays(weekday);
-  return { narrow: name[0], short: moment.weekdaysShort(weekday), long: name }[
-    length
-  ];
+  const long = moment.weekdays(weekday);
+  const names = { narrow: long[0], short: moment.weekdaysShort(weekday), long };
+  return names[length];
 }
 
 export function formatRepeat({ repeatRule, repeatDays }, { weekStart }) {
@@ -61,7 +65,7 @@ export function formatRepeat({ repeatRule, repeatDays }, { weekStart }) {
     const weekday = formatWeekday(repeatDays[0], 'long');
     return i18n.t('repeat.everyWeekday', { weekday });
   }
-  if (repeatDays.join() === '0,6') {
+  if (repeatDays.join() === WEEKEND_DAYS.join()) {
     return i18n.t('repeat.weekends');
   }
   return listWeekdays(weekStart)

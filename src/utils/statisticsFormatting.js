@@ -77,5 +77,7 @@ export function formatHourRange(hour, { uses24HourClock }) {
   const [start, end] = [hour, hour + 1].map(splitHour);
   const formatBound = ({ number, meridiem }) =>
     i18n.t(`stats.hours.${meridiem}`, { hour: number });
-  return `${start.meridiem === end.meridiem ? start.number : formatBound(start)}–${formatBound(end)}`;
+  const startText =
+    start.meridiem === end.meridiem ? start.number : formatBound(start);
+  return `${startText}–${formatBound(end)}`;
 }

@@ -1,6 +1,11 @@
+/** Unicode whitespace, as the body of a regular expression's character class. */
+export const WHITESPACE = '\\s\\u0085\\u200B';
+
+const WHITESPACE_RUN_PATTERN = new RegExp(`[${WHITESPACE}]+`, 'g');
+
 /** Trims `text` and replaces each run of Unicode whitespace with one space. */
 export function normalizeWhitespace(text) {
-  return text.replace(/[\s\u0085\u200B]+/g, ' ').trim();
+  return text.replace(WHITESPACE_RUN_PATTERN, ' ').trim();
 }
 
 /** Counts code points, so that a surrogate pair is one character. */

@@ -1,4 +1,4 @@
-import { isLiveSession } from '../focus/session';
+import { listFinishedSessions } from '../focus/session';
 import { isHabit } from '../habits/schedule';
 
 /** Counts what a backup of the data holds. `tasks` counts one-off tasks only. */
@@ -14,7 +14,6 @@ export function countRecords({
     habits: habitCount,
     habitChecks: habitChecks.length,
     categories: categories.length,
-    focusSessions: focusSessions.filter(session => !isLiveSession(session))
-      .length,
+    focusSessions: listFinishedSessions(focusSessions).length,
   };
 }

@@ -1,6 +1,6 @@
 import { FORMAT_VERSION } from '../../constants/app';
 import { createTimestamp, getLocalDate } from '../../utils/dates';
-import { isLiveSession } from '../focus/session';
+import { listFinishedSessions } from '../focus/session';
 import { getPreferences } from '../settings';
 import { BACKUP_APP_ID } from './backupSchema';
 
@@ -20,7 +20,7 @@ export function createBackup(data, now) {
       tasks,
       habitChecks,
       categories,
-      focusSessions: focusSessions.filter(session => !isLiveSession(session)),
+      focusSessions: listFinishedSessions(focusSessions),
       settings: getPreferences(settings),
     }),
   };

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { FORMAT_VERSION } from '../../constants/app';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
 import { getCategoryNameKey } from '../categories/category';
-import { isLiveSession } from '../focus/session';
+import { listFinishedSessions } from '../focus/session';
 import { BackupError } from './BackupError';
 import { BACKUP_APP_ID, backupSchema } from './backupSchema';
 
@@ -74,7 +74,9 @@ function assertUniqueKeys(backup) {
   UNIQUE_KEYS.forEach(([collectionName, fieldName, getKey]) => {
     const keys = new Set();
     backup[collectionName].forEach((record, index) => {
-      if (keys.add(getKey(record)).size === index) {
+      keys.add(getKey(record));
+      const isDuplicate = keys.size <= index;
+      if (isDuplicate) {
         throw new BackupError(
           'duplicateField',
           `"${record[fieldName]}" duplicates an earlier record`,
@@ -110,9 +112,7 @@ export function parseBackup(text) {
   const { exportedAt, tasks, habitChecks, categories, settings } = backup;
   const taskIds = new Set(tasks.map(getId));
   const categoryIds = new Set(categories.map(getId));
-  const finishedSessions = backup.focusSessions.filter(
-    session => !isLiveSession(session),
-  );
+  const finishedSessions = listFinishedSessions(backup.focusSessions);
   return {
     exportedAt,
     tasks: clearDanglingLinks(tasks, 'categoryId', categoryIds),

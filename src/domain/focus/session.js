@@ -18,6 +18,10 @@ export function isLiveSession({ state }) {
   return state === 'running' || state === 'paused';
 }
 
+export function listFinishedSessions(focusSessions) {
+  return focusSessions.filter(session => !isLiveSession(session));
+}
+
 export const findLiveSession = memoizeByIdentity(
   focusSessions => focusSessions.find(isLiveSession) ?? null,
 );

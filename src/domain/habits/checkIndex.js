@@ -32,7 +32,7 @@ export function getCheckedDates(habitChecks, taskId) {
  * Indexes `nextChecks` without reading it, given that it differs from
  * `habitChecks` only in that `taskId` is checked on `dates`.
  */
-export function deriveIndex(habitChecks, nextChecks, { taskId, dates }) {
+export function cacheNextIndex(habitChecks, nextChecks, { taskId, dates }) {
   const index = new Map(getIndex(habitChecks)).set(taskId, dates);
   indexByCollection.set(nextChecks, index);
 }

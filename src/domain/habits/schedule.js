@@ -1,15 +1,18 @@
 import { memoizeByIdentity } from '../../utils/collections';
 import {
   addDays,
+  ALL_WEEKDAYS,
+  findEarliestDate,
   getDayNumberWeekday,
   getTimestampDate,
   toDayNumber,
+  WORK_DAYS,
 } from '../../utils/dates';
 
 const WEEKDAYS_BY_RULE = {
   none: [],
-  daily: [0, 1, 2, 3, 4, 5, 6],
-  weekdays: [1, 2, 3, 4, 5],
+  daily: ALL_WEEKDAYS,
+  weekdays: WORK_DAYS,
 };
 
 export function isHabit(task) {
@@ -24,17 +27,6 @@ export function hasSchedule(task) {
 /** @returns {number[]} the weekdays that the rule covers; 0 is Sunday */
 export function getRepeatWeekdays({ repeatRule, repeatDays }) {
   return WEEKDAYS_BY_RULE[repeatRule] ?? repeatDays;
-}
-
-/** @returns {string | null} the earliest of `dates` from `lowerBound` on */
-function findEarliestDate(dates, lowerBound = '') {
-  let earliestDate = null;
-  dates.forEach(date => {
-    if ((earliestDate === null || date < earliestDate) && date >= lowerBound) {
-      earliestDate = date;
-    }
-  });
-  return earliestDate;
 }
 
 const findFirstCheckDate = memoizeByIdentity(findEarliestDate);
@@ -89,9 +81,9 @@ export function isScheduledDay(schedule, dayNumber) {
 /** @returns {number} the first scheduled day from `firstDay` on, or Infinity */
 export function findNextScheduledDay(schedule, firstDay) {
   for (const { startDay, endDay, weekdays } of schedule) {
-    const weekStartDay = Math.max(startDay, firstDay);
-    const lastDay = Math.min(endDay, weekStartDay + 6);
-    for (let day = weekStartDay; day <= lastDay; day += 1) {
+    const searchStartDay = Math.max(startDay, firstDay);
+    const lastDay = Math.min(endDay, searchStartDay + 6);
+    for (let day = searchStartDay; day <= lastDay; day += 1) {
       if (weekdays.includes(getDayNumberWeekday(day))) {
         return day;
       }

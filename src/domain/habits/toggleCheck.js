@@ -1,5 +1,5 @@
 import { createTimestamp, getLocalDate } from '../../utils/dates';
-import { deriveIndex, getCheckedDates } from './checkIndex';
+import { cacheNextIndex, getCheckedDates } from './checkIndex';
 
 /** Adds today's check of `taskId`, or removes it when it exists. */
 export function toggleCheck(habitChecks, taskId, { id, now }) {
@@ -16,6 +16,6 @@ export function toggleCheck(habitChecks, taskId, { id, now }) {
     const checkedAt = createTimestamp(now);
     nextChecks = habitChecks.concat({ id, taskId, date, checkedAt });
   }
-  deriveIndex(habitChecks, nextChecks, { taskId, dates });
+  cacheNextIndex(habitChecks, nextChecks, { taskId, dates });
   return nextChecks;
 }

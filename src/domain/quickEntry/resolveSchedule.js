@@ -4,7 +4,9 @@ import {
   getLocalTime,
   getWeekday,
   padTwoDigits,
+  WORK_DAYS,
 } from '../../utils/dates';
+import { inferDueDate } from '../tasks/task';
 import { DAY_PART_TIMES } from './lexicon/calendarWords';
 
 const MINUTES_PER_DAY = 1440;
@@ -83,17 +85,14 @@ function resolveDue({ date, time, repeat }, context) {
   if (time.resolveDate) {
     return { dueDate: time.resolveDate(context), dueTime };
   }
-  return {
-    dueDate: dueTime > getLocalTime(now) ? today : addDays(today, 1),
-    dueTime,
-  };
+  return { dueDate: inferDueDate(dueTime, now), dueTime };
 }
 
 function resolveRepeat({ weekdays }, startDate) {
   if (weekdays.length === 7) {
     return { repeatRule: 'daily', repeatDays: [] };
   }
-  if (weekdays.join('') === '12345') {
+  if (weekdays.join() === WORK_DAYS.join()) {
     return { repeatRule: 'weekdays', repeatDays: [] };
   }
   return {

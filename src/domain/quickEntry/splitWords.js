@@ -1,9 +1,9 @@
+import { WHITESPACE } from '../../utils/text';
 import { CANONICAL_WORDS } from './lexicon/calendarWords';
 
-const SPACE = '\\s\\u0085\\u200B';
 const PUNCTUATION = ',;:.!?()[\\]{}"“”\'‘’…–—，。、！？\\-';
-const LETTER = `[^${SPACE}${PUNCTUATION}]`;
-const NON_SPACE = `[^${SPACE}]`;
+const LETTER = `[^${WHITESPACE}${PUNCTUATION}]`;
+const NON_SPACE = `[^${WHITESPACE}]`;
 
 const CLOCK = '\\d{1,2}(?:[:.]?\\d\\d)?';
 const MERIDIEM = `[ap](?:m|\\.? ?m\\.?)(?!${LETTER}|['’]s|[\\w.-]{0,64}@)`;

@@ -33,7 +33,10 @@ export function allocatePercentages(counts) {
   const shortfall = 100 - sumBy(percentages, percentage => percentage);
   counts
     .map((count, index) => ({ index, remainder: (count * 100) % total }))
-    .sort((a, b) => b.remainder - a.remainder || a.index - b.index)
+    .sort(
+      (first, second) =>
+        second.remainder - first.remainder || first.index - second.index,
+    )
     .slice(0, shortfall)
     .forEach(({ index }) => {
       percentages[index] += 1;

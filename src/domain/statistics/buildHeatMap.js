@@ -1,19 +1,15 @@
 import { createHeatScale } from './heatLevels';
 import { splitIntoWeeks } from './periods';
-import { sumFocusSeconds } from './summarizeDays';
+import { countCompletions, sumFocusSeconds } from './summarizeDays';
 
 /**
- * @typedef {Object} HeatMapDay
+ * @typedef {object} HeatMapDay
  * @property {string} date
  * @property {number} weekday 0 is Sunday
  * @property {number} completedCount
  * @property {number} focusSeconds
  * @property {number} level 0 to 4 by completions; 1 for a day with focus only
  */
-
-function countCompletions({ tasks, checks }) {
-  return tasks.length + checks.length;
-}
 
 /**
  * @returns {{weeks: (HeatMapDay | null)[][], activeDayCount: number}} each week has

@@ -1,14 +1,15 @@
+import { sortCategories } from '../categories/category';
 import { allocatePercentages } from './arithmetic';
 
 function createRow(categoryId) {
   return { categoryId, completedCount: 0, focusSeconds: 0 };
 }
 
-/** @returns {Object[]} one row per category in `sortOrder`, then Inbox */
+/** @returns {object[]} one row per category in `sortOrder`, then Inbox */
 function tallyCategories(days, { tasks, categories }) {
-  const rows = [...categories]
-    .sort((a, b) => a.sortOrder - b.sortOrder)
-    .map(category => createRow(category.id));
+  const rows = sortCategories(categories).map(category =>
+    createRow(category.id),
+  );
   const inboxRow = createRow(null);
   const rowByCategoryId = new Map(rows.map(row => [row.categoryId, row]));
   const rowByTaskId = new Map();
@@ -36,7 +37,7 @@ function tallyCategories(days, { tasks, categories }) {
 function rankRows(rows, fieldName) {
   return rows
     .filter(row => row[fieldName] > 0)
-    .sort((a, b) => b[fieldName] - a[fieldName]);
+    .sort((first, second) => second[fieldName] - first[fieldName]);
 }
 
 /**

@@ -8,15 +8,34 @@ import {
 } from './recordDates';
 
 /**
- * @typedef {Object} DayRecords
+ * @typedef {object} DayRecords
  * @property {string} date
  * @property {number} dayNumber
  * @property {number} weekday 0 is Sunday
  * @property {number} plannedCount
- * @property {Object[]} tasks one-off tasks completed on `date`
- * @property {Object[]} checks
- * @property {Object[]} sessions finished sessions that ended on `date`
+ * @property {object[]} tasks one-off tasks completed on `date`
+ * @property {object[]} checks
+ * @property {object[]} sessions finished sessions that ended on `date`
  */
+
+// A rule repeats weekly, so only the first week of each rule is tested.
+function addScheduledDays(days, task, checkedDates) {
+  const schedule = buildSchedule(task, checkedDates);
+  const firstDay = days[0].dayNumber;
+  schedule.forEach((period, periodIndex) => {
+    const nextStartDay = schedule[periodIndex + 1]?.startDay ?? Infinity;
+    const startIndex = Math.max(0, period.startDay - firstDay);
+    const endDay = Math.min(period.endDay, nextStartDay - 1);
+    const endIndex = Math.min(days.length - 1, endDay - firstDay);
+    for (let offset = startIndex; offset < startIndex + 7; offset += 1) {
+      if (isScheduledDay(schedule, firstDay + offset)) {
+        for (let index = offset; index <= endIndex; index += 7) {
+          days[index].plannedCount += 1;
+        }
+      }
+    }
+  });
+}
 
 /**
  * Assigns the records to their days in one pass over each collection.
@@ -55,23 +74,4 @@ export function collectDays(data, startDate, endDate) {
     dayByDate.get(getSessionDate(session))?.sessions.push(session);
   }
   return days;
-}
-
-// A rule repeats weekly, so only the first week of each rule is tested.
-function addScheduledDays(days, task, checkedDates) {
-  const schedule = buildSchedule(task, checkedDates);
-  const firstDay = days[0].dayNumber;
-  schedule.forEach((period, periodIndex) => {
-    const nextStartDay = schedule[periodIndex + 1]?.startDay ?? Infinity;
-    const startIndex = Math.max(0, period.startDay - firstDay);
-    const endDay = Math.min(period.endDay, nextStartDay - 1);
-    const endIndex = Math.min(days.length - 1, endDay - firstDay);
-    for (let offset = startIndex; offset < startIndex + 7; offset += 1) {
-      if (isScheduledDay(schedule, firstDay + offset)) {
-        for (let index = offset; index <= endIndex; index += 7) {
-          days[index].plannedCount += 1;
-        }
-      }
-    }
-  });
 }

@@ -1,6 +1,7 @@
 import {
   addDays,
   addMonths,
+  findEarliestDate,
   fromDayNumber,
   getLocalDate,
   getMonthStartDate,
@@ -9,12 +10,11 @@ import {
 import { getCheckedDates } from '../habits/checkIndex';
 import { buildSchedule } from '../habits/schedule';
 import { computeBestStreak, computeCurrentStreak } from '../habits/streaks';
-import { findPeakIndex } from './arithmetic';
 import { summarizeHabitDays } from './habitDays';
 import { listDays, splitIntoWeeks } from './periods';
 
 /**
- * @typedef {Object} HabitHistory
+ * @typedef {object} HabitHistory
  * @property {number} currentStreak
  * @property {number} bestStreak
  * @property {number} checkCount
@@ -26,19 +26,16 @@ import { listDays, splitIntoWeeks } from './periods';
  */
 
 /**
- * @typedef {Object} HabitCalendar
+ * @typedef {object} HabitCalendar
  * @property {string} startDate the first of the month
  * @property {boolean} hasEarlierPage
- * @property {boolean} hasLaterPage
  * @property {({date: string, weekday: number, status: HabitStatus | 'future'} | null)[][]} weeks
  * seven entries each from `weekStart`, null outside the month
  */
 
 function findFirstDate({ schedule, checkedDates }) {
-  return Array.from(checkedDates).reduce(
-    (earliest, date) => (date < earliest ? date : earliest),
-    fromDayNumber(schedule[0].startDay),
-  );
+  const startDate = fromDayNumber(schedule[0].startDay);
+  return findEarliestDate([startDate, ...checkedDates]);
 }
 
 function buildCalendar(habitState, firstDate, pageIndex, weekStart) {
@@ -55,17 +52,17 @@ function buildCalendar(habitState, firstDate, pageIndex, weekStart) {
   return {
     startDate,
     hasEarlierPage: firstDate < startDate,
-    hasLaterPage: pageIndex > 0,
     weeks: splitIntoWeeks(cells, weekStart),
   };
 }
 
-function findBestWeekday(weekdayRates) {
-  const rows = weekdayRates.filter(row => row.completionRate !== null);
-  const rates = rows.map(row => row.completionRate);
-  const index = findPeakIndex(rates);
-  const isUnique = index === rates.lastIndexOf(rates[index]);
-  return rows.length > 1 && isUnique ? rows[index].weekday : null;
+function findMostReliableWeekday(weekdayRates) {
+  const [best, runnerUp] = weekdayRates
+    .filter(row => row.completionRate !== null)
+    .sort((first, second) => second.completionRate - first.completionRate);
+  return runnerUp && best.completionRate > runnerUp.completionRate
+    ? best.weekday
+    : null;
 }
 
 /**
@@ -95,7 +92,7 @@ export function computeHabitHistory(habit, habitChecks, options) {
     checkCount: totals.completedCount,
     completionRate: totals.completionRate,
     weekdayRates,
-    bestWeekday: findBestWeekday(weekdayRates),
+    bestWeekday: findMostReliableWeekday(weekdayRates),
     calendar: buildCalendar(habitState, firstDate, pageIndex, weekStart),
   };
 }

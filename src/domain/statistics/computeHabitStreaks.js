@@ -5,7 +5,7 @@ import { computeRate, sumBy } from './arithmetic';
 import { summarizeHabitDays } from './habitDays';
 
 /**
- * @typedef {Object} HabitStreak
+ * @typedef {object} HabitStreak
  * @property {string} taskId
  * @property {number} currentStreak ignores the period
  * @property {number} bestStreak ignores the period
@@ -45,5 +45,5 @@ export function computeHabitStreaks({ tasks, habitChecks }, bucketDays, today) {
         today,
       ),
     )
-    .sort((a, b) => b.currentStreak - a.currentStreak);
+    .sort((first, second) => second.currentStreak - first.currentStreak);
 }

@@ -12,7 +12,7 @@ import { comparePeriods, summarizePeriod } from './summarizeDays';
 
 /**
  * Totals and DailyAverages (summarizeDays.js), HourTotals (hourTotals.js), and:
- * @typedef {Object} Statistics
+ * @typedef {object} Statistics
  * @property {boolean} hasActivity false selects the empty state; ignores the period
  * @property {boolean} hasEarlierPage
  * @property {Totals[]} buckets oldest first: days, or months for '12m'

@@ -2,7 +2,7 @@ import { isScheduledDay } from '../habits/schedule';
 import { computeRate } from './arithmetic';
 
 /**
- * @typedef {Object} HabitTotals
+ * @typedef {object} HabitTotals
  * @property {number} completedCount checks
  * @property {number} plannedCount scheduled days, today included
  * @property {?number} completionRate 0 to 100; null when nothing is scheduled
@@ -24,7 +24,7 @@ function getStatus(completedCount, missedCount, plannedCount) {
 }
 
 /**
- * @param {{schedule: Object[], checkedDates: Set<string>, today: string}} habitState
+ * @param {{schedule: object[], checkedDates: Set<string>, today: string}} habitState
  * @param {{date: string, dayNumber: number}[]} days none after `today`
  * @returns {HabitTotals & {status: HabitStatus}}
  */

@@ -1,4 +1,4 @@
-export const MAX_HEAT_LEVEL = 4;
+const MAX_HEAT_LEVEL = 4;
 
 // The scale saturates here, so that one outlier does not flatten the others.
 const SATURATION_QUANTILE = 0.9;
@@ -7,7 +7,7 @@ const SATURATION_QUANTILE = 0.9;
 export function createHeatScale(counts) {
   const positiveCounts = counts
     .filter(count => count > 0)
-    .sort((a, b) => a - b);
+    .sort((first, second) => first - second);
   const index = Math.ceil(positiveCounts.length * SATURATION_QUANTILE) - 1;
   const saturationCount = positiveCounts[index] ?? 1;
   return count =>

@@ -5,7 +5,7 @@ import { createHeatScale } from './heatLevels';
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 /**
- * @typedef {Object} HourTotals
+ * @typedef {object} HourTotals
  * @property {number[]} hourCounts completions in each of the 24 hours
  * @property {?number} busiestHour 0 to 23; null without completions
  * @property {?number} busiestHourWeekday the weekday with the most completions

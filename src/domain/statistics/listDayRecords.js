@@ -3,16 +3,17 @@ import { collectDays } from './collectDays';
 import { summarizeDays } from './summarizeDays';
 
 /**
- * @typedef {Object} DayEntry
+ * @typedef {object} DayEntry
  * @property {string} id of the task, check or session
- * @property {?Object} task null for an unlinked session or a missing task
- * @property {?Object} category null for Inbox
+ * @property {?object} task null for an unlinked session or a missing task
+ * @property {?object} category null for Inbox
  * @property {string} timestamp of the completion, or of the session's end
  */
 
 function sortByTimestamp(entries) {
   return entries.sort(
-    (a, b) => Date.parse(a.timestamp) - Date.parse(b.timestamp),
+    (first, second) =>
+      Date.parse(first.timestamp) - Date.parse(second.timestamp),
   );
 }
 

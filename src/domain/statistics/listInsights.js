@@ -1,5 +1,6 @@
 import { groupBy } from '../../utils/collections';
 import { computeRate, sumBy } from './arithmetic';
+import { countCompletions } from './summarizeDays';
 
 const MAX_INSIGHT_COUNT = 3;
 const MIN_COMPLETION_COUNT = 10;
@@ -30,12 +31,13 @@ function findBestWeekday({ completedCount, countedDayCount }, days) {
     return null;
   }
   const groups = groupBy(days.slice(-countedDayCount), day => day.weekday);
-  const [best, second] = Array.from(groups, ([weekday, group]) => ({
+  const [best, runnerUp] = Array.from(groups, ([weekday, group]) => ({
     weekday,
-    completionsPerDay:
-      sumBy(group, day => day.tasks.length + day.checks.length) / group.length,
-  })).sort((a, b) => b.completionsPerDay - a.completionsPerDay);
-  return best.completionsPerDay > second.completionsPerDay
+    completionsPerDay: sumBy(group, countCompletions) / group.length,
+  })).sort(
+    (first, second) => second.completionsPerDay - first.completionsPerDay,
+  );
+  return best.completionsPerDay > runnerUp.completionsPerDay
     ? { type: 'bestWeekday', values: best }
     : null;
 }

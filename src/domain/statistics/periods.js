@@ -3,6 +3,7 @@ import {
   addMonths,
   fromDayNumber,
   getDayNumberWeekday,
+  getIndexInWeek,
   getMonthStartDate,
   toDayNumber,
 } from '../../utils/dates';
@@ -40,7 +41,7 @@ export function listDays(startDate, endDate) {
   return days;
 }
 
-/** @returns {Object[][]} the consecutive `days` of each bucket: a month for '12m', else one day */
+/** @returns {object[][]} the consecutive `days` of each bucket: a month for '12m', else one day */
 export function splitIntoBuckets(days, range) {
   const buckets = [];
   days.forEach(day => {
@@ -52,14 +53,14 @@ export function splitIntoBuckets(days, range) {
   return buckets;
 }
 
-/** @returns {(Object | null)[][]} consecutive `days` in weeks of seven, padded with null */
+/** @returns {(object | null)[][]} consecutive `days` in weeks of seven, padded with null */
 export function splitIntoWeeks(days, weekStart) {
   const weeks = [];
   days.forEach((day, index) => {
     if (index === 0 || day.weekday === weekStart) {
       weeks.push(new Array(7).fill(null));
     }
-    weeks[weeks.length - 1][(day.weekday - weekStart + 7) % 7] = day;
+    weeks[weeks.length - 1][getIndexInWeek(day.weekday, weekStart)] = day;
   });
   return weeks;
 }

@@ -1,4 +1,5 @@
 import { getTimestampDate } from '../../utils/dates';
+import { isLiveSession } from '../focus/session';
 import { isHabit } from '../habits/schedule';
 
 /** @returns {?string} the date on which a one-off `task` was completed */
@@ -14,9 +15,9 @@ export function getPlannedDate(task) {
 }
 
 /** @returns {?string} the date on which `session` counts; null while it is live */
-export function getSessionDate({ state, endedAt }) {
-  return (state === 'completed' || state === 'stopped') && endedAt
-    ? getTimestampDate(endedAt)
+export function getSessionDate(session) {
+  return session.endedAt && !isLiveSession(session)
+    ? getTimestampDate(session.endedAt)
     : null;
 }
 

@@ -3,7 +3,7 @@ import { computeAverage, computeRate, sumBy } from './arithmetic';
 import { splitIntoBuckets } from './periods';
 
 /**
- * @typedef {Object} Totals
+ * @typedef {object} Totals
  * @property {string} startDate
  * @property {string} endDate inclusive
  * @property {number} completedCount `taskCount` + `checkCount`
@@ -16,7 +16,7 @@ import { splitIntoBuckets } from './periods';
  */
 
 /**
- * @typedef {Object} DailyAverages
+ * @typedef {object} DailyAverages
  * @property {number} countedDayCount days of the period since the first record
  * @property {number} completionsPerDay unrounded
  * @property {number} focusSecondsPerDay unrounded
@@ -24,11 +24,15 @@ import { splitIntoBuckets } from './periods';
 
 /**
  * Each change is signed, and null unless both periods have data.
- * @typedef {Object} Comparison
+ * @typedef {object} Comparison
  * @property {?number} ratePoints change of the completion rate, in points
  * @property {?number} completedPercentage change of `completionsPerDay`
  * @property {?number} focusPercentage change of `focusSecondsPerDay`
  */
+
+export function countCompletions({ tasks, checks }) {
+  return tasks.length + checks.length;
+}
 
 export function sumFocusSeconds(sessions) {
   return sumBy(sessions, session => session.activeSeconds);

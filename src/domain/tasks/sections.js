@@ -1,7 +1,7 @@
 import { groupBy } from '../../utils/collections';
 import { addDays, getTimestampDate } from '../../utils/dates';
 import { isHabit } from '../habits/schedule';
-import { isListedToday, isUpcoming } from './filters';
+import { isListedToday, isOverdue, isUpcoming } from './filters';
 import {
   compareByDueDate,
   compareWithinDay,
@@ -44,7 +44,7 @@ export function buildTodaySections({ tasks, habitChecks }, today) {
       if (isHabit(task)) {
         return 'habits';
       }
-      return task.dueDate < today ? 'overdue' : 'today';
+      return isOverdue(task, today) ? 'overdue' : 'today';
     },
   );
 }
@@ -76,6 +76,19 @@ export function buildHabitSections({ tasks, habitChecks }, today) {
   );
 }
 
+function getDueKind(task, today, laterDate) {
+  if (isHabit(task)) {
+    return 'habits';
+  }
+  if (task.dueDate === null) {
+    return 'noDate';
+  }
+  if (isOverdue(task, today)) {
+    return 'overdue';
+  }
+  return task.dueDate < laterDate ? 'nextSevenDays' : 'later';
+}
+
 /** @param {'dueDate' | 'priority'} sortOrder */
 export function buildSortedSections(openTasks, sortOrder, today) {
   if (sortOrder === 'priority') {
@@ -91,17 +104,4 @@ export function buildSortedSections(openTasks, sortOrder, today) {
     ['overdue', 'nextSevenDays', 'later', 'noDate', 'habits'],
     task => getDueKind(task, today, laterDate),
   );
-}
-
-function getDueKind(task, today, laterDate) {
-  if (isHabit(task)) {
-    return 'habits';
-  }
-  if (task.dueDate === null) {
-    return 'noDate';
-  }
-  if (task.dueDate < today) {
-    return 'overdue';
-  }
-  return task.dueDate < laterDate ? 'nextSevenDays' : 'later';
 }

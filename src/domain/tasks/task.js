@@ -4,6 +4,7 @@ import {
   createTimestamp,
   getLaterDate,
   getLocalDate,
+  getLocalTime,
 } from '../../utils/dates';
 import { countCharacters } from '../../utils/text';
 
@@ -54,4 +55,10 @@ export function getToggledFields(task, now) {
 export function getPostponedDate(task, now) {
   const today = getLocalDate(now);
   return getLaterDate(addDays(task.dueDate ?? today, 1), today);
+}
+
+/** A time with no date means today, or tomorrow from that minute on. */
+export function inferDueDate(dueTime, now) {
+  const today = getLocalDate(now);
+  return dueTime > getLocalTime(now) ? today : addDays(today, 1);
 }

@@ -9,6 +9,7 @@ import {
   findTaskError,
   getPostponedDate,
   getToggledFields,
+  inferDueDate,
 } from './task';
 
 const TIMESTAMP = '2027-01-11T10:15:00-05:00';
@@ -73,4 +74,12 @@ test.each([
   ['an undated task to tomorrow', null, '2027-01-12'],
 ])('postpones %s', (_, dueDate, expected) => {
   expect(getPostponedDate(createRecord({ dueDate }), NOW)).toBe(expected);
+});
+
+test.each([
+  ['10:16', '2027-01-11'],
+  ['10:15', '2027-01-12'],
+  ['00:00', '2027-01-12'],
+])('at 10:15, the time %s with no date is due on %s', (dueTime, expected) => {
+  expect(inferDueDate(dueTime, NOW)).toBe(expected);
 });

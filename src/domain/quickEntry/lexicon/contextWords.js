@@ -1,6 +1,6 @@
 // Words that are never tokens themselves but decide how a neighbour is read.
 
-function createWordSet(...wordLists) {
+export function createWordSet(...wordLists) {
   return new Set(wordLists.join(' ').split(' '));
 }
 
@@ -8,6 +8,9 @@ function createWordSet(...wordLists) {
 export const LEADING_WORDS = createWordSet(
   'on at by for from due before around starting',
 );
+
+/** A doubtful date after one of these counts: "due 15th", "on 24/7". */
+export const DATE_PREPOSITIONS = createWordSet('on by due');
 
 /** A number before one of these is complete: "at 3 with Sam", not "at 3 flats". */
 export const LINKING_WORDS = createWordSet('with to for in on about and');

@@ -1,15 +1,11 @@
-import { padTwoDigits } from '../../../utils/dates';
+import { countMonthDays, createDate } from '../../../utils/dates';
 
 const LEAP_YEAR = 2000;
 
 function isRealDate(year, month, day) {
-  // Day 0 of the following month is the last day of `month`.
-  const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
-  return month >= 1 && month <= 12 && day >= 1 && day <= dayCount;
-}
-
-function formatDate(year, month, day) {
-  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+  return (
+    month >= 1 && month <= 12 && day >= 1 && day <= countMonthDays(year, month)
+  );
 }
 
 /**
@@ -17,13 +13,11 @@ function formatDate(year, month, day) {
  * given, `month`. Such a date must exist in some year.
  */
 export function findNextDate(startDate, day, month) {
+  const firstMonth = month ?? 1;
+  const lastMonth = month ?? 12;
   for (let year = Number(startDate.slice(0, 4)); ; year += 1) {
-    for (
-      let nextMonth = month ?? 1;
-      nextMonth <= (month ?? 12);
-      nextMonth += 1
-    ) {
-      const date = formatDate(year, nextMonth, day);
+    for (let nextMonth = firstMonth; nextMonth <= lastMonth; nextMonth += 1) {
+      const date = createDate(year, nextMonth, day);
       if (date >= startDate && isRealDate(year, nextMonth, day)) {
         return date;
       }
@@ -40,6 +34,6 @@ export function createCalendarMatch({ year, month, day }, endIndex) {
     type: 'date',
     endIndex,
     resolveDate: ({ today }) =>
-      year ? formatDate(year, month, day) : findNextDate(today, day, month),
+      year ? createDate(year, month, day) : findNextDate(today, day, month),
   };
 }

@@ -75,10 +75,14 @@ function getDispatchKey(word) {
  */
 export function matchAt(words, index, options) {
   const matchers = MATCHERS_BY_KEY.get(getDispatchKey(words[index]));
-  let match = null;
-  matchers?.some(matcher => {
-    match = matcher(words, index, options);
-    return match !== null;
-  });
-  return match;
+  if (!matchers) {
+    return null;
+  }
+  for (const matcher of matchers) {
+    const match = matcher(words, index, options);
+    if (match !== null) {
+      return match;
+    }
+  }
+  return null;
 }

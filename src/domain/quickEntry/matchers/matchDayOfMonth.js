@@ -1,18 +1,19 @@
 import { addMonths, getMonthStartDate } from '../../../utils/dates';
 import { isBeforeBoundary, isBeforeTime } from '../conditions';
 import { WEEKDAYS } from '../lexicon/calendarWords';
-import { LEADING_WORDS } from '../lexicon/contextWords';
+import {
+  createWordSet,
+  DATE_PREPOSITIONS,
+  LEADING_WORDS,
+} from '../lexicon/contextWords';
 import { readOrdinal } from '../readers/readNumber';
 import { hasWords, skipWord, startsWithDigit } from '../readers/readWords';
 import { findNextDate } from './createCalendarMatch';
 
-const DATE_PREPOSITIONS = ['on', 'by', 'due'];
 const MONTH_QUALIFIERS = ['the', 'this', 'next'];
 // No ordinal modifies one of these, unlike "floor" in "on the 3rd floor".
-const CLAUSE_WORDS = new Set(
-  'at from as i we you my that is will can so because please remind pay send buy'.split(
-    ' ',
-  ),
+const CLAUSE_WORDS = createWordSet(
+  'at from as i we you my that is will can so because please remind pay send buy',
 );
 
 function isBeforeClause(surroundings) {
@@ -33,7 +34,7 @@ function findCondition(words, index, dayIndex) {
   }
   const isIntroduced =
     isAfterWeekday ||
-    DATE_PREPOSITIONS.includes(previousWord) ||
+    DATE_PREPOSITIONS.has(previousWord) ||
     (hasArticle && isDigits && LEADING_WORDS.has(previousWord));
   if (isIntroduced) {
     return isBeforeClause;

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../utils/collections';
 import { hasWords } from '../readers/readWords';
 
 // Names and compounds that contain a keyword but do not say when a task is due.
@@ -20,12 +21,7 @@ const PHRASES = [
   .split(', ')
   .map(phrase => phrase.split(' '));
 
-const PHRASES_BY_FIRST_WORD = new Map(
-  PHRASES.map(([firstWord]) => [
-    firstWord,
-    PHRASES.filter(phrase => phrase[0] === firstWord),
-  ]),
-);
+const PHRASES_BY_FIRST_WORD = groupBy(PHRASES, ([firstWord]) => firstWord);
 
 export const LITERAL_FIRST_WORDS = Array.from(PHRASES_BY_FIRST_WORD.keys());
 

@@ -1,4 +1,5 @@
 import {
+  DATE_PREPOSITIONS,
   FRACTION_NOUNS,
   LABEL_WORDS,
   UNIT_WORDS,
@@ -18,7 +19,7 @@ function isFraction(words, index) {
     FRACTION_NOUNS.has(nextWord) ||
     LABEL_WORDS.has(words[index - 1]) ||
     MIXED_FRACTION_PATTERN.test(`${words[index - 1]} ${words[index]}`) ||
-    (words[index] === '24/7' && !['on', 'by', 'due'].includes(words[index - 1]))
+    (words[index] === '24/7' && !DATE_PREPOSITIONS.has(words[index - 1]))
   );
 }
 

@@ -3,6 +3,7 @@ import {
   addMonths,
   getLocalDate,
   getLocalTime,
+  MILLISECONDS_PER_MINUTE,
 } from '../../../utils/dates';
 import { isBeforeBoundary } from '../conditions';
 import { WEEKDAYS } from '../lexicon/calendarWords';
@@ -15,7 +16,6 @@ import { readDuration } from '../readers/readDuration';
 import { matchRelativeDay } from './matchRelativeDay';
 import { matchWeekday } from './matchWeekday';
 
-const MILLISECONDS_PER_MINUTE = 60000;
 const MAX_MONTH_COUNT = 1200;
 export const OFFSET_PREPOSITIONS = ['in', 'after', 'within'];
 // "put in 2 weeks notice", "after 2 hours of work", "30 minutes before class"

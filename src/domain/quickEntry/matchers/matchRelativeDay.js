@@ -1,6 +1,6 @@
 import { addDays, getWeekStartDate, getWeekday } from '../../../utils/dates';
 import { readDayPart } from '../readers/readDayPart';
-import { hasWords } from '../readers/readWords';
+import { findPhrase } from '../readers/readWords';
 
 const SATURDAY = 6;
 
@@ -59,10 +59,7 @@ export function matchRelativeDay(words, index) {
   ) {
     return { type: 'date', endIndex: index + 1, resolveDate: resolveToday };
   }
-  const phrase = PHRASES.find(
-    ({ phraseWords }) =>
-      phraseWords[0] === words[index] && hasWords(words, index, phraseWords),
-  );
+  const phrase = findPhrase(words, index, PHRASES);
   if (!phrase) {
     return null;
   }

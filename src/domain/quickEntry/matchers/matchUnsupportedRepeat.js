@@ -1,13 +1,12 @@
 import { MONTHS, WEEKDAYS } from '../lexicon/calendarWords';
+import { createWordSet } from '../lexicon/contextWords';
 import { readCardinal, readOrdinal } from '../readers/readNumber';
 import { readWeekdayList } from '../readers/readWeekdayList';
 
-const INTERVAL_WORDS = new Set(
-  'other alternate last month months year years quarter fortnight'.split(' '),
+const INTERVAL_WORDS = createWordSet(
+  'other alternate last month months year years quarter fortnight',
 );
-const FILLER_WORDS = new Set(
-  'on the of and day days week weeks weekend'.split(' '),
-);
+const FILLER_WORDS = createWordSet('on the of and day days week weeks weekend');
 const LONG_PERIODS = ['month', 'year'];
 const MAX_PHRASE_LENGTH = 8;
 

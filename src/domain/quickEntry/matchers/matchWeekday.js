@@ -1,8 +1,13 @@
-import { addDays, getWeekStartDate, getWeekday } from '../../../utils/dates';
+import {
+  addDays,
+  getIndexInWeek,
+  getWeekday,
+  getWeekStartDate,
+} from '../../../utils/dates';
 import { isBeforeBoundary, isBeforeTime } from '../conditions';
 import { WEEKDAYS } from '../lexicon/calendarWords';
 import { readDayPart } from '../readers/readDayPart';
-import { hasWords, skipWord } from '../readers/readWords';
+import { findPhrase, skipWord } from '../readers/readWords';
 import { matchDayOfMonth } from './matchDayOfMonth';
 import { matchMonthDate } from './matchMonthDate';
 import { matchNumericDate } from './matchNumericDate';
@@ -50,18 +55,12 @@ export const WEEKDAY_FIRST_WORDS = Array.from(WEEKDAYS.keys()).concat(
   PREFIXES.map(({ phraseWords }) => phraseWords[0]),
 );
 
-function findPhrase(words, index, phrases) {
-  return phrases.find(
-    ({ phraseWords }) =>
-      phraseWords[0] === words[index] && hasWords(words, index, phraseWords),
-  );
-}
-
 function resolveWeekday(weekday, weekCount, { today, weekStart }) {
   if (weekCount === 0) {
-    return addDays(today, ((weekday - getWeekday(today) + 6) % 7) + 1);
+    const daysAhead = getIndexInWeek(weekday, getWeekday(today));
+    return addDays(today, daysAhead === 0 ? 7 : daysAhead);
   }
-  const dayCount = 7 * weekCount + ((weekday - weekStart + 7) % 7);
+  const dayCount = 7 * weekCount + getIndexInWeek(weekday, weekStart);
   return addDays(getWeekStartDate(today, weekStart), dayCount);
 }
 

@@ -1,5 +1,5 @@
 import { readCardinal } from './readNumber';
-import { hasWords, skipWord } from './readWords';
+import { findPhrase, hasWords, skipWord } from './readWords';
 
 const UNITS = new Map(
   [
@@ -51,9 +51,7 @@ function readCount(words, index) {
   if (!COUNT_FIRST_WORDS.includes(words[index])) {
     return readCardinal(words, index);
   }
-  const phrase = COUNT_PHRASES.find(({ phraseWords }) =>
-    hasWords(words, index, phraseWords),
-  );
+  const phrase = findPhrase(words, index, COUNT_PHRASES);
   return phrase
     ? { value: phrase.value, endIndex: index + phrase.phraseWords.length }
     : null;

@@ -1,9 +1,12 @@
-import { listWeekdays } from '../../../utils/dates';
+import {
+  getIndexInWeek,
+  listWeekdays,
+  WEEKEND_DAYS,
+  WORK_DAYS,
+} from '../../../utils/dates';
 import { PLURAL_WEEKDAYS, WEEKDAYS } from '../lexicon/calendarWords';
 import { skipWord } from './readWords';
 
-const WORK_DAYS = [1, 2, 3, 4, 5];
-const WEEKEND_DAYS = [0, 6];
 const DAY_GROUPS = new Map([
   ['weekday', WORK_DAYS],
   ['weekdays', WORK_DAYS],
@@ -22,7 +25,7 @@ function listRange(firstWord, lastWord) {
   const last = findWeekday(lastWord);
   return first === undefined || last === undefined
     ? null
-    : listWeekdays(first).slice(0, ((last - first + 7) % 7) + 1);
+    : listWeekdays(first).slice(0, getIndexInWeek(last, first) + 1);
 }
 
 function readItem(words, index) {

@@ -12,6 +12,14 @@ export function hasWords(words, index, expectedWords) {
   return expectedWords.every((word, offset) => words[index + offset] === word);
 }
 
+/** Returns the first of `phrases` whose `phraseWords` start at `index`. */
+export function findPhrase(words, index, phrases) {
+  return phrases.find(
+    ({ phraseWords }) =>
+      phraseWords[0] === words[index] && hasWords(words, index, phraseWords),
+  );
+}
+
 export function startsWithDigit(word) {
   return word !== undefined && word[0] >= '0' && word[0] <= '9';
 }
