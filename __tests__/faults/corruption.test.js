@@ -3,7 +3,6 @@ import { countTasks } from '../../src/domain/tasks/countTasks';
 import { buildTodaySections } from '../../src/domain/tasks/sections';
 import storedValues from '../fixtures/version1.store.json';
 import {
-  createEntry,
   createServicesWith,
   getStoredState,
   installFakeTimers,
@@ -11,7 +10,7 @@ import {
   openStore,
   openStoreWith,
 } from '../support/launchStore';
-import { NOW, TODAY } from '../support/records';
+import { createEntry, NOW, TODAY } from '../support/records';
 
 installFakeTimers();
 

@@ -1,7 +1,6 @@
 import { createFakeStorage } from '../../dev/storage.fake';
 import storedValues from '../fixtures/version1.store.json';
 import {
-  createEntry,
   createServicesWith,
   getStoredState,
   installFakeTimers,
@@ -11,6 +10,7 @@ import {
 import {
   createCategory,
   createCheck,
+  createEntry,
   createHabit,
   createSession,
   TODAY,

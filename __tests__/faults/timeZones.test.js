@@ -5,12 +5,12 @@ import { computeCurrentStreak } from '../../src/domain/habits/streaks';
 import { computeStatistics } from '../../src/domain/statistics/computeStatistics';
 import {
   advanceSeconds,
-  createEntry,
   createServicesWith,
   flushPromises,
   installFakeTimers,
   launchStore,
 } from '../support/launchStore';
+import { createEntry } from '../support/records';
 import { WEEKENDS } from './support/weekends';
 
 installFakeTimers();

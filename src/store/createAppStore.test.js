@@ -1,11 +1,14 @@
 import {
-  createEntry,
   createServicesWith,
   installFakeTimers,
   openStore,
   openStoreWith,
 } from '../../__tests__/support/launchStore';
-import { createHabit, TODAY } from '../../__tests__/support/records';
+import {
+  createEntry,
+  createHabit,
+  TODAY,
+} from '../../__tests__/support/records';
 
 installFakeTimers();
 

@@ -1,28 +1,23 @@
 import {
-  NOW,
   createCategory,
   createCheck,
+  createData,
   createDoneTask,
   createHabit,
+  createPastSchedule,
   createSession,
+  NOW,
 } from '../../../__tests__/support/records';
 import { createDefaultSettings, getPreferences } from '../settings';
 import { createBackup } from './createBackup';
 import { parseBackup } from './parseBackup';
 
-function createData(overrides) {
-  return {
-    tasks: [],
-    habitChecks: [],
-    categories: [],
-    focusSessions: [],
-    settings: createDefaultSettings(1),
-    ...overrides,
-  };
+function createState(collections) {
+  return { ...createData(collections), settings: createDefaultSettings(1) };
 }
 
 test('names the file after the local date', () => {
-  const { fileName } = createBackup(createData(), NOW);
+  const { fileName } = createBackup(createState(), NOW);
 
   expect(fileName).toBe('sorrel-backup-2027-01-11.json');
 });
@@ -36,15 +31,13 @@ test('parses back to identical records', () => {
   });
   const habit = createHabit({
     pastSchedules: [
-      {
-        startDate: '2027-01-01',
-        endDate: '2027-01-05',
+      createPastSchedule('2027-01-01', '2027-01-05', {
         repeatRule: 'weekly',
         repeatDays: [1, 3],
-      },
+      }),
     ],
   });
-  const data = createData({
+  const data = createState({
     tasks: [task, habit],
     habitChecks: [createCheck(habit, '2027-01-04')],
     categories: [category],
@@ -65,13 +58,13 @@ test.each(['running', 'paused'])('leaves out a %s session', state => {
     createSession({ state, endedAt: null }),
   ];
 
-  const { text } = createBackup(createData({ focusSessions }), NOW);
+  const { text } = createBackup(createState({ focusSessions }), NOW);
 
   expect(JSON.parse(text).focusSessions).toEqual([finishedSession]);
 });
 
 test('leaves out the premium settings', () => {
-  const { text } = createBackup(createData(), NOW);
+  const { text } = createBackup(createState(), NOW);
 
   expect(text).not.toContain('premium');
 });

@@ -1,4 +1,8 @@
-import { createHabit, TODAY } from '../../../__tests__/support/records';
+import {
+  createHabit,
+  createPastSchedule,
+  TODAY,
+} from '../../../__tests__/support/records';
 import { addDays } from '../../utils/dates';
 import { computeBestStreak, computeCurrentStreak } from './streaks';
 
@@ -31,12 +35,10 @@ test.each([
 test('judges each day by the rule that applied on it', () => {
   const habit = createHabit({
     pastSchedules: [
-      {
-        startDate: '2027-01-01',
-        endDate: '2027-01-09',
+      createPastSchedule('2027-01-01', '2027-01-09', {
         repeatRule: 'weekly',
         repeatDays: [5],
-      },
+      }),
     ],
   });
   const checkedDates = createDates([1, 8, 10]);

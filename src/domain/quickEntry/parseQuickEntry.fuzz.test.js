@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { normalizeWhitespace } from '../../utils/text';
-import { parseLine } from './parseLine.test.helper';
+import { parseLine } from './testSupport/parseLine';
 
 const RUN_OPTIONS = { seed: 20270111, numRuns: 2000 };
 

@@ -1,4 +1,5 @@
-import { createTextResult, parseLine } from './parseLine.test.helper';
+import { createTextResult } from './testSupport/expectations';
+import { parseLine } from './testSupport/parseLine';
 
 test('reads every kind of token from one line', () => {
   expect(parseLine('pay rent friday 9am !high #bills')).toEqual({

@@ -1,4 +1,5 @@
-import { parseLine } from './parseLine.test.helper';
+import { expectDue } from './testSupport/expectations';
+import { parseLine } from './testSupport/parseLine';
 
 test.each([
   ['friday at 1', '2027-01-15', '13:00'],
@@ -9,11 +10,7 @@ test.each([
 ])(
   'reads 1 to 6 as afternoon and 7 to 11 as morning: %s',
   (phrase, dueDate, dueTime) => {
-    expect(parseLine(`task ${phrase}`)).toMatchObject({
-      title: 'task',
-      dueDate,
-      dueTime,
-    });
+    expectDue(phrase, dueDate, dueTime);
   },
 );
 
@@ -24,11 +21,7 @@ test.each([
 ])(
   'moves a past morning hour to the evening on an explicit today: %s',
   (phrase, dueDate, dueTime) => {
-    expect(parseLine(`task ${phrase}`)).toMatchObject({
-      title: 'task',
-      dueDate,
-      dueTime,
-    });
+    expectDue(phrase, dueDate, dueTime);
   },
 );
 
@@ -52,11 +45,7 @@ test.each([
 ])(
   'puts a time without a date on today, or on tomorrow once it has passed: %s',
   (phrase, dueDate, dueTime) => {
-    expect(parseLine(`task ${phrase}`)).toMatchObject({
-      title: 'task',
-      dueDate,
-      dueTime,
-    });
+    expectDue(phrase, dueDate, dueTime);
   },
 );
 
@@ -71,11 +60,7 @@ test.each([
 ])(
   'reads a part of day beside a date as a time: %s',
   (phrase, dueDate, dueTime) => {
-    expect(parseLine(`task ${phrase}`)).toMatchObject({
-      title: 'task',
-      dueDate,
-      dueTime,
-    });
+    expectDue(phrase, dueDate, dueTime);
   },
 );
 
@@ -91,11 +76,7 @@ test.each([
 ])(
   'lets a part of day beside a time decide only am or pm: %s',
   (phrase, dueDate, dueTime) => {
-    expect(parseLine(`task ${phrase}`)).toMatchObject({
-      title: 'task',
-      dueDate,
-      dueTime,
-    });
+    expectDue(phrase, dueDate, dueTime);
   },
 );
 
@@ -104,11 +85,7 @@ test.each([
   ['tonight at 1', '2027-01-12', '01:00'],
   ['friday night 2am', '2027-01-16', '02:00'],
 ])('extends a night past midnight: %s', (phrase, dueDate, dueTime) => {
-  expect(parseLine(`task ${phrase}`)).toMatchObject({
-    title: 'task',
-    dueDate,
-    dueTime,
-  });
+  expectDue(phrase, dueDate, dueTime);
 });
 
 test.each([

@@ -1,4 +1,5 @@
-import { createTextResult, parseLine } from './parseLine.test.helper';
+import { createTextResult } from './testSupport/expectations';
+import { parseLine } from './testSupport/parseLine';
 
 function listTokenTexts(result) {
   return result.tokens.map(({ text }) => text);

@@ -1,5 +1,6 @@
 import {
   createCheck,
+  createData,
   createHabit,
   createTask,
   NOW,
@@ -18,14 +19,7 @@ const session = createSession(
 
 function deriveFrom(data, now = NOW) {
   return deriveNotifications(
-    {
-      tasks: [],
-      habitChecks: [],
-      focusSessions: [],
-      focusBreak: null,
-      settings: { remindersOn: true },
-      ...data,
-    },
+    createData({ focusBreak: null, settings: { remindersOn: true }, ...data }),
     now,
   );
 }

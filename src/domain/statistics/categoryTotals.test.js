@@ -44,7 +44,7 @@ test('counts a missing category and an orphaned check as Inbox', () => {
   ]);
 });
 
-test('orders equal slices by sortOrder and gives the first the spare point', () => {
+describe('three equal slices', () => {
   const { categoryCounts } = computeFixtureStatistics({
     categories: [work, home],
     tasks: [null, work.id, home.id].map(categoryId =>
@@ -52,10 +52,15 @@ test('orders equal slices by sortOrder and gives the first the spare point', () 
     ),
   });
 
-  expect(pluckField(categoryCounts, 'categoryId')).toEqual([
-    home.id,
-    work.id,
-    null,
-  ]);
-  expect(pluckField(categoryCounts, 'percentage')).toEqual([34, 33, 33]);
+  test('follow sortOrder, with Inbox last', () => {
+    expect(pluckField(categoryCounts, 'categoryId')).toEqual([
+      home.id,
+      work.id,
+      null,
+    ]);
+  });
+
+  test('give the spare point to the first', () => {
+    expect(pluckField(categoryCounts, 'percentage')).toEqual([34, 33, 33]);
+  });
 });

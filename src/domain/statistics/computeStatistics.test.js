@@ -9,7 +9,7 @@ import {
 import {
   computeFixtureStatistics,
   createList,
-  formatTimestamp,
+  createTimestampAt,
   pluckField,
 } from './testSupport/fixtures';
 
@@ -96,8 +96,8 @@ describe('focus', () => {
 
   test('counts a session across midnight whole on the day it ended', () => {
     const session = createSession({
-      startedAt: formatTimestamp('2027-01-10', '23:45'),
-      endedAt: formatTimestamp(TODAY, '00:10'),
+      startedAt: createTimestampAt('2027-01-10', '23:45'),
+      endedAt: createTimestampAt(TODAY, '00:10'),
     });
 
     const { buckets } = computeFixtureStatistics({ focusSessions: [session] });

@@ -1,12 +1,12 @@
 import { createDoneTask, TODAY } from '../../../__tests__/support/records';
 import {
   computeFixtureStatistics,
-  formatTimestamp,
+  createTimestampAt,
 } from './testSupport/fixtures';
 
 function computeForCompletions(...dateTimes) {
   const tasks = dateTimes.map(([date, time]) =>
-    createDoneTask({ completedAt: formatTimestamp(date, time) }),
+    createDoneTask({ completedAt: createTimestampAt(date, time) }),
   );
   return computeFixtureStatistics({ tasks });
 }
@@ -17,7 +17,7 @@ test('gives a tie to the earliest hour, midnight included', () => {
   ).toBe(0);
 });
 
-test('names the weekday with the most completions in the busiest hour', () => {
+describe('with completions on a Monday and a Tuesday', () => {
   const statistics = computeForCompletions(
     ['2027-01-05', '10:00'],
     ['2027-01-05', '10:30'],
@@ -26,7 +26,15 @@ test('names the weekday with the most completions in the busiest hour', () => {
     [TODAY, '13:00'],
   );
 
-  expect(statistics).toMatchObject({ busiestHour: 10, busiestHourWeekday: 2 });
-  expect(statistics.weekdayHours[0].levels.slice(10, 13)).toEqual([2, 0, 2]);
-  expect(statistics.weekdayHours[1].levels[10]).toBe(4);
+  test('names the weekday with the most completions in the busiest hour', () => {
+    expect(statistics).toMatchObject({
+      busiestHour: 10,
+      busiestHourWeekday: 2,
+    });
+  });
+
+  test('shades the hours of every weekday on one scale', () => {
+    expect(statistics.weekdayHours[0].levels.slice(10, 13)).toEqual([2, 0, 2]);
+    expect(statistics.weekdayHours[1].levels[10]).toBe(4);
+  });
 });

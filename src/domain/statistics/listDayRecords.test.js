@@ -1,20 +1,21 @@
 import {
   createCategory,
   createCheck,
+  createData,
   createDoneTask,
   createHabit,
   createSession,
   TODAY,
 } from '../../../__tests__/support/records';
 import { listDayRecords } from './listDayRecords';
-import { createData, formatTimestamp } from './testSupport/fixtures';
+import { createTimestampAt } from './testSupport/fixtures';
 
 test('lists the completions of one day in time order, with task and category', () => {
   const category = createCategory();
   const habit = createHabit({ categoryId: category.id });
   const task = createDoneTask();
   const otherTask = createDoneTask({
-    completedAt: formatTimestamp('2027-01-10'),
+    completedAt: createTimestampAt('2027-01-10'),
   });
   const check = createCheck(habit, TODAY);
   const data = createData({

@@ -6,17 +6,17 @@ import {
 import {
   computeFixtureStatistics,
   createList,
-  formatTimestamp,
+  createTimestampAt,
   pluckField,
 } from './testSupport/fixtures';
 
 function createDoneTasks(count, date, time, fields) {
-  const completedAt = formatTimestamp(date, time);
+  const completedAt = createTimestampAt(date, time);
   return createList(count, () => createDoneTask({ completedAt, ...fields }));
 }
 
 function createSessions(count, date, fields) {
-  const endedAt = formatTimestamp(date);
+  const endedAt = createTimestampAt(date);
   return createList(count, () => createSession({ endedAt, ...fields }));
 }
 
@@ -110,7 +110,7 @@ test.each([
 ])(
   'with %i on Mondays and eight on Tuesdays, the best weekday is %j',
   (mondayCount, expected) => {
-    const fields = { createdAt: formatTimestamp('2026-11-01') };
+    const fields = { createdAt: createTimestampAt('2026-11-01') };
     const tasks = [
       ...createDoneTasks(mondayCount, TODAY, '09:00', fields),
       ...createDoneTasks(8, '2027-01-05', '09:00', fields),
@@ -122,7 +122,7 @@ test.each([
   },
 );
 
-test('lists at most three, and no best weekday for one week', () => {
+test('lists only the first three insights that apply', () => {
   const { insights } = computeFixtureStatistics({
     tasks: createDoneTasks(10, TODAY, '09:00', { dueDate: TODAY }),
     focusSessions: [
@@ -136,4 +136,10 @@ test('lists at most three, and no best weekday for one week', () => {
     'focusIncrease',
     'onTime',
   ]);
+});
+
+test('names no best weekday for one week', () => {
+  const tasks = createDoneTasks(10, TODAY, '09:00');
+
+  expect(findValues('bestWeekday', { tasks })).toBeUndefined();
 });

@@ -8,7 +8,7 @@ import {
 import { getPeriod } from './periods';
 import {
   computeFixtureStatistics,
-  formatTimestamp,
+  createTimestampAt,
   pluckField,
 } from './testSupport/fixtures';
 
@@ -27,7 +27,7 @@ test.each([
   ['2027-01-05', false],
   ['2027-01-04', true],
 ])('with a first record on %s, hasEarlierPage is %s', (date, expected) => {
-  const tasks = [createTask({ createdAt: formatTimestamp(date) })];
+  const tasks = [createTask({ createdAt: createTimestampAt(date) })];
 
   expect(computeFixtureStatistics({ tasks }).hasEarlierPage).toBe(expected);
 });

@@ -8,16 +8,16 @@ import {
 import {
   computeFixtureStatistics,
   createList,
-  formatTimestamp,
+  createTimestampAt,
 } from './testSupport/fixtures';
 
 describe('daily averages and comparisons', () => {
   const createSessionOn = (date, activeSeconds) =>
-    createSession({ endedAt: formatTimestamp(date), activeSeconds });
+    createSession({ endedAt: createTimestampAt(date), activeSeconds });
 
   test('averages only over the days since the first record', () => {
     const tasks = createList(6, () =>
-      createDoneTask({ createdAt: formatTimestamp('2027-01-09') }),
+      createDoneTask({ createdAt: createTimestampAt('2027-01-09') }),
     );
 
     expect(
@@ -70,7 +70,10 @@ describe('daily averages and comparisons', () => {
     date => {
       const { comparison } = computeFixtureStatistics({
         tasks: [
-          createDoneTask({ dueDate: date, completedAt: formatTimestamp(date) }),
+          createDoneTask({
+            dueDate: date,
+            completedAt: createTimestampAt(date),
+          }),
         ],
         focusSessions: [createSessionOn(date, 600)],
       });

@@ -38,7 +38,7 @@ test("Today lists overdue tasks, today's tasks and today's habits", () => {
   ]);
 });
 
-test('Today keeps a checked habit and omits empty sections', () => {
+test('Today keeps a checked habit', () => {
   const habitChecks = [createCheck(daily, TODAY)];
 
   expect(buildTodaySections({ tasks: [daily], habitChecks }, TODAY)).toEqual([

@@ -1,6 +1,6 @@
-import { createEntry } from '../../../__tests__/support/launchStore';
 import {
   createDoneTask,
+  createEntry,
   createTask as createRecord,
   NOW,
 } from '../../../__tests__/support/records';

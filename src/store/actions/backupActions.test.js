@@ -1,13 +1,16 @@
 import {
   advanceSeconds,
-  createEntry,
   getStoredState,
   installFakeTimers,
   openStore,
   openStoreWith,
   PREMIUM_STATUS,
 } from '../../../__tests__/support/launchStore';
-import { createTask, NOW } from '../../../__tests__/support/records';
+import {
+  createEntry,
+  createTask,
+  NOW,
+} from '../../../__tests__/support/records';
 import { SCENARIOS } from '../../../dev/sampleData/scenarios';
 import { parseBackup } from '../../domain/backup/parseBackup';
 import { createBackupText } from '../../domain/backup/testSupport/createBackupValue';
@@ -117,26 +120,39 @@ test('refuses a file by its reported size', async () => {
   expect((await pickFile(openPremiumStore(), file)).error).toBe('tooLarge');
 });
 
-test('reports a failure of the file system', async () => {
-  const { actions, services } = openPremiumStore();
-  services.backupFiles.setFailure(new Error('ENOSPC'));
+test.each([
+  ['exportBackup', 'exportFailed'],
+  ['pickBackup', 'unreadable'],
+])(
+  '%s reports a failure of the file system as %s',
+  async (actionName, expected) => {
+    const { actions, services } = openPremiumStore();
+    services.backupFiles.setFailure(new Error('ENOSPC'));
 
-  expect((await actions.exportBackup()).error).toBe('exportFailed');
-  expect((await actions.pickBackup()).error).toBe('unreadable');
+    expect((await actions[actionName]()).error).toBe(expected);
+  },
+);
+
+test('imports the preferences without the premium fields', () => {
+  const { actions, getState } = openPremiumStore();
+  const text = createBackupText(['settings.premiumActive', false]);
+
+  actions.importBackup(parseBackup(text));
+
+  expect(getState().settings).toMatchObject({
+    premiumActive: true,
+    theme: 'dark',
+  });
 });
 
-test("keeps the premium fields and ends the timer, whatever the file's settings say", () => {
-  const store = openPremiumStore();
-  store.actions.startFocus({ plannedMinutes: 25 });
-  const backup = parseBackup(
-    createBackupText(['settings.premiumActive', false]),
-  );
+test('ends a running session on import', () => {
+  const { actions, getState } = openPremiumStore();
+  actions.startFocus({ plannedMinutes: 25 });
+  const backup = parseBackup(createBackupText());
 
-  store.actions.importBackup(backup);
+  actions.importBackup(backup);
 
-  const { settings, focusSessions } = store.getState();
-  expect(settings).toMatchObject({ premiumActive: true, theme: 'dark' });
-  expect(focusSessions).toEqual(backup.focusSessions);
+  expect(getState().focusSessions).toEqual(backup.focusSessions);
 });
 
 test('keeps the old data when a write fails midway', () => {

@@ -1,6 +1,5 @@
 import {
   advanceSeconds,
-  createEntry,
   installFakeTimers,
   openStore,
   openStoreWith,
@@ -8,6 +7,7 @@ import {
 } from '../../../__tests__/support/launchStore';
 import {
   createCategory,
+  createEntry,
   createHabit,
 } from '../../../__tests__/support/records';
 import { PLAN_IDS } from '../../adapters/billingPlans';

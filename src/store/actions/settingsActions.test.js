@@ -1,7 +1,6 @@
 import { createFakeStorage } from '../../../dev/storage.fake';
 import {
   advanceSeconds,
-  createEntry,
   createServicesWith,
   flushPromises,
   getStoredState,
@@ -14,6 +13,7 @@ import {
 import {
   createCategory,
   createCheck,
+  createEntry,
   createHabit,
   createSession,
   TODAY,
@@ -84,17 +84,22 @@ describe('eraseAllData', () => {
     ]);
   });
 
-  test('removes recovery copies and exported files', async () => {
+  test('removes recovery copies', async () => {
     const storage = createFakeStorage({ tasks: '[{"title":"secret' });
     const purgeDeletedData = jest.spyOn(storage, 'purgeDeletedData');
-    const { actions, services } = openStore(
-      createServicesWith({}, { storage }),
-    );
-    await services.backupFiles.shareFile({ fileName: 'backup.json', text: '' });
+    const { actions } = openStore(createServicesWith({}, { storage }));
     await actions.eraseAllData();
 
     expect(JSON.stringify(storage.getEntries())).not.toContain('secret');
     expect(purgeDeletedData).toHaveBeenCalled();
+  });
+
+  test('removes exported files', async () => {
+    const { actions, services } = openStoreWith();
+    await services.backupFiles.shareFile({ fileName: 'backup.json', text: '' });
+
+    await actions.eraseAllData();
+
     expect(services.backupFiles.getCachedFileNames()).toEqual([]);
   });
 

@@ -1,11 +1,11 @@
 import {
-  createEntry,
   installFakeTimers,
   openStoreWith,
 } from '../../../__tests__/support/launchStore';
 import {
   createCategory,
   createCheck,
+  createEntry,
   createHabit,
   createTask,
   TODAY,

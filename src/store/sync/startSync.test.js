@@ -1,12 +1,11 @@
 import {
   advanceSeconds,
-  createEntry,
   createServicesWith,
   flushPromises,
   installFakeTimers,
   launchStore,
 } from '../../../__tests__/support/launchStore';
-import { TODAY } from '../../../__tests__/support/records';
+import { createEntry, TODAY } from '../../../__tests__/support/records';
 import { PLAN_IDS } from '../../adapters/billingPlans';
 
 installFakeTimers();
@@ -28,16 +27,22 @@ test('changes the day at each midnight', async () => {
   expect(dates).toEqual([TODAY, '2027-01-12', '2027-01-13']);
 });
 
-test('reads the day and the locale again on foreground', async () => {
+test('reads the day again on foreground', async () => {
   const { getState, services, sync } = await launchEmptyStore();
   services.clock.advanceBy(-86400000);
-  services.deviceLocale.setPreferences({ uses24HourClock: true });
+
   await sync.refresh();
 
-  expect(getState()).toMatchObject({
-    today: '2027-01-10',
-    locale: { uses24HourClock: true },
-  });
+  expect(getState().today).toBe('2027-01-10');
+});
+
+test('reads the locale again on foreground', async () => {
+  const { getState, services, sync } = await launchEmptyStore();
+  services.deviceLocale.setPreferences({ uses24HourClock: true });
+
+  await sync.refresh();
+
+  expect(getState().locale.uses24HourClock).toBe(true);
 });
 
 test('completes a session at its end', async () => {

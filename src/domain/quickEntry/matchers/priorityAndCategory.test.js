@@ -1,4 +1,5 @@
-import { createTextResult, parseLine } from '../parseLine.test.helper';
+import { createTextResult } from '../testSupport/expectations';
+import { parseLine } from '../testSupport/parseLine';
 
 test.each([
   ['fix !high', 'fix', 3],

@@ -1,4 +1,5 @@
-import { createTextResult, parseLine } from '../parseLine.test.helper';
+import { createTextResult, expectDue } from '../testSupport/expectations';
+import { parseLine } from '../testSupport/parseLine';
 
 test.each([
   ['every day', 'daily', []],
@@ -38,11 +39,7 @@ test.each([
 ])(
   'leaves the date empty whatever the time: %s',
   (phrase, dueDate, dueTime) => {
-    expect(parseLine(`task ${phrase}`)).toMatchObject({
-      title: 'task',
-      dueDate,
-      dueTime,
-    });
+    expectDue(phrase, dueDate, dueTime);
   },
 );
 

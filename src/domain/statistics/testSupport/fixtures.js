@@ -1,15 +1,5 @@
-import { NOW } from '../../../../__tests__/support/records';
+import { createData, NOW } from '../../../../__tests__/support/records';
 import { computeStatistics } from '../computeStatistics';
-
-export function createData(collections) {
-  return {
-    tasks: [],
-    habitChecks: [],
-    categories: [],
-    focusSessions: [],
-    ...collections,
-  };
-}
 
 /** Defaults to the 7 days from Tuesday 2027-01-05 to Monday 2027-01-11. */
 export function computeFixtureStatistics(collections, options) {
@@ -30,6 +20,6 @@ export function pluckField(rows, fieldName) {
   return rows.map(row => row[fieldName]);
 }
 
-export function formatTimestamp(date, time = '09:00') {
+export function createTimestampAt(date, time = '09:00') {
   return `${date}T${time}:00-05:00`;
 }
