@@ -15,7 +15,8 @@ import { useOffer } from './useOffer';
 
 // A shorter window drops the logo, to keep the price and the terms in view.
 const MIN_REGULAR_HEIGHT = 740;
-const PHONE_HEIGHT = 844;
+// A taller window centres a page of this height.
+const MAX_PAGE_HEIGHT = 844;
 
 /** `route.params.feature` is the locked feature that opened it, if any. */
 export const PaywallScreen = ({ route }) => {
@@ -24,8 +25,8 @@ export const PaywallScreen = ({ route }) => {
   const isPremium = useAppState(state => state.isPremium);
   const { height } = useWindowDimensions();
   const isCompact = height < MIN_REGULAR_HEIGHT;
-  // Centring instead would move the page whenever the offer's state changes.
-  const paddingTop = Math.max(0, (height - PHONE_HEIGHT) / 2);
+  // Centring the content itself would move it whenever the offer's state changes.
+  const paddingTop = Math.max(0, (height - MAX_PAGE_HEIGHT) / 2);
   const offer = useOffer();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const closePaywall = useClosePaywall(isPremium && feature !== undefined);

@@ -18,7 +18,7 @@ function describePath(path, t) {
       });
 }
 
-/** Words the failed result of a backup action for the user. */
+/** The user's message for the `{ error, path }` result of a backup action. */
 export function describeBackupError({ error, path = [] }, t) {
   return t(`backup.errors.${error}`, {
     subject: path.length > 0 ? describePath(path, t) : '',

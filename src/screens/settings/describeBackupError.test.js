@@ -16,7 +16,7 @@ test.each([
     ['categories', 1, 'name'],
     'The name of category 2 appears twice.',
   ],
-])('words %s at %j', (error, path, expectedMessage) => {
+])('describes %s at %j', (error, path, expectedMessage) => {
   expect(describeBackupError({ error, path }, i18n.t)).toBe(expectedMessage);
 });
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 /**
- * The selected item of one chart, as the props that the charts take. It returns
- * to `initialIndex` when `scopeKey` changes, such as on another page.
+ * The selected item of one chart, as the props that the charts take. Under
+ * any `scopeKey` but that of the last selection, it is `initialIndex`.
  */
 export function useSelection(scopeKey, initialIndex = null) {
   const [selection, setSelection] = useState(null);

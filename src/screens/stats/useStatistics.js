@@ -47,7 +47,7 @@ export function useStatistics() {
     };
   }, [data, range, pageIndex]);
 
-  // After an erase, the first new record must not land on an unseen page.
+  // After an erase, the next record must show on page 0, which contains today.
   if (!period.statistics.hasActivity && pageIndex > 0) {
     setChosenPage({ range, pageIndex: 0 });
   }

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useTheme } from '../../../context/ThemeContext';
+import { OFFER_HEIGHT_CLASS } from './PlanCard';
 import { PlanOffer } from './PlanOffer';
 import { StatusCard } from './StatusCard';
 
@@ -14,7 +15,9 @@ const LoadingOffer = () => {
   const { colors } = useTheme();
   return (
     <>
-      <Card className="min-h-[112px] items-center justify-center gap-3 p-4">
+      <Card
+        className={`${OFFER_HEIGHT_CLASS} items-center justify-center gap-3 p-4`}
+      >
         <ActivityIndicator aria-hidden color={colors.primary} />
         <AppText tone="foreground-muted" className="text-center">
           {t('paywall.loading')}

@@ -6,6 +6,9 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 
+// Every state of the offer has this height, so that the button under it stays still.
+export const OFFER_HEIGHT_CLASS = 'min-h-[112px]';
+
 const RadioMark = ({ isSelected }) => (
   <View
     className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isSelected ? 'border-primary bg-primary' : 'border-outline bg-transparent'}`}
@@ -17,20 +20,20 @@ const RadioMark = ({ isSelected }) => (
 export const PlanCard = ({ plan, isSelected, ...touchableProps }) => {
   const { t } = useTranslation();
   const { shadows } = useTheme();
-  const name = t(`paywall.periods.${plan.period}.name`);
+  const period = t(`paywall.periods.${plan.period}.name`);
   const unit = t(`paywall.periods.${plan.period}.unit`);
   const price = plan.priceText;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={t('paywall.planLabel', { name, price, unit })}
-      className={`min-h-[112px] min-w-[47%] grow justify-center rounded-card border-2 px-4 py-3 ${isSelected ? 'border-primary bg-primary-surface' : 'border-card bg-card'}`}
+      aria-label={t('paywall.planLabel', { period, price, unit })}
+      className={`${OFFER_HEIGHT_CLASS} min-w-[47%] grow justify-center rounded-card border-2 px-4 py-3 ${isSelected ? 'border-primary bg-primary-surface' : 'border-card bg-card'}`}
       style={shadows.card}
       {...touchableProps}
     >
       <View className="flex-row items-center justify-between gap-2 pb-1.5">
-        <AppText variant="section">{name}</AppText>
+        <AppText variant="section">{period}</AppText>
         <RadioMark isSelected={isSelected} />
       </View>
       <AppText variant="figure">{price}</AppText>

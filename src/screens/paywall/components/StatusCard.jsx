@@ -3,15 +3,16 @@ import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { OFFER_HEIGHT_CLASS } from './PlanCard';
 
-/** Takes the place, and the height, of the plan cards. */
+/** Replaces the plan cards, and announces `title` to screen readers. */
 export const StatusCard = ({ icon, tone, title, message }) => {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (
-    <Card className="min-h-[112px] flex-row items-center gap-3 p-4">
+    <Card className={`${OFFER_HEIGHT_CLASS} flex-row items-center gap-3 p-4`}>
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
         <AppText role="heading" variant="heading">

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { formatCount } from '../../../utils/formatting';
 
-// At large text sizes the figures wrap under the name and stay in columns.
-const CountRow = ({ name, current, incoming, isHeader, ...viewProps }) => (
+// At large text sizes the figures wrap under the label and stay in columns.
+const CountRow = ({ label, current, incoming, isHeader, ...viewProps }) => (
   <View className="flex-row flex-wrap items-center py-1" {...viewProps}>
-    <AppText className="grow">{name}</AppText>
+    <AppText className="grow">{label}</AppText>
     <View className="ml-auto flex-row">
       <AppText
         variant={isHeader ? 'caption' : 'body'}
@@ -29,7 +29,7 @@ const CountRow = ({ name, current, incoming, isHeader, ...viewProps }) => (
 export const CountTable = ({ currentCounts, incomingCounts }) => {
   const { t } = useTranslation();
   const rows = Object.keys(incomingCounts).map(key => ({
-    name: t(`backup.preview.counts.${key}`),
+    label: t(`backup.preview.counts.${key}`),
     current: formatCount(currentCounts[key]),
     incoming: formatCount(incomingCounts[key]),
   }));
@@ -43,7 +43,7 @@ export const CountTable = ({ currentCounts, incomingCounts }) => {
       />
       {rows.map(row => (
         <CountRow
-          key={row.name}
+          key={row.label}
           accessible
           role="group"
           aria-label={t('backup.preview.row', row)}

@@ -14,6 +14,7 @@ import { useBackupCommands } from '../useBackupCommands';
 import { useEraseCommand } from '../useEraseCommand';
 import { ActionRow } from './ActionRow';
 
+/** The ListRow props that mark a row as Premium while backups are locked. */
 function useLockProps() {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();

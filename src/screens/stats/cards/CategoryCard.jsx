@@ -8,14 +8,43 @@ import { formatCount } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { PieChart } from '../charts/PieChart';
 import { TitledCard } from '../components/TitledCard';
-import { useCollapsedList } from '../components/useCollapsedList';
-import { describeCategory, formatDoneCount } from '../readings';
+import {
+  describeCategory,
+  formatDoneCount,
+  formatSpokenReading,
+} from '../readings';
 import { useSelection } from '../useSelection';
+import { useCollapsedList } from './useCollapsedList';
 
 const COLLAPSED_ROW_COUNT = 5;
 const MIN_LEGEND_WIDTH = 170;
 const SHARE_WIDTH = 36;
 const MAX_CENTER_FONT_SCALE = 1.1;
+
+function formatSpokenSlice({ name, value, share }, t) {
+  return formatSpokenReading({
+    scope: name,
+    figure: formatDoneCount(value, t),
+    detail: share,
+  });
+}
+
+const CenterLabel = ({ figure, caption }) => (
+  <>
+    <AppText variant="figure" maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}>
+      {figure}
+    </AppText>
+    <AppText
+      variant="axis"
+      tone="foreground-muted"
+      className="max-w-full"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
+    >
+      {caption}
+    </AppText>
+  </>
+);
 
 const LegendRow = ({ slice, isSelected, fontScale }) => (
   <View
@@ -52,6 +81,7 @@ export const CategoryCard = memo(({ statistics, categories, periodKey }) => {
   const selection = useSelection(
     [periodKey, ...categoryCounts.map(row => row.categoryId)].join(),
   );
+  const [largestSlice] = slices;
   const selectedSlice = slices[selection.selectedIndex];
   const { visibleItems, toggleButton } = useCollapsedList(
     slices,
@@ -67,28 +97,17 @@ export const CategoryCard = memo(({ statistics, categories, periodKey }) => {
           {...selection}
           testID="categories-chart"
           slices={slices}
-          summary={t('stats.categories.summary', slices[0])}
+          summary={`${t('stats.categories.summary', { name: largestSlice.name })}, ${largestSlice.share}`}
           valueText={
             selectedSlice
-              ? t('stats.categories.slice', selectedSlice)
+              ? formatSpokenSlice(selectedSlice, t)
               : formatDoneCount(completedCount, t)
           }
         >
-          <AppText
-            variant="figure"
-            maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
-          >
-            {selectedSlice?.total ?? formatCount(completedCount)}
-          </AppText>
-          <AppText
-            variant="axis"
-            tone="foreground-muted"
-            className="max-w-full"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
-          >
-            {selectedSlice?.name ?? t('stats.done')}
-          </AppText>
+          <CenterLabel
+            figure={selectedSlice?.total ?? formatCount(completedCount)}
+            caption={selectedSlice?.name ?? t('stats.done')}
+          />
         </PieChart>
         <View className="shrink grow" style={{ width: legendWidth }}>
           {visibleItems.map((slice, index) => (

@@ -7,8 +7,8 @@ import { findById } from '../../../utils/collections';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { FigureRow } from '../components/FigureRow';
-import { useCollapsedList } from '../components/useCollapsedList';
 import { describeCategory } from '../readings';
+import { useCollapsedList } from './useCollapsedList';
 
 const COLLAPSED_ROW_COUNT = 4;
 

@@ -12,7 +12,7 @@ import { formatRate } from '../../../utils/statisticsFormatting';
 import { HabitStrip } from '../charts/HabitStrip';
 import { HabitLegend } from '../components/HabitLegend';
 import { TitledCard } from '../components/TitledCard';
-import { useCollapsedList } from '../components/useCollapsedList';
+import { useCollapsedList } from './useCollapsedList';
 
 const COLLAPSED_ROW_COUNT = 5;
 // Fits "100%", so that the strips of all rows line up.

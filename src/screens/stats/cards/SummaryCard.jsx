@@ -4,10 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
+import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { ChangePill } from '../components/ChangePill';
+import { FigureLine } from '../components/FigureLine';
 import { FigureRow } from '../components/FigureRow';
 import {
   formatDayCount,
@@ -17,7 +19,26 @@ import {
 
 const NARROW_WINDOW_WIDTH = 360;
 const MAX_RING_FONT_SCALE = 1.1;
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
+const RateRing = ({ completionRate, isNarrow }) => {
+  const { t } = useTranslation();
+  const rateText = formatRate(completionRate);
+  const spokenRate =
+    completionRate === null ? t('stats.nothingPlanned') : rateText;
+  return (
+    <ProgressRing
+      progress={(completionRate ?? 0) / 100}
+      size={isNarrow ? 92 : 104}
+      strokeWidth={isNarrow ? 10 : 12}
+      trackTone="card-muted"
+      label={`${t('stats.summary.rate')}, ${spokenRate}`}
+    >
+      <AppText variant="figure" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
+        {rateText}
+      </AppText>
+    </ProgressRing>
+  );
+};
 
 const RateChange = ({ ratePoints, range, isBrief }) => {
   const { t } = useTranslation();
@@ -35,12 +56,10 @@ const RateChange = ({ ratePoints, range, isBrief }) => {
 
 export const SummaryCard = memo(({ statistics, range }) => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < NARROW_WINDOW_WIDTH;
-  const isStacked = fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isStacked = useHasLargeText();
   const { completionRate, completedCount, plannedCount } = statistics;
   const { ratePoints } = statistics.comparison;
-  const rateText = formatRate(completionRate);
   const figures = [
     {
       label: t('stats.summary.tasksDone'),
@@ -59,32 +78,16 @@ export const SummaryCard = memo(({ statistics, range }) => {
   return (
     <Card testID="summary-card" className="gap-3.5 p-4">
       <View className={`gap-4 ${isStacked ? '' : 'flex-row items-center'}`}>
-        <ProgressRing
-          progress={(completionRate ?? 0) / 100}
-          size={isNarrow ? 92 : 104}
-          strokeWidth={isNarrow ? 10 : 12}
-          trackTone="card-muted"
-          label={`${t('stats.summary.rate')}, ${completionRate === null ? t('stats.nothingPlanned') : rateText}`}
-        >
-          <AppText variant="figure" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
-            {rateText}
-          </AppText>
-        </ProgressRing>
+        <RateRing completionRate={completionRate} isNarrow={isNarrow} />
         <View className={isStacked ? '' : 'flex-1'}>
           <AppText variant="caption" tone="foreground-muted">
             {t('stats.summary.rate')}
           </AppText>
-          <View
+          <FigureLine
             accessible
-            className="flex-row flex-wrap items-baseline gap-x-1.5"
-          >
-            <AppText variant="figure">
-              {formatDoneCount(completedCount, t)}
-            </AppText>
-            <AppText variant="caption" tone="foreground-muted">
-              {formatPlannedCount(plannedCount, t)}
-            </AppText>
-          </View>
+            figure={formatDoneCount(completedCount, t)}
+            detail={formatPlannedCount(plannedCount, t)}
+          />
           {ratePoints !== null && (
             <RateChange
               ratePoints={ratePoints}

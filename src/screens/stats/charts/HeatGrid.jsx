@@ -89,7 +89,7 @@ export const HeatGrid = ({
   labelSets,
   rowLabels = [],
   rowHeight,
-  ...surface
+  ...surfaceProps
 }) => {
   const { width, onLayout } = useChartWidth();
   const { characterWidth, lineHeight } = useAxisFont();
@@ -101,7 +101,7 @@ export const HeatGrid = ({
   const bandHeight = rowHeight ? Math.max(rowHeight, lineHeight) : bandWidth;
   const height = top + rowCount * bandHeight;
   const grid = { left, top, bandWidth, bandHeight };
-  const selectedCell = cells[surface.selectedIndex];
+  const selectedCell = cells[surfaceProps.selectedIndex];
   const labels = layoutLabels(labelSets, {
     bandWidth,
     characterWidth,
@@ -119,7 +119,7 @@ export const HeatGrid = ({
 
   return (
     <ChartSurface
-      {...surface}
+      {...surfaceProps}
       itemCount={cells.length}
       findIndex={findCellIndex}
       style={{ height }}

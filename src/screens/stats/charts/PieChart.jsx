@@ -36,12 +36,12 @@ function findArcIndex(arcs, { x, y }) {
  * A ring of slices, clockwise from the top, with `children` in its hole.
  * @param {{value: number, color: string}[]} slices with positive values
  */
-export const PieChart = ({ slices, children, ...surface }) => {
-  const { selectedIndex } = surface;
+export const PieChart = ({ slices, children, ...surfaceProps }) => {
+  const { selectedIndex } = surfaceProps;
   const arcs = createArcs(slices);
   return (
     <ChartSurface
-      {...surface}
+      {...surfaceProps}
       itemCount={arcs.length}
       findIndex={point => findArcIndex(arcs, point)}
       style={{ width: SIZE, height: SIZE }}

@@ -36,11 +36,17 @@ const SelectionMark = ({ isBand, x, bandWidth, top, baseline, bottom }) => {
  * @param {(?string)[][]} labelSets layoutLabels.js
  * @param {(geometry: Object) => React.ReactNode} renderMarks
  */
-export const Plot = ({ height, axis, labelSets, renderMarks, ...surface }) => {
+export const Plot = ({
+  height,
+  axis,
+  labelSets,
+  renderMarks,
+  ...surfaceProps
+}) => {
   const { colors } = useTheme();
   const { width, onLayout } = useChartWidth();
   const { characterWidth, lineHeight } = useAxisFont();
-  const { selectedIndex } = surface;
+  const { selectedIndex } = surfaceProps;
   const bandCount = labelSets[0].length;
   const { ticks } = axis;
   const tickTexts = ticks.map(axis.formatValue);
@@ -59,7 +65,7 @@ export const Plot = ({ height, axis, labelSets, renderMarks, ...surface }) => {
 
   return (
     <ChartSurface
-      {...surface}
+      {...surfaceProps}
       itemCount={bandCount}
       findIndex={({ x }) => findBandIndex(x, bandWidth, bandCount)}
       style={{ height: bottom }}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { joinPhrases } from '../readings';
+import { FigureLine } from './FigureLine';
 
 /** @param {Reading} reading readings.js */
 export const ChartCard = ({ testID, reading, accessory, children }) => (
@@ -11,12 +12,7 @@ export const ChartCard = ({ testID, reading, accessory, children }) => (
         <AppText variant="caption" tone="foreground-muted">
           {joinPhrases(reading.title, reading.scope)}
         </AppText>
-        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-          <AppText variant="figure">{reading.figure}</AppText>
-          <AppText variant="caption" tone="foreground-muted" className="shrink">
-            {reading.detail}
-          </AppText>
-        </View>
+        <FigureLine figure={reading.figure} detail={reading.detail} />
       </View>
       {accessory}
     </View>

@@ -29,7 +29,7 @@ function describeSession({ task, state, activeSeconds }, time, t) {
     icon: faStopwatch,
     tone: 'focus',
     title: task?.title ?? t('stats.day.session'),
-    note: t(`stats.day.${state === 'stopped' ? 'stoppedAt' : 'endedAt'}`, {
+    note: t(state === 'stopped' ? 'stats.day.stoppedAt' : 'stats.day.endedAt', {
       time,
     }),
     value: formatDuration(activeSeconds),

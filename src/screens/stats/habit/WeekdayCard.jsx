@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { formatWeekday } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { RATE_AXIS } from '../charts/axes';
-import { BarChart, createPeakSeries } from '../charts/BarChart';
+import { BarChart } from '../charts/BarChart';
+import { createPeakSeries } from '../charts/createPeakSeries';
 import { listWeekdayLabelSets } from '../charts/labelSets';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
@@ -13,7 +14,7 @@ function describeWeekdays({ bestWeekday, completionRate }, selectedRow, t) {
   if (selectedRow) {
     const weekday = formatWeekday(selectedRow.weekday, 'long');
     return {
-      scope: t('stats.hours.weekdays', { weekday }),
+      scope: t('stats.weekdays', { weekday }),
       ...describeProgress(selectedRow, t),
     };
   }

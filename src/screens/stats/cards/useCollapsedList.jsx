@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 
 /**
  * Shows `limit` items until `toggleButton` is pressed. A single extra item is
- * shown at once, since the button would take its place.
+ * shown at once, since the button would need as much height.
  */
 export function useCollapsedList(items, limit, tone) {
   const { t } = useTranslation();
