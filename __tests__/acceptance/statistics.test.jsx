@@ -6,17 +6,15 @@ import {
   createTask,
   TODAY,
 } from '../support/records';
-import { renderApp } from '../support/renderApp';
-import { getCard, openStats, readHeading } from '../support/statistics';
+import { getCard, readHeading, renderStats } from '../support/statistics';
 
 test('4. a streak of 3 becomes 4 when the habit is checked today', async () => {
   const habit = createHabit({ title: 'Stretch' });
   const habitChecks = ['2027-01-08', '2027-01-09', '2027-01-10'].map(date =>
     createCheck(habit, date),
   );
-  await renderApp({ data: { tasks: [habit], habitChecks } });
 
-  await openStats();
+  await renderStats({ tasks: [habit], habitChecks });
   expect(getCard('summary').getByText('3 days')).toBeOnTheScreen();
   expect(getCard('habits').getByText('3')).toBeOnTheScreen();
 
@@ -29,11 +27,8 @@ test('4. a streak of 3 becomes 4 when the habit is checked today', async () => {
 
 test('7. three of four tasks due today show a 75% completion rate', async () => {
   const doneTasks = [1, 2, 3].map(() => createDoneTask({ dueDate: TODAY }));
-  await renderApp({
-    data: { tasks: [...doneTasks, createTask({ dueDate: TODAY })] },
-  });
 
-  await openStats();
+  await renderStats({ tasks: [...doneTasks, createTask({ dueDate: TODAY })] });
 
   expect(readHeading('completed')).toBe('Completed · Today 3 of 4 75%');
   expect(getCard('summary').getByText('75%')).toBeOnTheScreen();

@@ -66,14 +66,21 @@ test('reports a failed export', async () => {
   expect(screen.getByText("Couldn't export a backup")).toBeOnTheScreen();
 });
 
-test('previews the date and the counts, and Cancel changes nothing', async () => {
+test('previews the date and the counts', async () => {
   const services = await renderWithData();
 
   await pickFile(services);
+
   expect(screen.getByText(/from Jan 11 at 10:15 AM/)).toBeOnTheScreen();
   expect(
     screen.getByLabelText('Categories: 1 now, 2 in the backup'),
   ).toBeOnTheScreen();
+});
+
+test('Cancel in the preview changes nothing', async () => {
+  const services = await renderWithData();
+  await pickFile(services);
+
   await pressButton('Cancel');
 
   expect(readStored(services, 'tasks')).toEqual(DATA.tasks);
@@ -110,6 +117,8 @@ test('Lists shows the imported categories', async () => {
 test('a dismissed picker shows no dialog', async () => {
   await pickFile(await renderWithData(), null);
 
+  expect(screen.queryByText('Replace your data?')).toBeNull();
+  expect(screen.queryByText("Couldn't import this file")).toBeNull();
   expect(screen.getByRole('button', { name: 'Import backup' })).not.toBeBusy();
 });
 

@@ -1,12 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { pressButton, pressElement, typeText } from '../support/interactions';
 import { createCheck, createHabit } from '../support/records';
-import { renderApp } from '../support/renderApp';
 import {
   adjustChart,
   getCard,
-  openStats,
   readHeading,
+  renderStats,
 } from '../support/statistics';
 
 // Of the 12 days from Thursday, December 31, the habit was checked on 6.
@@ -18,12 +17,12 @@ const CHECKED_DATES = [
   '2027-01-09',
   '2027-01-10',
 ];
+const TWO_SUNDAYS_AND_A_MONDAY = ['2027-01-03', '2027-01-04', '2027-01-10'];
 
 async function openHabit(checkedDates = CHECKED_DATES) {
   const habit = createHabit({ title: 'Stretch', dueDate: '2026-12-31' });
   const habitChecks = checkedDates.map(date => createCheck(habit, date));
-  await renderApp({ data: { tasks: [habit], habitChecks } });
-  await openStats();
+  await renderStats({ tasks: [habit], habitChecks });
   await pressButton(/^Stretch/);
 }
 
@@ -58,11 +57,16 @@ test("the calendar pages back to the habit's first month", async () => {
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });
 
-test('the weekday chart names the most reliable day, or a selected one', async () => {
-  await openHabit(['2027-01-03', '2027-01-04', '2027-01-10']);
+test('the weekday chart names the most reliable day', async () => {
+  await openHabit(TWO_SUNDAYS_AND_A_MONDAY);
+
   expect(readHeading('weekday')).toBe(
     'By weekday Sunday is your most reliable',
   );
+});
+
+test('the weekday chart shows the counts of a selected day', async () => {
+  await openHabit(TWO_SUNDAYS_AND_A_MONDAY);
 
   adjustChart('weekday-chart', 'increment');
 

@@ -19,14 +19,20 @@ async function openPaywall(mode = 'ok', options) {
   return services;
 }
 
-test("shows the store's prices, and the terms of the selected plan", async () => {
+test('preselects the yearly plan, with its price and terms', async () => {
   await openPaywall();
 
   expect(
     screen.getByRole('radio', { name: 'Yearly, $29.99 per year' }),
   ).toBeChecked();
   expect(screen.getByText(/^Renews at \$29.99 per year/)).toBeOnTheScreen();
+});
+
+test('the terms follow the selected plan', async () => {
+  await openPaywall();
+
   await pressControl('radio', 'Weekly, $1.99 per week');
+
   expect(screen.getByText(/^Renews at \$1.99 per week/)).toBeOnTheScreen();
 });
 
@@ -105,7 +111,15 @@ test('a pending purchase waits, and unlocks when it is approved', async () => {
   expect(screen.getByText(/^Everything is unlocked/)).toBeOnTheScreen();
 });
 
-test('Close works while the prices load, and twice closes only the paywall', async () => {
+test('Close works while the prices load', async () => {
+  await openPaywall('silent');
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Sorrel Premium')).toBeNull();
+});
+
+test('a double tap on Close closes only the paywall', async () => {
   await openPaywall('silent');
   const closeButton = getButton('Close');
 
@@ -131,12 +145,17 @@ test('a purchase that completes after Close still applies', async () => {
   expect(screen.getByText('Preferences')).toBeOnTheScreen();
 });
 
-test('a subscriber sees the plan while offline, and can manage it', async () => {
+test('a subscriber sees the plan while offline', async () => {
+  await openPaywall('offline', { isPremium: true });
+
+  expect(screen.getByText('Yearly Premium')).toBeOnTheScreen();
+});
+
+test('a subscriber can manage the plan', async () => {
   const { billing } = await openPaywall('offline', { isPremium: true });
 
   await pressButton('Manage subscription');
 
-  expect(screen.getByText('Yearly Premium')).toBeOnTheScreen();
   expect(billing.getManagementOpenCount()).toBe(1);
 });
 

@@ -29,26 +29,38 @@ async function renderAfterLapse() {
   return services;
 }
 
-test('a lapse deletes nothing, and locks new habits', async () => {
+test('a lapse deletes nothing', async () => {
+  const services = await renderAfterLapse();
+
+  expect(readStored(services, 'tasks')).toEqual(DATA_OVER_LIMITS.tasks);
+  expect(readStored(services, 'categories')).toHaveLength(6);
+});
+
+test('a lapse locks new habits', async () => {
   const services = await renderAfterLapse();
 
   await submitEntry('meditate every day');
 
   expect(screen.getByText('Sorrel Premium')).toBeOnTheScreen();
   expect(readStored(services, 'tasks')).toEqual(DATA_OVER_LIMITS.tasks);
-  expect(readStored(services, 'categories')).toHaveLength(6);
 });
 
-test('a habit over the limit can still be checked and edited', async () => {
+test('a habit over the limit can still be checked', async () => {
   const services = await renderAfterLapse();
 
   await pressControl('checkbox', 'Write');
+
+  expect(readStored(services, 'habitChecks')).toHaveLength(1);
+});
+
+test('a habit over the limit can still be edited', async () => {
+  const services = await renderAfterLapse();
+
   await pressButton(/^Write/);
   typeText('Title', 'Write a page');
   await pressControl('radio', 'Weekdays');
   await pressButton('Save');
 
-  expect(readStored(services, 'habitChecks')).toHaveLength(1);
   expect(readStored(services, 'tasks')[3]).toMatchObject({
     title: 'Write a page',
     repeatRule: 'weekdays',

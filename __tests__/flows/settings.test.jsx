@@ -127,10 +127,15 @@ test('the exact-alarm banner opens its system page, and clears on return', async
   expect(screen.queryByText('Alerts may arrive late')).toBeNull();
 });
 
-test('shows the version and the cloud backup note', async () => {
+test('shows the version', async () => {
   await openSettings();
 
   expect(screen.getByText(`Sorrel ${APP_VERSION}`)).toBeOnTheScreen();
+});
+
+test('says that cloud backups leave the data out', async () => {
+  await openSettings();
+
   expect(screen.getByText(/iCloud and Google backups/)).toBeOnTheScreen();
 });
 

@@ -48,7 +48,7 @@ test('Cancel erases nothing after the word was typed', async () => {
   expect(readStored(services, 'tasks')).toEqual(DATA.tasks);
 });
 
-test('ends the timer and the reminders, and keeps Premium', async () => {
+test('ends the timer and the reminders', async () => {
   const services = await renderWithData();
   await openTab('Focus');
   await pressButton('Start');
@@ -58,6 +58,13 @@ test('ends the timer and the reminders, and keeps Premium', async () => {
 
   expect(services.notifier.getPending()).toEqual([]);
   expect(readStored(services, 'focusSessions')).toEqual([]);
+});
+
+test('keeps Premium', async () => {
+  const services = await renderWithData();
+
+  await eraseAllData();
+
   expect(readStored(services, 'settings').premiumActive).toBe(true);
 });
 

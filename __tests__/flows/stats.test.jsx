@@ -8,12 +8,8 @@ import {
   createTask,
   TODAY,
 } from '../support/records';
-import {
-  renderApp,
-  returnToForeground,
-  suspendApp,
-} from '../support/renderApp';
-import { getCard, openStats, readHeading } from '../support/statistics';
+import { returnToForeground, suspendApp } from '../support/renderApp';
+import { getCard, readHeading, renderStats } from '../support/statistics';
 
 function createTasksDoneOn(date, count) {
   return Array.from({ length: count }, () =>
@@ -21,14 +17,8 @@ function createTasksDoneOn(date, count) {
   );
 }
 
-async function openStatsWith(data, options) {
-  const services = await renderApp({ data, ...options });
-  await openStats();
-  return services;
-}
-
 test('without a completion or a session, Stats offers to start focus', async () => {
-  await openStatsWith({ tasks: [createTask({ dueDate: TODAY })] });
+  await renderStats({ tasks: [createTask({ dueDate: TODAY })] });
   expect(
     screen.getByText('Complete a task or a focus session to see stats.'),
   ).toBeOnTheScreen();
@@ -38,11 +28,16 @@ test('without a completion or a session, Stats offers to start focus', async () 
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
-test('an idle week shows zeros, and the pager stops at the first record', async () => {
-  await openStatsWith({ tasks: createTasksDoneOn('2027-01-02', 2) });
+test('an idle week shows zeros', async () => {
+  await renderStats({ tasks: createTasksDoneOn('2027-01-02', 2) });
+
   expect(readHeading('completed')).toBe(
     'Completed · Today 0 done nothing planned',
   );
+});
+
+test('the pager runs from today back to the first record', async () => {
+  await renderStats({ tasks: createTasksDoneOn('2027-01-02', 2) });
   expect(screen.getByRole('button', { name: 'Next period' })).toBeDisabled();
 
   await pressButton('Previous period');
@@ -54,20 +49,25 @@ test('an idle week shows zeros, and the pager stops at the first record', async 
   ).toBeDisabled();
 });
 
-test('focus alone has no rate, and no card that needs completions', async () => {
-  await openStatsWith({ focusSessions: [createSession()] });
+test('focus alone shows its time and no rate', async () => {
+  await renderStats({ focusSessions: [createSession()] });
 
   expect(
     screen.getByLabelText('Completion rate, nothing planned'),
   ).toBeOnTheScreen();
   expect(readHeading('focus')).toBe('Focus 25m 25m a day');
+});
+
+test('focus alone shows no card that needs completions', async () => {
+  await renderStats({ focusSessions: [createSession()] });
+
   expect(
     screen.getAllByTestId(/-card$/).map(card => card.props.testID),
   ).toEqual(['summary-card', 'completed-card', 'focus-card', 'insights-card']);
 });
 
 test('more completions than planned are not shown as a fraction', async () => {
-  await openStatsWith({
+  await renderStats({
     tasks: [createDoneTask(), createDoneTask({ dueDate: TODAY })],
   });
 
@@ -80,7 +80,7 @@ test('the summary compares the rate with the previous period', async () => {
     createTask({ dueDate: '2027-01-02' }),
     ...createTasksDoneOn(TODAY, 1),
   ];
-  await openStatsWith({ tasks });
+  await renderStats({ tasks });
 
   expect(
     screen.getByLabelText('Up 50 pts on the previous period'),
@@ -89,7 +89,7 @@ test('the summary compares the rate with the previous period', async () => {
 });
 
 test('ten completions yield insights in place of the stated minimum', async () => {
-  await openStatsWith({ tasks: createTasksDoneOn(TODAY, 10) });
+  await renderStats({ tasks: createTasksDoneOn(TODAY, 10) });
 
   const card = getCard('insights');
   expect(
@@ -103,7 +103,7 @@ test('ten completions yield insights in place of the stated minimum', async () =
 
 test('a long list of habits is collapsed until asked for', async () => {
   const tasks = Array.from({ length: 8 }, () => createHabit());
-  await openStatsWith({ tasks, habitChecks: [createCheck(tasks[0], TODAY)] });
+  await renderStats({ tasks, habitChecks: [createCheck(tasks[0], TODAY)] });
   expect(getCard('habits').getAllByText('Habit')).toHaveLength(5);
 
   await pressButton('Show all 8');
@@ -112,7 +112,7 @@ test('a long list of habits is collapsed until asked for', async () => {
 });
 
 test("dates and hours follow the device's order and clock", async () => {
-  await openStatsWith(
+  await renderStats(
     { tasks: [createDoneTask()] },
     {
       prepareServices: ({ deviceLocale }) =>
@@ -127,8 +127,8 @@ test("dates and hours follow the device's order and clock", async () => {
   expect(readHeading('hours')).toBe('Busiest hour 09:00–10:00 1 done');
 });
 
-test('the period moves on at midnight', async () => {
-  await openStatsWith({ tasks: [createDoneTask()] });
+test('the period advances on the next day', async () => {
+  await renderStats({ tasks: [createDoneTask()] });
 
   suspendApp(24 * 3600000);
   await returnToForeground();
@@ -140,7 +140,7 @@ test('the period moves on at midnight', async () => {
 });
 
 test('a hidden Stats tab is not recomputed', async () => {
-  await openStatsWith({
+  await renderStats({
     tasks: [createDoneTask(), createTask({ title: 'Call', dueDate: TODAY })],
   });
 
@@ -152,37 +152,4 @@ test('a hidden Stats tab is not recomputed', async () => {
 
   await openTab('Stats');
   expect(screen.getByLabelText('Tasks done, 2')).toBeOnTheScreen();
-});
-
-test('a lapse returns a long range to 7 days', async () => {
-  const { billing } = await openStatsWith(
-    { tasks: [createDoneTask()] },
-    { isPremium: true },
-  );
-  await pressControl('radio', '12 months');
-  expect(screen.getByText('Feb 2026 – Jan 2027')).toBeOnTheScreen();
-
-  billing.setMode('expired');
-  await returnToForeground();
-
-  expect(screen.getByRole('radio', { name: '7 days' })).toBeChecked();
-  expect(screen.getByText('Jan 5 – 11')).toBeOnTheScreen();
-});
-
-test('a locked range stays closed when the paywall is dismissed', async () => {
-  await openStatsWith({ tasks: [createDoneTask()] });
-
-  await pressControl('radio', '30 days, needs Premium');
-  await pressButton('Close');
-
-  expect(screen.getByRole('radio', { name: '7 days' })).toBeChecked();
-});
-
-test('a locked range opens after a purchase', async () => {
-  await openStatsWith({ tasks: [createDoneTask()] });
-
-  await pressControl('radio', '30 days, needs Premium');
-  await pressButton(/^Subscribe/);
-
-  expect(screen.getByRole('radio', { name: '30 days' })).toBeChecked();
 });

@@ -7,14 +7,13 @@ import {
   createHabit,
   createSession,
 } from '../support/records';
-import { renderApp } from '../support/renderApp';
 import {
   adjustChart,
   dragChart,
   measureChart,
   mountRemainingCards,
-  openStats,
   readHeading,
+  renderStats,
   tapChart,
 } from '../support/statistics';
 
@@ -46,8 +45,7 @@ const DATA = {
 };
 
 async function openRange(name, data = DATA) {
-  await renderApp({ data, isPremium: true });
-  await openStats();
+  await renderStats(data, { isPremium: true });
   await pressControl('radio', name);
   await mountRemainingCards();
   measureChart('completed-chart', CHART_WIDTH);
@@ -130,6 +128,14 @@ test('a selected month has no day to open', async () => {
 
   expect(readHeading('completed')).toBe('Completed · January 2027 3 of 8 38%');
   expect(screen.queryByRole('button', { name: /^Details/ })).toBeNull();
+});
+
+test('the pie names its largest slice to a screen reader', async () => {
+  await openRange('7 days');
+
+  expect(screen.getByTestId('categories-chart')).toHaveAccessibleName(
+    'Category chart: most in Inbox, 67%',
+  );
 });
 
 test('a tap selects the pie slice under it', async () => {

@@ -5,17 +5,23 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { openTab, waitForAnimations } from './interactions';
+import { renderApp } from './renderApp';
 
 const CARD_HEIGHT = 300;
 const VIEWPORT = { x: 0, y: 0, width: 390, height: 4000 };
 
-/** Opens Stats in a viewport tall enough that the list mounts every card. */
-export async function openStats() {
+/**
+ * Launches the app on `data` and opens Stats, in a viewport tall enough that
+ * the list mounts every card. `options` and the result are those of renderApp.
+ */
+export async function renderStats(data, options) {
+  const services = await renderApp({ data, ...options });
   await openTab('Stats');
   const list = screen.getByTestId('stats-cards');
   fireEvent(list, 'layout', { nativeEvent: { layout: VIEWPORT } });
   fireEvent(list, 'contentSizeChange', VIEWPORT.width, CARD_HEIGHT);
   await mountRemainingCards();
+  return services;
 }
 
 /** The list mounts one batch of cards per layout of its last card. */

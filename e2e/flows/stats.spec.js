@@ -8,7 +8,7 @@ async function openChart(app) {
 }
 
 /** Sends real touch input, which the browser may turn into a scroll. */
-async function swipeWithFinger(page, start, offset) {
+async function dispatchTouchSwipe(page, start, offset) {
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -33,7 +33,7 @@ test('a sideways drag selects a day, which opens its records', async ({
   const chart = await openChart(app);
   const { x, y } = await chart.boundingBox();
 
-  await swipeWithFinger(page, { x: x + 220, y: y + 60 }, { x: -160, y: 0 });
+  await dispatchTouchSwipe(page, { x: x + 220, y: y + 60 }, { x: -160, y: 0 });
   await expect(app.getText('Completed · Wed, Jan 6')).toBeVisible();
   const valueText = await chart.getAttribute('aria-valuetext');
   await app.pressButton('Details for Wednesday, January 6');
@@ -51,7 +51,7 @@ test('a vertical drag on a chart scrolls and selects nothing', async ({
   const chart = await openChart(app);
   const { x, y } = await chart.boundingBox();
 
-  await swipeWithFinger(page, { x: x + 60, y: y + 100 }, { x: 4, y: -200 });
+  await dispatchTouchSwipe(page, { x: x + 60, y: y + 100 }, { x: 4, y: -200 });
 
   await expect
     .poll(async () => (await chart.boundingBox()).y)

@@ -15,14 +15,14 @@ async function scrollToCard(app, cardName) {
   await card.evaluate(element => element.scrollIntoView());
 }
 
-function showCard(scenario, rangeName, cardName) {
+function createCardOpener(scenario, rangeName, cardName) {
   return async app => {
     await openStats(app, scenario, rangeName);
     await scrollToCard(app, cardName);
   };
 }
 
-function showDay(scenario, dayIndex) {
+function createDayOpener(scenario, dayIndex) {
   return async app => {
     await openStats(app, scenario);
     await app.page
@@ -34,23 +34,23 @@ function showDay(scenario, dayIndex) {
 
 captureStates({
   stats: app => openStats(app, 'sample&free'),
-  'stats-focus': showCard('sample', '7 days', 'focus'),
-  'stats-habits': showCard('sample', '7 days', 'habits'),
+  'stats-focus': createCardOpener('sample', '7 days', 'focus'),
+  'stats-habits': createCardOpener('sample', '7 days', 'habits'),
   'stats-30-days': app => openStats(app, 'sample', '30 days'),
   'stats-30-days-selected': async app => {
-    await showCard('sample', '30 days', 'hours')(app);
+    await createCardOpener('sample', '30 days', 'hours')(app);
     await app.page.getByTestId('hours-chart').click();
     await app.page.getByTestId('calendar-chart-0').click();
   },
   'stats-12-months': app => openStats(app, 'sample', '12 months'),
-  'stats-12-months-calendar': showCard('sample', '12 months', 'hours'),
+  'stats-12-months-calendar': createCardOpener('sample', '12 months', 'hours'),
   'stats-empty': app => openStats(app, 'empty'),
   'stats-one-completion': app => openStats(app, 'oneCompletion'),
   'stats-focus-only': app => openStats(app, 'focusOnly'),
   'stats-idle-week': app => openStats(app, 'idleWeek'),
-  'stats-outlier': showCard('outlier', '7 days', 'completed'),
+  'stats-outlier': createCardOpener('outlier', '7 days', 'completed'),
   'stats-crowded': async app => {
-    await showCard('crowded', '12 months', 'habits')(app);
+    await createCardOpener('crowded', '12 months', 'habits')(app);
     await app.page
       .getByTestId('categories-chart')
       .click({ position: { x: 80, y: 12 } });
@@ -59,9 +59,9 @@ captureStates({
     await openStats(app, 'tenYears', '12 months');
     await app.pressButton('Previous period');
   },
-  'stats-day': showDay('sample', 3),
-  'stats-day-long': showDay('outlier', 3),
-  'stats-day-empty': showDay('idleWeek', 3),
+  'stats-day': createDayOpener('sample', 3),
+  'stats-day-long': createDayOpener('outlier', 3),
+  'stats-day-empty': createDayOpener('idleWeek', 3),
   'habit-history': async app => {
     await openStats(app, 'sample');
     await app.pressButton(/^Read 10 pages 12/);
