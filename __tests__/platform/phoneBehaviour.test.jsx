@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
   DeviceEventEmitter,
+  Keyboard,
   Platform,
   ScrollView,
   StatusBar,
@@ -39,6 +40,15 @@ describe('the keyboard', () => {
     });
 
     expect(screen.queryByTestId('tab-Today')).toBeNull();
+  });
+
+  test('closes when a row opens the editor', async () => {
+    await renderApp({ data });
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Report');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('does not take the first tap on a chip or a row', async () => {

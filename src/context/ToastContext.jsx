@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useReducer } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { TOAST_DURATION_MS } from '../constants/limits';
 
@@ -6,7 +6,10 @@ const ToastContext = createContext(null);
 const SetToastContext = createContext(null);
 
 export const ToastProvider = ({ children }) => {
-  const [toast, setToast] = useState(null);
+  const [toast, setToast] = useReducer(
+    (current, next) => next && { ...next, key: (current?.key ?? 0) + 1 },
+    null,
+  );
 
   useEffect(() => {
     if (toast === null) {

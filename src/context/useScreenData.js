@@ -1,23 +1,36 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useAppState } from './StoreContext';
+import { useAppStore } from './StoreContext';
 
 /**
  * Selects the named fields of the state, as one object. The object keeps its
  * identity while the screen is hidden, so a hidden screen does no work.
  */
 export function useScreenData(...fieldNames) {
-  const isFocused = useIsFocused();
-  const visibleState = useRef(null);
-  return useAppState(
-    useShallow(state => {
-      if (isFocused || visibleState.current === null) {
-        visibleState.current = state;
-      }
-      return Object.fromEntries(
-        fieldNames.map(name => [name, visibleState.current[name]]),
-      );
-    }),
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const visibleState = useRef(store.getState());
+  const selectFields = useShallow(state =>
+    Object.fromEntries(fieldNames.map(name => [name, state[name]])),
   );
+
+  const subscribeToChanges = useCallback(
+    onChange => {
+      const unsubscribeFromStore = store.subscribe(onChange);
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [navigation, store],
+  );
+
+  return useSyncExternalStore(subscribeToChanges, () => {
+    if (navigation.isFocused()) {
+      visibleState.current = store.getState();
+    }
+    return selectFields(visibleState.current);
+  });
 }

@@ -10,6 +10,7 @@ import { Touchable } from '../Touchable';
 import { createDraft, dismissToken, setDraftText } from './draft';
 import { EntryPreview } from './EntryPreview';
 import { useAnnounceEntry } from './useAnnounceEntry';
+import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';
 import { useEntryParser } from './useEntryParser';
 import { useSaveEntry } from './useSaveEntry';
 
@@ -41,6 +42,7 @@ export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
   const announceEntry = useAnnounceEntry(categoryId);
   const parseEntry = useEntryParser();
   const entry = parseEntry(draft);
+  useBlurOnKeyboardHide(inputRef);
 
   useImperativeHandle(ref, () => ({
     focusInput(text) {
@@ -52,6 +54,10 @@ export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
   }));
 
   const submitDraft = async () => {
+    if (entry.title === '') {
+      inputRef.current.blur();
+      return;
+    }
     const task = await saveEntry(draft);
     if (task) {
       setDraft(createDraft());

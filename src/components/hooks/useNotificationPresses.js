@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -18,6 +19,7 @@ export function useNotificationPresses(navigationRef, isReady) {
       return undefined;
     }
     return notifier.subscribeToPress(notificationId => {
+      Keyboard.dismiss();
       const taskId = getReminderTaskId(notificationId);
       if (taskId === null) {
         navigationRef.navigate('Tabs', { screen: 'Focus' }, { pop: true });

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { SIZES } from '../../constants/tokens';
 import { useTabBarLayout } from './useTabBarLayout';
 
@@ -11,6 +12,7 @@ export function useScrollProps() {
   return useMemo(
     () => ({
       keyboardShouldPersistTaps: 'handled',
+      onScrollBeginDrag: () => Keyboard.dismiss(),
       showsVerticalScrollIndicator: false,
       contentContainerStyle: {
         flexGrow: 1,

@@ -54,6 +54,7 @@ export const OverlayFrame = ({
         { paddingTop: insets.top + TOP_MARGIN, paddingBottom: keyboardInset },
         isClosing && styles.closing,
       ]}
+      collapsable={false}
       onAccessibilityEscape={onDismiss}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>

@@ -32,15 +32,16 @@ export const ToastHost = () => {
     return null;
   }
 
-  const { message, isError, action } = toast;
+  const { key, message, isError, action } = toast;
   const bottom = keyboardInset > 0 ? keyboardInset + KEYBOARD_GAP : clearance;
   const runAction = () => {
     showToast(null);
     action.onPress();
   };
 
+  // A new layer for each toast puts it above the modals opened since the last.
   return (
-    <WindowLayer isModal={false}>
+    <WindowLayer key={key} isModal={false}>
       <Animated.View
         entering={FadeInDown.duration(DURATIONS_MS.fade)}
         style={[styles.position, { bottom }]}

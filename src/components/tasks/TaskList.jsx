@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/tokens';
 import { useScreenData } from '../../context/useScreenData';
@@ -36,7 +37,10 @@ function useRowCommands(rowRouteName, holdToggledRow) {
   return useMemo(
     () => ({
       ...commands,
-      openTask: task => navigation.navigate(rowRouteName, { taskId: task.id }),
+      openTask(task) {
+        Keyboard.dismiss();
+        navigation.navigate(rowRouteName, { taskId: task.id });
+      },
       toggleTask(task) {
         if (commands.toggleTask(task) && !isHabit(task)) {
           holdToggledRow(task.id);
