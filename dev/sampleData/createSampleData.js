@@ -1,6 +1,7 @@
-import { getRepeatWeekdays } from '../../src/domain/habits/schedule';
-import { addDays, getWeekday } from '../../src/utils/dates';
+import { addDays, getWeekday, WORK_DAYS } from '../../src/utils/dates';
+import { createHabitChecks } from './createHabitChecks';
 import { createRecordFactory } from './createRecordFactory';
+import { HISTORY_DAY_COUNT, interpolateByAge } from './history';
 import {
   CATEGORY_NAMES,
   HABITS,
@@ -8,8 +9,8 @@ import {
   OPEN_TASKS,
 } from './sampleContent';
 
-const SEED = 11;
-const HISTORY_DAY_COUNT = 364;
+// Chosen so that 7 and 30 days improve on every weekday; a test checks it.
+const SEED = 979;
 
 // Indexed by weekday, Sunday first.
 const MEAN_TASK_COUNTS = [1.2, 3, 3.8, 3.1, 2.8, 2.2, 1.4];
@@ -18,39 +19,46 @@ const MEAN_SESSION_COUNTS = [0.7, 2.6, 3.2, 2.6, 2.4, 1.8, 0.6];
 // Repeated entries weight the draw.
 const WORKDAY_CATEGORIES = ['Work', 'Work', 'Work', 'Work', 'Work', 'Home'];
 const WEEKEND_CATEGORIES = ['Home', 'Home', 'Home', 'Health', 'Bills', 'Inbox'];
-const DAYS_LATE = [0, 0, 0, 0, 0, 0, 0, 0, 0, 1, 6];
-const SESSION_MINUTES = [15, 25, 25, 25, 25, 45, 45, 60];
+const SESSION_MINUTES = [15, 25, 25, 25, 25, 25, 45, 45];
 const SESSION_START_HOURS = [8, 10, 14, 16, 12, 19];
+// How many days late the first tasks of a day were done, in a cycle that counts
+// back from today. Fixed, so that this week's rate rises whatever the weekday.
+const DAYS_LATE_CYCLE = [[], [], [], [1], [], [1, 1], [], [1], [2], []];
 
-/** Rises from 0.6 to 1 over the year and dips last week, so that trends improve. */
+/**
+ * The share of the mean counts that a day reaches. Every third week is slow,
+ * last week included, so that this week compares well despite an unfinished today.
+ */
 function getActivityFactor(ageInDays) {
-  const isPreviousWeek = ageInDays >= 7 && ageInDays < 14;
-  return isPreviousWeek ? 0.65 : 1 - (0.4 * ageInDays) / HISTORY_DAY_COUNT;
+  const isSlowWeek = Math.floor(ageInDays / 7) % 3 === 1;
+  return interpolateByAge(0.6, 1, ageInDays) * (isSlowWeek ? 0.7 : 1);
 }
 
 function drawDailyCount({ random, getRelativeDate }, meanCounts, ageInDays) {
   const mean = meanCounts[getWeekday(getRelativeDate(-ageInDays))];
-  const variation = 0.4 + 1.2 * random.drawFraction();
+  const variation = 0.75 + 0.5 * random.drawFraction();
   return Math.round(mean * getActivityFactor(ageInDays) * variation);
 }
 
+/** The done tasks that were due `ageInDays` ago. */
 function createDayTasks(factory, categoryIds, ageInDays) {
   const { random } = factory;
-  const date = factory.getRelativeDate(-ageInDays);
-  const isWorkday = ![0, 6].includes(getWeekday(date));
+  const dueDate = factory.getRelativeDate(-ageInDays);
+  const isWorkday = WORK_DAYS.includes(getWeekday(dueDate));
   const length = drawDailyCount(factory, MEAN_TASK_COUNTS, ageInDays);
-  return Array.from({ length }, () => {
+  const daysLate = DAYS_LATE_CYCLE[ageInDays % DAYS_LATE_CYCLE.length];
+  return Array.from({ length }, (_, index) => {
     const name = random.drawItem(
       isWorkday && random.drawBoolean(0.9)
         ? WORKDAY_CATEGORIES
         : WEEKEND_CATEGORIES,
     );
-    const dueDate = addDays(date, -random.drawItem(DAYS_LATE));
-    return factory.createDoneTask(date, factory.drawActiveMinute(), {
+    const completedDate = addDays(dueDate, daysLate[index] ?? 0);
+    return factory.createDoneTask(completedDate, factory.drawActiveMinute(), {
       title: random.drawItem(HISTORY_TITLES[name]),
       categoryId: categoryIds.get(name) ?? null,
       createdDate: dueDate,
-      dueDate: random.drawBoolean(0.96) ? dueDate : null,
+      dueDate,
       priority: random.drawItem([0, 0, 0, 1, 2, 3]),
     });
   });
@@ -62,39 +70,13 @@ function createDaySessions(factory, dayTasks, ageInDays) {
   const count = drawDailyCount(factory, MEAN_SESSION_COUNTS, ageInDays);
   return SESSION_START_HOURS.slice(0, count)
     .filter(hour => ageInDays > 0 || (hour + 1.25) * 60 < factory.currentMinute)
-    .sort((a, b) => a - b)
+    .sort((first, second) => first - second)
     .map(hour =>
       factory.createSession(date, hour * 60 + random.drawInteger(0, 14), {
         taskId: random.drawBoolean(0.85) ? random.drawItem(dayTasks)?.id : null,
         plannedMinutes: random.drawItem(SESSION_MINUTES),
       }),
     );
-}
-
-function createHabitChecks(factory, habit, template) {
-  const { random } = factory;
-  const weekdays = getRepeatWeekdays(habit);
-  const checks = [];
-  let occurrenceIndex = 0;
-  for (
-    let age = template.isCheckedToday ? 0 : 1;
-    age <= template.ageInDays;
-    age += 1
-  ) {
-    const date = factory.getRelativeDate(-age);
-    if (weekdays.includes(getWeekday(date))) {
-      const isChecked =
-        occurrenceIndex <= template.streak
-          ? occurrenceIndex < template.streak
-          : random.drawBoolean(0.9 * getActivityFactor(age));
-      if (isChecked) {
-        const minute = template.hour * 60 + random.drawInteger(-40, 80);
-        checks.push(factory.createCheck(date, minute, habit));
-      }
-      occurrenceIndex += 1;
-    }
-  }
-  return checks.reverse();
 }
 
 /** @returns {{tasks, habitChecks, categories, focusSessions}} one year up to `now` */

@@ -42,6 +42,28 @@ test('the sample has a day in progress and three running streaks', () => {
   expect(habitStreaks.map(row => row.currentStreak)).toEqual([24, 12, 5]);
 });
 
+describe.each(['7d', '30d'])('the sample over %s', range => {
+  test.each([11, 12, 13, 14, 15, 16, 17])('improves on January %i', day => {
+    const now = new Date(2027, 0, day, 10, 15);
+
+    const { comparison } = computeStatistics(SCENARIOS.sample(now), {
+      ...WEEK_OPTIONS,
+      range,
+      now,
+    });
+
+    expect(Math.min(...Object.values(comparison))).toBeGreaterThan(0);
+  });
+});
+
+test('the sample has missed days in the last week', () => {
+  const { buckets } = computeStatistics(SCENARIOS.sample(NOW), WEEK_OPTIONS);
+
+  expect(
+    buckets.filter(bucket => bucket.completionRate < 100).length,
+  ).toBeGreaterThan(2);
+});
+
 test('the idle week has activity only before it', () => {
   expect(
     computeStatistics(SCENARIOS.idleWeek(NOW), WEEK_OPTIONS),
