@@ -151,7 +151,7 @@ describe('a completed session', () => {
   test('Skip returns to a timer with the same task', async () => {
     await completeSession();
 
-    await pressButton('Skip');
+    await pressButton('Skip break');
 
     expect(
       screen.getByRole('button', { name: 'Linked task: Report' }),

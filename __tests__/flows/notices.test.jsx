@@ -41,6 +41,15 @@ describe('a tap on a notification', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Report');
   });
 
+  test('closes an open dialog first', async () => {
+    const services = await renderApp({ data });
+    await submitEntry('pay rent #bills');
+
+    await pressNotification(services, createReminderId(task.id, TODAY));
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Report');
+  });
+
   test('opens the timer', async () => {
     const services = await renderApp({ data });
 
@@ -68,6 +77,14 @@ describe('an unreadable collection', () => {
     expect(
       screen.getByText(/couldn't read your focus sessions/),
     ).toBeOnTheScreen();
+  });
+
+  test('stays reported after a tap on a notification', async () => {
+    const services = await renderApp({ data, prepareServices });
+
+    await pressNotification(services, 'focus');
+
+    expect(screen.getByText("Some data couldn't be read")).toBeOnTheScreen();
   });
 
   test('is reported only once', async () => {

@@ -141,7 +141,7 @@ describe('swiping', () => {
 
     await swipeRow(task, 'right');
 
-    expect(screen.getByText('Moved to Tomorrow')).toBeOnTheScreen();
+    expect(screen.getByText('Moved to tomorrow')).toBeOnTheScreen();
     expect(readStored(services, 'tasks')[0].dueDate).toBe('2027-01-12');
   });
 

@@ -46,8 +46,8 @@ const Notifications = ({ title, notifications, actionLabel, onAction }) => (
   </>
 );
 
-/** The fakes have no change events, so the panel polls them. */
-function usePolledPermission(notifier) {
+/** The fakes have no change events, so this renders the panel on a timer. */
+function usePolling(notifier) {
   const [state, setState] = useState({ permission: PERMISSIONS[0] });
   useEffect(() => {
     const intervalId = setInterval(
@@ -56,12 +56,12 @@ function usePolledPermission(notifier) {
     );
     return () => clearInterval(intervalId);
   }, [notifier]);
-  return state.permission;
+  return state;
 }
 
 export const ControlPanel = ({ preview }) => {
   const { clock, notifier, billing } = preview.services;
-  const permission = usePolledPermission(notifier);
+  const { permission } = usePolling(notifier);
   const applyAndRefresh = applyValue => value => {
     applyValue(value);
     preview.returnToForeground();

@@ -8,13 +8,18 @@ import { MAX_YEAR, MIN_YEAR } from '../constants/limits';
 const CENTERED_STYLE = { alignSelf: 'center' };
 
 // Keeps a date importable. Android's dialog is limited to 1900-2100 by default.
-const DATE_BOUNDS = {
-  minimumDate: new Date(MIN_YEAR, 0, 1),
-  maximumDate: new Date(MAX_YEAR, 11, 31),
-};
+const MINIMUM_DATE = new Date(MIN_YEAR, 0, 1);
+const MAXIMUM_DATE = new Date(MAX_YEAR, 11, 31);
 
 /** iOS takes the week start and the 12/24-hour format from the system only. */
-const InlinePicker = ({ mode, value, colorScheme, accentColor, onChange }) => {
+const InlinePicker = ({
+  mode,
+  value,
+  minimumDate = MINIMUM_DATE,
+  colorScheme,
+  accentColor,
+  onChange,
+}) => {
   // The picker shows `value` as selected, and emits nothing when it is tapped.
   const reportInitialValue = useEffectEvent(() => onChange(value));
   useEffect(() => {
@@ -29,7 +34,7 @@ const InlinePicker = ({ mode, value, colorScheme, accentColor, onChange }) => {
       themeVariant={colorScheme}
       accentColor={accentColor}
       style={CENTERED_STYLE}
-      {...(mode === 'date' && DATE_BOUNDS)}
+      {...(mode === 'date' && { minimumDate, maximumDate: MAXIMUM_DATE })}
       onValueChange={(_event, date) => onChange(date)}
     />
   );
@@ -39,6 +44,7 @@ const InlinePicker = ({ mode, value, colorScheme, accentColor, onChange }) => {
 const DialogPicker = ({
   mode,
   value,
+  minimumDate,
   uses24HourClock,
   weekStart,
   onChange,
@@ -46,6 +52,7 @@ const DialogPicker = ({
 }) => {
   const getDialogOptions = useEffectEvent(() => ({
     value,
+    minimumDate,
     is24Hour: uses24HourClock,
     firstDayOfWeek: weekStart,
   }));

@@ -24,16 +24,19 @@ function useRecoveryNotice() {
   const { acknowledgeRecovery } = useActions();
   const unreadableKeys = useAppState(state => state.unreadableKeys);
   useEffect(() => {
-    if (unreadableKeys.length > 0) {
-      const names = unreadableKeys
-        .map(key => t(`recovery.keys.${key}`))
-        .join(', ');
+    const names = unreadableKeys
+      .map(key => t(`recovery.keys.${key}`))
+      .join(', ');
+    // Only OK closes it, so a tapped notification cannot hide it unread.
+    const showNotice = () =>
       askConfirmation({
         icon: faTriangleExclamation,
         tone: 'streak',
         title: t('recovery.title'),
         message: t('recovery.message', { names }),
-      }).then(acknowledgeRecovery);
+      }).then(isRead => (isRead ? acknowledgeRecovery() : showNotice()));
+    if (unreadableKeys.length > 0) {
+      showNotice();
     }
   }, [acknowledgeRecovery, askConfirmation, t, unreadableKeys]);
 }

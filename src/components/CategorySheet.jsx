@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { ColorPicker } from './ColorPicker';
 import { useConfirm } from './hooks/useConfirm';
 import { useConfirmDiscard } from './hooks/useConfirmDiscard';
+import { useTextField } from './hooks/useTextField';
 import { Sheet } from './overlays/Sheet';
 import { TextField } from './TextField';
 
@@ -19,25 +20,20 @@ export const CategorySheet = ({ category, onClose }) => {
   const askConfirmation = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const initialName = category?.name ?? '';
-  const [name, setName] = useState(initialName);
+  const { text: name, setError, fieldProps } = useTextField(initialName);
   const [color, setColor] = useState(
     () => category?.color ?? getLeastUsedColor(getState().categories),
   );
-  const [nameError, setNameError] = useState(null);
-
-  const editName = text => {
-    setName(text);
-    setNameError(null);
-  };
 
   const saveCategory = () => {
     const result = category
       ? actions.updateCategory(category.id, { name, color })
       : actions.addCategory({ name, color });
-    if (result.error) {
-      setNameError(t(`errors.${result.error}`));
-    } else {
+    // AppNotices reports a failed write.
+    if (!result.error) {
       onClose(result);
+    } else if (result.error !== 'storage') {
+      setError(t(`errors.${result.error}`));
     }
   };
 
@@ -73,12 +69,10 @@ export const CategorySheet = ({ category, onClose }) => {
     >
       <TextField
         label={t('category.name')}
-        value={name}
-        error={nameError}
+        {...fieldProps}
         autoFocus={!category}
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={editName}
         onSubmitEditing={saveCategory}
       />
       <ColorPicker color={color} onChange={setColor} />

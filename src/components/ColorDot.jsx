@@ -1,8 +1,5 @@
 import { View } from 'react-native';
 
-export const ColorDot = ({ color, size = 8 }) => (
-  <View
-    className="rounded-full"
-    style={{ width: size, height: size, backgroundColor: color }}
-  />
+export const ColorDot = ({ color }) => (
+  <View className="h-2 w-2 rounded-full" style={{ backgroundColor: color }} />
 );

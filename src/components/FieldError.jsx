@@ -1,15 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/useAnnouncement';
 
 /** The message beside an invalid field; renders nothing without one. */
 export const FieldError = ({ message, className = '' }) => {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

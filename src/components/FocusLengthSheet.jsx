@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isValidFocusLength } from '../domain/focus/session';
 import { Button } from './Button';
 import { FocusPresets } from './FocusPresets';
+import { useTextField } from './hooks/useTextField';
 import { Sheet } from './overlays/Sheet';
 import { TextField } from './TextField';
 
@@ -15,13 +15,7 @@ export const FocusLengthSheet = ({
   onClose,
 }) => {
   const { t } = useTranslation();
-  const [text, setText] = useState(String(minutes));
-  const [error, setError] = useState(null);
-
-  const editText = nextText => {
-    setText(nextText);
-    setError(null);
-  };
+  const { text, setError, fieldProps } = useTextField(String(minutes));
 
   const submitLength = () => {
     const typedMinutes = Number(text);
@@ -38,13 +32,11 @@ export const FocusLengthSheet = ({
         {hasPresets && <FocusPresets minutes={minutes} onChange={onClose} />}
         <TextField
           label={t('focus.customLabel')}
-          value={text}
-          error={error}
+          {...fieldProps}
           inputMode="numeric"
           autoFocus={!hasPresets}
           selectTextOnFocus
           submitBehavior="submit"
-          onChangeText={editText}
           onSubmitEditing={submitLength}
         />
         <Button

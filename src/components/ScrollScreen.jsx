@@ -3,14 +3,12 @@ import { useScrollProps } from './hooks/useScrollProps';
 import { Screen } from './Screen';
 
 /** A screen whose `children` scroll under an optional fixed `header`. */
-export const ScrollScreen = ({ header, children, ...scrollViewProps }) => {
+export const ScrollScreen = ({ header, children }) => {
   const scrollProps = useScrollProps();
   return (
     <Screen>
       {header}
-      <ScrollView {...scrollProps} {...scrollViewProps}>
-        {children}
-      </ScrollView>
+      <ScrollView {...scrollProps}>{children}</ScrollView>
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useGuardedPress } from './hooks/useGuardedPress';
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
@@ -15,11 +16,12 @@ export const Touchable = ({
   ...props
 }) => {
   const [isPressed, setIsPressed] = useState(false);
+  const handlePress = useGuardedPress(onPress);
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[

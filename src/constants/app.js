@@ -5,3 +5,5 @@ export const FORMAT_VERSION = 1;
 
 export const THEMES = ['system', 'light', 'dark'];
 export const REPEAT_RULES = ['none', 'daily', 'weekdays', 'weekly'];
+export const PRIORITIES = [0, 1, 2, 3];
+export const WEEK_STARTS = [1, 0];

@@ -1,60 +1,67 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, useContext, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { DURATIONS_MS } from '../constants/tokens';
 
 const OverlaysContext = createContext(null);
-const PresentOverlayContext = createContext(null);
+const OverlayCommandsContext = createContext(null);
 
 /** True inside an overlay while it animates out. */
 export const IsClosingContext = createContext(false);
 
-export const OverlayProvider = ({ children }) => {
-  const [overlays, setOverlays] = useState([]);
-  const overlayCount = useRef(0);
+function createOverlayCommands(setOverlays) {
+  const closeHandlers = new Set();
+  let overlayCount = 0;
 
-  const closeOverlay = useCallback(key => {
-    setOverlays(current =>
-      current.map(overlay =>
+  function removeOverlay(key) {
+    setOverlays(overlays =>
+      overlays.map(overlay =>
         overlay.key === key ? { ...overlay, isClosing: true } : overlay,
       ),
     );
     setTimeout(
       () =>
-        setOverlays(current => current.filter(overlay => overlay.key !== key)),
+        setOverlays(overlays =>
+          overlays.filter(overlay => overlay.key !== key),
+        ),
       DURATIONS_MS.sheet,
     );
-  }, []);
+  }
 
-  const presentOverlay = useCallback(
-    (Component, props) =>
-      new Promise(resolve => {
-        overlayCount.current += 1;
-        const key = overlayCount.current;
-        const onClose = result => {
-          Keyboard.dismiss();
-          closeOverlay(key);
-          resolve(result);
-        };
-        const content = <Component {...props} onClose={onClose} />;
+  function presentOverlay(Component, props) {
+    overlayCount += 1;
+    const key = overlayCount;
+    Keyboard.dismiss();
+    return new Promise(resolve => {
+      const closeOverlay = result => {
+        closeHandlers.delete(closeOverlay);
         Keyboard.dismiss();
-        setOverlays(current => [
-          ...current,
-          { key, content, isClosing: false },
-        ]);
-      }),
-    [closeOverlay],
-  );
+        removeOverlay(key);
+        resolve(result);
+      };
+      const content = <Component {...props} onClose={closeOverlay} />;
+      closeHandlers.add(closeOverlay);
+      setOverlays(overlays => [
+        ...overlays,
+        { key, content, isClosing: false },
+      ]);
+    });
+  }
 
+  function dismissOverlays() {
+    Keyboard.dismiss();
+    closeHandlers.forEach(closeOverlay => closeOverlay());
+  }
+
+  return { presentOverlay, dismissOverlays };
+}
+
+export const OverlayProvider = ({ children }) => {
+  const [overlays, setOverlays] = useState([]);
+  const [commands] = useState(() => createOverlayCommands(setOverlays));
   return (
-    <PresentOverlayContext value={presentOverlay}>
+    <OverlayCommandsContext value={commands}>
       <OverlaysContext value={overlays}>{children}</OverlaysContext>
-    </PresentOverlayContext>
+    </OverlayCommandsContext>
   );
 };
 
@@ -64,7 +71,12 @@ export const OverlayProvider = ({ children }) => {
  * `onClose` prop: undefined when the user dismisses it.
  */
 export function usePresentOverlay() {
-  return useContext(PresentOverlayContext);
+  return useContext(OverlayCommandsContext).presentOverlay;
+}
+
+/** Returns a function that closes the keyboard and every sheet and dialog. */
+export function useDismissOverlays() {
+  return useContext(OverlayCommandsContext).dismissOverlays;
 }
 
 export function useOverlays() {

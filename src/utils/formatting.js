@@ -46,6 +46,14 @@ export function formatRelativeDate(date, { dateOrder, today }) {
   return key ? i18n.t(key) : formatDate(date, 'medium', { dateOrder, today });
 }
 
+/** formatRelativeDate for the middle of a sentence: "Moved to tomorrow". */
+export function formatInlineDate(date, options) {
+  const text = formatRelativeDate(date, options);
+  return Math.abs(countDaysBetween(options.today, date)) <= 1
+    ? text.toLowerCase()
+    : text;
+}
+
 export function formatTime(time, { uses24HourClock }) {
   return uses24HourClock ? time : moment.utc(time, 'HH:mm').format('h:mm A');
 }

@@ -1,5 +1,6 @@
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useNavigation } from '@react-navigation/native';
 import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { AppTextInput } from '../AppTextInput';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { createDraft, dismissToken, setDraftText } from './draft';
+import { applyExample, createDraft, dismissToken, setDraftText } from './draft';
 import { EntryPreview } from './EntryPreview';
 import { useAnnounceEntry } from './useAnnounceEntry';
 import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';
@@ -31,13 +32,15 @@ const SubmitButton = ({ onPress }) => {
 
 /**
  * Holds its own draft, so a keystroke renders nothing outside it. Its `ref` has
- * `focusInput(text?)`. An entry without a tag goes into `categoryId`.
+ * `focusInput(exampleText?)`. An entry without a tag goes into `categoryId`.
  */
 export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [draft, setDraft] = useState(createDraft);
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef(null);
+  const submittedDraft = useRef(null);
   const saveEntry = useSaveEntry(categoryId);
   const announceEntry = useAnnounceEntry(categoryId);
   const parseEntry = useEntryParser();
@@ -45,9 +48,9 @@ export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
   useBlurOnKeyboardHide(inputRef);
 
   useImperativeHandle(ref, () => ({
-    focusInput(text) {
-      if (text) {
-        setDraft(createDraft(text));
+    focusInput(exampleText) {
+      if (exampleText) {
+        setDraft(current => applyExample(current, exampleText));
       }
       inputRef.current.focus();
     },
@@ -58,12 +61,20 @@ export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
       inputRef.current.blur();
       return;
     }
+    if (submittedDraft.current === draft) {
+      return;
+    }
+    submittedDraft.current = draft;
     const task = await saveEntry(draft);
     if (task) {
       setDraft(createDraft());
       announceEntry(task);
+    } else {
+      submittedDraft.current = null;
     }
-    inputRef.current?.focus();
+    if (navigation.isFocused()) {
+      inputRef.current?.focus();
+    }
   };
 
   return (

@@ -4,7 +4,7 @@ export function createDraft(text = '') {
 
 /** Dismissed chips last until the line is emptied. */
 export function setDraftText(draft, text) {
-  return text === '' ? createDraft() : { ...draft, text };
+  return text === '' ? createDraft() : { ...draft, text, isExample: false };
 }
 
 export function dismissToken(draft, { type, text }) {
@@ -12,4 +12,10 @@ export function dismissToken(draft, { type, text }) {
     ...draft,
     dismissedTokens: [...draft.dismissedTokens, { type, text }],
   };
+}
+
+/** An example never replaces text that the user typed. */
+export function applyExample(draft, text) {
+  const hasTypedText = draft.text.trim() !== '' && !draft.isExample;
+  return hasTypedText ? draft : { ...createDraft(text), isExample: true };
 }

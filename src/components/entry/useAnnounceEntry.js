@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { useDismissOverlays } from '../../context/OverlayContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { isHabit } from '../../domain/habits/schedule';
 import { isListedToday } from '../../domain/tasks/filters';
 import { findById } from '../../utils/collections';
-import { formatRelativeDate } from '../../utils/formatting';
+import { formatInlineDate } from '../../utils/formatting';
 
 /**
  * Returns `announceEntry(task)`. When the current list (Today, or that of
@@ -17,6 +18,7 @@ export function useAnnounceEntry(listCategoryId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
+  const dismissOverlays = useDismissOverlays();
   const showToast = useShowToast();
   const formatOptions = useFormatOptions();
 
@@ -25,7 +27,7 @@ export function useAnnounceEntry(listCategoryId) {
       return [t('entry.addedToHabits'), 'FixedList', { listName: 'habits' }];
     }
     if (listCategoryId === null && task.dueDate !== null) {
-      const date = formatRelativeDate(task.dueDate, formatOptions);
+      const date = formatInlineDate(task.dueDate, formatOptions);
       return [
         t('entry.addedForDate', { date }),
         'FixedList',
@@ -53,7 +55,7 @@ export function useAnnounceEntry(listCategoryId) {
     }
     const [message, screen, params] = getDestination(task);
     const openList = () => {
-      Keyboard.dismiss();
+      dismissOverlays();
       const listParams = { screen, params, initial: false, pop: true };
       navigation.navigate(
         'Tabs',

@@ -1,13 +1,13 @@
 import { useCallback, useRef } from 'react';
 
-/** Refs for a TaskList and its QuickEntryBar, and `focusEntry(text?)` for both. */
+/** Refs for a TaskList and its QuickEntryBar, and `focusEntry(exampleText?)` for both. */
 export function useEntryFocus() {
   const listRef = useRef(null);
   const entryRef = useRef(null);
-  const focusEntry = useCallback(text => {
+  const focusEntry = useCallback(exampleText => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
     // A tab that was hidden attaches its views on the next frame.
-    requestAnimationFrame(() => entryRef.current?.focusInput(text));
+    requestAnimationFrame(() => entryRef.current?.focusInput(exampleText));
   }, []);
   return { listRef, entryRef, focusEntry };
 }

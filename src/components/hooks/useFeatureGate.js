@@ -1,35 +1,52 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppStore } from '../../context/StoreContext';
 import { isFeatureAllowed } from '../../domain/premium/limits';
 
-function waitForScreenFocus(navigation) {
+function isPaywallOpen(container) {
+  return container.getRootState().routes.some(({ name }) => name === 'Paywall');
+}
+
+function waitForPaywallToClose(container) {
   return new Promise(resolve => {
-    const unsubscribe = navigation.addListener('focus', () => {
-      unsubscribe();
-      resolve();
+    const unsubscribe = container.addListener('state', () => {
+      if (!isPaywallOpen(container)) {
+        unsubscribe();
+        resolve();
+      }
     });
   });
 }
 
 /**
- * Returns `requestFeature(feature)`. When the feature is locked, it opens the
- * paywall and waits for it to close. It resolves to whether the feature is
- * allowed, so the caller continues with its draft after a purchase.
+ * Returns `requestFeature(feature)`, which resolves to whether the caller may
+ * continue. For a locked feature it opens the paywall and waits for it to close,
+ * so the caller continues with its draft after a purchase.
  */
 export function useFeatureGate() {
   const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   const store = useAppStore();
   return useCallback(
     async feature => {
-      if (!isFeatureAllowed(feature, store.getState())) {
-        Keyboard.dismiss();
-        navigation.navigate('Paywall', { feature });
-        await waitForScreenFocus(navigation);
+      if (isFeatureAllowed(feature, store.getState())) {
+        return true;
       }
-      return isFeatureAllowed(feature, store.getState());
+      // A repeated request must not continue a second time.
+      if (isPaywallOpen(container)) {
+        return false;
+      }
+      Keyboard.dismiss();
+      navigation.navigate('Paywall', { feature });
+      await waitForPaywallToClose(container);
+      return (
+        navigation.isFocused() && isFeatureAllowed(feature, store.getState())
+      );
     },
-    [navigation, store],
+    [container, navigation, store],
   );
 }

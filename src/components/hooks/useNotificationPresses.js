@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { useDismissOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -12,6 +12,7 @@ export function useNotificationPresses(navigationRef, isReady) {
   const { t } = useTranslation();
   const { notifier } = useServices();
   const store = useAppStore();
+  const dismissOverlays = useDismissOverlays();
   const showToast = useShowToast();
 
   useEffect(() => {
@@ -19,7 +20,7 @@ export function useNotificationPresses(navigationRef, isReady) {
       return undefined;
     }
     return notifier.subscribeToPress(notificationId => {
-      Keyboard.dismiss();
+      dismissOverlays();
       const taskId = getReminderTaskId(notificationId);
       if (taskId === null) {
         navigationRef.navigate('Tabs', { screen: 'Focus' }, { pop: true });
@@ -29,5 +30,5 @@ export function useNotificationPresses(navigationRef, isReady) {
         showToast({ message: t('errors.taskMissing'), isError: true });
       }
     });
-  }, [isReady, navigationRef, notifier, showToast, store, t]);
+  }, [dismissOverlays, isReady, navigationRef, notifier, showToast, store, t]);
 }

@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Dialog } from './Dialog';
 
-/** Without `confirmLabel` it is a notice with one OK button. */
+/** Without `confirmLabel` it is a notice with one OK button. `children` precede the buttons. */
 export const ConfirmDialog = ({
   confirmLabel,
   cancelLabel,
   tone,
   onClose,
+  children,
   ...dialogProps
 }) => {
   const { t } = useTranslation();
   return (
     <Dialog tone={tone} onDismiss={onClose} {...dialogProps}>
+      {children}
       <Button
         label={confirmLabel ?? t('common.ok')}
         tone={confirmLabel && tone === 'danger' ? 'danger' : 'primary'}

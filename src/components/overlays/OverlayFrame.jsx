@@ -9,6 +9,7 @@ import {
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsClosingContext } from '../../context/OverlayContext';
+import { useGuardedPress } from '../hooks/useGuardedPress';
 import { useKeyboardInset } from '../hooks/useKeyboardInset';
 
 const TOP_MARGIN = 16;
@@ -45,6 +46,7 @@ export const OverlayFrame = ({
   const keyboardInset = useKeyboardInset();
   const isClosing = useContext(IsClosingContext);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
+  const handleBackdropPress = useGuardedPress(onDismiss);
   useAndroidBack(handlesBack && !isClosing, onDismiss);
 
   return (
@@ -64,7 +66,7 @@ export const OverlayFrame = ({
           accessible={false}
           tabIndex={-1}
           className="flex-1 bg-scrim/50"
-          onPress={onDismiss}
+          onPress={handleBackdropPress}
         />
       </Animated.View>
       {children}

@@ -14,6 +14,8 @@ import { Icon } from '../Icon';
 
 const ACTIVATION_DISTANCE = 14;
 const COMMIT_DISTANCE = 88;
+// The share of a swipe that a row follows in a direction without an action.
+const RESISTANCE = 0.1;
 // Leaves both screen edges to the system's back gesture.
 const EDGE_SLOP = { left: -16, right: -16 };
 
@@ -57,9 +59,8 @@ export const SwipeableRow = ({
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => {
-      offset.value = commitRightSwipe
-        ? translationX
-        : Math.min(0, translationX);
+      const isResisted = translationX > 0 && !commitRightSwipe;
+      offset.value = translationX * (isResisted ? RESISTANCE : 1);
     })
     .onEnd(({ translationX }, isCompleted) => {
       const commitSwipe = translationX > 0 ? commitRightSwipe : commitLeftSwipe;
@@ -80,11 +81,13 @@ export const SwipeableRow = ({
       <View collapsable={false}>
         {isSwiping && (
           <View aria-hidden className="absolute inset-0 flex-row">
-            {rightSwipeAction && (
+            {rightSwipeAction ? (
               <ActionBackground
                 action={rightSwipeAction}
                 className="justify-start"
               />
+            ) : (
+              <View className="flex-1" />
             )}
             <ActionBackground
               action={leftSwipeAction}

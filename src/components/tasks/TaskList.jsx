@@ -5,8 +5,9 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/tokens';
 import { useScreenData } from '../../context/useScreenData';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
-import { isHabit, isScheduledOn } from '../../domain/habits/schedule';
+import { isHabit } from '../../domain/habits/schedule';
 import { computeCurrentStreak } from '../../domain/habits/streaks';
+import { canToggleTask, isTaskChecked } from '../../domain/tasks/filters';
 import { findById } from '../../utils/collections';
 import { useScrollProps } from '../hooks/useScrollProps';
 import { TaskRow } from './TaskRow';
@@ -17,17 +18,12 @@ import { useTaskCommands } from './useTaskCommands';
 const ROW_TRANSITION = LinearTransition.duration(DURATIONS_MS.sheet);
 
 function getCheckState({ task, isToggled = false }, habitChecks, today) {
-  if (!isHabit(task)) {
-    return {
-      isChecked: (task.status === 'done') !== isToggled,
-      canCheck: true,
-    };
-  }
-  const checkedDates = getCheckedDates(habitChecks, task.id);
   return {
-    isChecked: checkedDates.has(today),
-    canCheck: isScheduledOn(task, checkedDates, today),
-    streak: computeCurrentStreak(task, checkedDates, today),
+    isChecked: isTaskChecked(task, habitChecks, today) !== isToggled,
+    canCheck: canToggleTask(task, habitChecks, today),
+    streak: isHabit(task)
+      ? computeCurrentStreak(task, getCheckedDates(habitChecks, task.id), today)
+      : 0,
   };
 }
 

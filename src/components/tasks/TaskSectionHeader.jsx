@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatOptions } from '../../context/useFormatOptions';
-import { getCheckedDates } from '../../domain/habits/checkIndex';
+import { isTaskChecked } from '../../domain/tasks/filters';
 import { formatCount, formatRelativeDate } from '../../utils/formatting';
 import { SectionHeader } from '../SectionHeader';
 
@@ -16,8 +16,8 @@ export const TaskSectionHeader = ({
       return t('sections.left', { count: tasks.length });
     }
     if (kind === 'habits' || kind === 'habitsToday') {
-      const checked = tasks.filter(({ id }) =>
-        getCheckedDates(habitChecks, id).has(formatOptions.today),
+      const checked = tasks.filter(task =>
+        isTaskChecked(task, habitChecks, formatOptions.today),
       ).length;
       return t('sections.checkedOf', { checked, total: tasks.length });
     }

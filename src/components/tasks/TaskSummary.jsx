@@ -2,13 +2,15 @@ import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRIORITY_TONES } from '../../constants/tokens';
+import { useAppState } from '../../context/StoreContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
+import { hasReminder } from '../../domain/tasks/filters';
 import { AppText } from '../AppText';
 import { ColorDot } from '../ColorDot';
 import { Icon } from '../Icon';
 import { StreakPill } from '../StreakPill';
 import { Touchable } from '../Touchable';
-import { describeTask, hasActiveReminder } from './describeTask';
+import { describeTask } from './describeTask';
 
 const Detail = ({ icon, color, text, tone = 'foreground-muted' }) => (
   <View className="max-w-full flex-row items-center gap-1">
@@ -34,14 +36,23 @@ export const TaskSummary = ({
 }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-  const details = describeTask(task, { category, showsDate, formatOptions, t });
+  const isReminded = useAppState(
+    state => state.settings.remindersOn && hasReminder(task),
+  );
+  const details = describeTask(task, {
+    category,
+    isReminded,
+    showsDate,
+    formatOptions,
+    t,
+  });
   const { title, priority } = task;
   const label = [
     title,
     ...details.map(detail => detail.text),
     streak > 0 && t('task.streak', { count: streak }),
     priority > 0 && t('priority.label', { level: t(`priority.${priority}`) }),
-    hasActiveReminder(task) && t('task.reminderOn'),
+    isReminded && t('task.reminderOn'),
   ].filter(Boolean);
 
   return (

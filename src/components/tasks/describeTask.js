@@ -6,6 +6,7 @@ import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { isHabit } from '../../domain/habits/schedule';
 import { isOverdue } from '../../domain/tasks/filters';
 import {
+  formatInlineDate,
   formatRelativeDate,
   formatRepeat,
   formatTime,
@@ -22,7 +23,7 @@ function describeDate(task, { showsDate, formatOptions, t }) {
       ? {
           icon: faCalendarDay,
           text: t('task.starts', {
-            date: formatRelativeDate(dueDate, formatOptions),
+            date: formatInlineDate(dueDate, formatOptions),
           }),
         }
       : null;
@@ -37,16 +38,12 @@ function describeDate(task, { showsDate, formatOptions, t }) {
     : null;
 }
 
-export function hasActiveReminder({ dueTime, reminderOn, status }) {
-  return dueTime !== null && reminderOn && status === 'open';
-}
-
 /**
  * @returns {{text: string, icon?, color?, tone?}[]} the
  * details under the title of a task's row
  */
 export function describeTask(task, options) {
-  const { category, formatOptions, t } = options;
+  const { category, isReminded, formatOptions, t } = options;
   return [
     isHabit(task) && {
       icon: faRepeat,
@@ -54,7 +51,7 @@ export function describeTask(task, options) {
     },
     describeDate(task, options),
     task.dueTime && {
-      icon: hasActiveReminder(task) ? faBell : faClock,
+      icon: isReminded ? faBell : faClock,
       text: formatTime(task.dueTime, formatOptions),
     },
     category && { color: category.color, text: category.name },

@@ -7,7 +7,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
-import { formatRelativeDate } from '../../utils/formatting';
+import { formatInlineDate } from '../../utils/formatting';
 import { useConfirm } from '../hooks/useConfirm';
 
 /**
@@ -59,7 +59,7 @@ export function useTaskCommands() {
       postponeTask: task =>
         reportResult(store.actions.postponeTask(task.id), ({ dueDate }) =>
           t('task.postponed', {
-            date: formatRelativeDate(dueDate, formatOptions),
+            date: formatInlineDate(dueDate, formatOptions),
           }),
         ),
 

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import { FORMAT_VERSION, REPEAT_RULES, THEMES } from '../../constants/app';
+import {
+  FORMAT_VERSION,
+  PRIORITIES,
+  REPEAT_RULES,
+  THEMES,
+  WEEK_STARTS,
+} from '../../constants/app';
 import {
   MAX_CATEGORY_NAME_LENGTH,
   MAX_FOCUS_MINUTES,
@@ -8,6 +14,7 @@ import {
 } from '../../constants/limits';
 import { countCharacters } from '../../utils/text';
 import { isLiveSession } from '../focus/session';
+import { isHabit } from '../habits/schedule';
 import { dateSchema, timeSchema, timestampSchema } from './dateSchemas';
 
 export const BACKUP_APP_ID = 'sorrel';
@@ -88,7 +95,7 @@ const taskSchema = v.pipe(
     notes: v.nullable(v.string()),
     dueDate: v.nullable(dateSchema),
     dueTime: v.nullable(timeSchema),
-    priority: v.picklist([0, 1, 2, 3]),
+    priority: v.picklist(PRIORITIES),
     categoryId: v.nullable(v.string()),
     status: v.picklist(['open', 'done']),
     completedAt: v.nullable(timestampSchema),
@@ -104,6 +111,12 @@ const taskSchema = v.pipe(
     'completedAt',
     task => task.status === 'open' || task.completedAt !== null,
     'expected a timestamp when status is "done"',
+  ),
+  // A habit is always open; its completions are its checks.
+  v.transform(task =>
+    isHabit(task) && task.status === 'done'
+      ? { ...task, status: 'open', completedAt: null }
+      : task,
   ),
 );
 
@@ -152,7 +165,7 @@ export const backupSchema = v.object({
   categories: v.array(categorySchema),
   focusSessions: v.array(focusSessionSchema),
   settings: v.object({
-    weekStart: v.picklist([0, 1]),
+    weekStart: v.picklist(WEEK_STARTS),
     defaultFocusMin: focusMinutesSchema,
     remindersOn: v.boolean(),
     theme: v.picklist(THEMES),

@@ -10,6 +10,8 @@ const FREE_TIER_RULES = {
   backup: () => false,
 };
 
+export const FREE_RANGE = '7d';
+
 export function hasPremium({ premiumActive, premiumExpiresAt }, now) {
   return (
     premiumActive &&
@@ -24,4 +26,8 @@ export function hasPremium({ premiumActive, premiumExpiresAt }, now) {
  */
 export function isFeatureAllowed(feature, state) {
   return state.isPremium || FREE_TIER_RULES[feature](state);
+}
+
+export function isRangeAllowed(range, state) {
+  return range === FREE_RANGE || isFeatureAllowed('longRanges', state);
 }

@@ -15,6 +15,7 @@ import {
   isHabit,
   isScheduledDay,
 } from '../habits/schedule';
+import { hasReminder } from '../tasks/filters';
 import { createReminderId } from './notificationIds';
 
 /**
@@ -65,11 +66,7 @@ function listHabitOccurrences(habits, habitChecks, today) {
   return occurrences;
 }
 
-const listRemindedTasks = memoizeByIdentity(tasks =>
-  tasks.filter(
-    task => task.status === 'open' && task.reminderOn && task.dueTime !== null,
-  ),
-);
+const listRemindedTasks = memoizeByIdentity(tasks => tasks.filter(hasReminder));
 
 function listReminders({ tasks, habitChecks }, now, slotCount) {
   const today = getLocalDate(now);

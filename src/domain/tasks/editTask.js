@@ -38,18 +38,23 @@ function getStartFields(task, changes, today) {
   };
 }
 
+/** Yesterday, or a checked `today` that would cancel a later start. */
+function getRuleEndDate(editedTask, checkedDates, today) {
+  const startsLater = isHabit(editedTask) && editedTask.dueDate > today;
+  return startsLater && checkedDates.has(today) ? today : addDays(today, -1);
+}
+
 /**
- * Ends the current rule of `task` yesterday. The rule 'none' is recorded too
+ * Ends the current rule of `task` on `endDate`. The rule 'none' is recorded too
  * when there are checks, which would otherwise move the next start backwards.
  */
-function getEndedRuleFields(task, checkedDates, today) {
+function getEndedRuleFields(task, checkedDates, endDate) {
   const startDate = getRuleStartDate(task, checkedDates);
   const hasHistory = isHabit(task) || checkedDates.size > 0;
-  if (!hasHistory || startDate >= today) {
+  if (!hasHistory || startDate > endDate) {
     return {};
   }
   const { repeatRule, repeatDays, pastSchedules = [] } = task;
-  const endDate = addDays(today, -1);
   return {
     pastSchedules: [
       ...pastSchedules,
@@ -69,7 +74,9 @@ export function editTask(task, changes, { checkedDates, today }) {
     ...changes,
     ...getStartFields(task, changes, today),
   });
-  return hasSameSchedule(task, editedTask)
-    ? editedTask
-    : { ...editedTask, ...getEndedRuleFields(task, checkedDates, today) };
+  if (hasSameSchedule(task, editedTask)) {
+    return editedTask;
+  }
+  const endDate = getRuleEndDate(editedTask, checkedDates, today);
+  return { ...editedTask, ...getEndedRuleFields(task, checkedDates, endDate) };
 }

@@ -147,6 +147,18 @@ describe('a schedule change', () => {
     },
   );
 
+  test('pauses a habit that is checked today from tomorrow', () => {
+    const dates = [TODAY];
+    const habit = applyEdit(
+      createHabit(),
+      { dueDate: '2027-01-20' },
+      { dates },
+    );
+
+    expect(isScheduledOn(habit, new Set(dates), TODAY)).toBe(true);
+    expect(isScheduledOn(habit, new Set(dates), '2027-01-12')).toBe(false);
+  });
+
   test('is not recorded when only the title changes', () => {
     expect(applyEdit(createHabit(), { title: 'Read' })).not.toHaveProperty(
       'pastSchedules',

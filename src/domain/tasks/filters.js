@@ -33,3 +33,18 @@ export function isInInbox(task, categories) {
 export function isOpenInCategory(task, categoryId) {
   return task.status === 'open' && task.categoryId === categoryId;
 }
+
+/** Done, for a one-off task; checked on `today`, for a habit. */
+export function isTaskChecked(task, habitChecks, today) {
+  return isHabit(task)
+    ? getCheckedDates(habitChecks, task.id).has(today)
+    : task.status === 'done';
+}
+
+export function canToggleTask(task, habitChecks, today) {
+  return !isHabit(task) || isListedToday(task, habitChecks, today);
+}
+
+export function hasReminder({ status, reminderOn, dueTime }) {
+  return status === 'open' && reminderOn && dueTime !== null;
+}

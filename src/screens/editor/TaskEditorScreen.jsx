@@ -1,7 +1,4 @@
-import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useTaskErrorMessage } from '../../components/hooks/useTaskErrorMessage';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -9,7 +6,9 @@ import { RowGroup } from '../../components/RowGroup';
 import { isHabit } from '../../domain/habits/schedule';
 import { findTaskError } from '../../domain/tasks/task';
 import { CategoryField } from './components/CategoryField';
+import { CompletedRow } from './components/CompletedRow';
 import { DateField } from './components/DateField';
+import { EditorActions } from './components/EditorActions';
 import { PriorityField } from './components/PriorityField';
 import { ReminderField } from './components/ReminderField';
 import { RepeatField } from './components/RepeatField';
@@ -25,6 +24,7 @@ export const TaskEditorScreen = ({ navigation, route }) => {
   const { task, changes, draft, startDate, editFields } = editor;
   const errorMessage = useTaskErrorMessage(draft);
   const isRepeatError = findTaskError(draft) === 'repeatDaysEmpty';
+  const isDone = task.status === 'done';
   const fieldProps = { draft, onChange: editFields };
 
   return (
@@ -48,6 +48,7 @@ export const TaskEditorScreen = ({ navigation, route }) => {
         error={isRepeatError ? null : errorMessage}
         onChange={editFields}
       />
+      {isDone && <CompletedRow task={task} />}
       <RowGroup className="mt-3">
         <DateField {...fieldProps} startDate={startDate} />
         <TimeField {...fieldProps} />
@@ -55,30 +56,19 @@ export const TaskEditorScreen = ({ navigation, route }) => {
         <CategoryField {...fieldProps} />
       </RowGroup>
       <PriorityField {...fieldProps} />
-      <RepeatField
-        {...fieldProps}
-        savedDays={task.repeatDays}
-        error={isRepeatError ? errorMessage : null}
+      {/* A repeat would reopen the task and drop its completion. */}
+      {!isDone && (
+        <RepeatField
+          {...fieldProps}
+          savedDays={task.repeatDays}
+          error={isRepeatError ? errorMessage : null}
+        />
+      )}
+      <EditorActions
+        canStartFocus={!errorMessage}
+        onStartFocus={commands.saveAndStartFocus}
+        onDelete={commands.deleteAndClose}
       />
-      <View className="mt-5 flex-row flex-wrap gap-2.5">
-        <Button
-          icon={faPlay}
-          label={t('editor.startFocus')}
-          variant="tinted"
-          tone="focus"
-          className="grow"
-          disabled={Boolean(errorMessage)}
-          onPress={commands.saveAndStartFocus}
-        />
-        <Button
-          icon={faTrash}
-          label={t('common.delete')}
-          variant="tinted"
-          tone="danger"
-          className="grow"
-          onPress={commands.deleteAndClose}
-        />
-      </View>
     </Sheet>
   );
 };

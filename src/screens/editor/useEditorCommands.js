@@ -27,10 +27,12 @@ export function useEditorCommands({ task, changes, draft, isDirty }) {
   });
 
   function finishEditing(navigateAway) {
-    if (!isFinished.current) {
-      isFinished.current = true;
+    if (navigation.isFocused()) {
       Keyboard.dismiss();
+      // The dispatch is synchronous, and an editor underneath may still refuse it.
+      isFinished.current = true;
       navigateAway();
+      isFinished.current = false;
     }
   }
 

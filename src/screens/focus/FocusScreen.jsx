@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TabHeader } from '../../components/TabHeader';
@@ -6,13 +5,21 @@ import { useFormatOptions } from '../../context/useFormatOptions';
 import { useScreenData } from '../../context/useScreenData';
 import { findLiveSession } from '../../domain/focus/session';
 import { findById } from '../../utils/collections';
-import { getLocalTime } from '../../utils/dates';
+import { getLocalTime, getTimestampDate } from '../../utils/dates';
 import { formatTime } from '../../utils/formatting';
 import { BreakView } from './components/BreakView';
 import { CompletionView } from './components/CompletionView';
 import { FocusTotalCard } from './components/FocusTotalCard';
 import { SessionView } from './components/SessionView';
 import { SetupView } from './components/SetupView';
+import { useFocusSetup } from './useFocusSetup';
+
+function findCompletedToday(focusSessions, sessionId, today) {
+  const session = findById(focusSessions, sessionId);
+  return session && getTimestampDate(session.endedAt) === today
+    ? session
+    : null;
+}
 
 function useCaption({ liveSession, focusBreak, completedSession }) {
   const { t } = useTranslation();
@@ -38,10 +45,13 @@ export const FocusScreen = () => {
       'tasks',
       'today',
     );
-  // Held here, so that the next session starts with the same length and task.
-  const [setup, setSetup] = useState({ minutes: null, taskId: null });
   const liveSession = findLiveSession(focusSessions);
-  const completedSession = findById(focusSessions, completedSessionId);
+  const completedSession = findCompletedToday(
+    focusSessions,
+    completedSessionId,
+    today,
+  );
+  const setup = useFocusSetup(liveSession);
   const task = findById(
     tasks,
     (liveSession ?? completedSession ?? setup).taskId,
@@ -60,9 +70,10 @@ export const FocusScreen = () => {
     }
     return (
       <SetupView
-        chosenMinutes={setup.minutes}
+        minutes={setup.minutes}
         task={task?.status === 'open' ? task : undefined}
-        onChange={fields => setSetup(current => ({ ...current, ...fields }))}
+        onMinutesChange={setup.setMinutes}
+        onTaskChange={setup.setTaskId}
       />
     );
   }

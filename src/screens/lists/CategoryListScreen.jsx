@@ -1,25 +1,24 @@
 import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CategorySheet } from '../../components/CategorySheet';
 import { EmptyState } from '../../components/EmptyState';
 import { QuickEntryBar } from '../../components/entry/QuickEntryBar';
 import { useEntryFocus } from '../../components/entry/useEntryFocus';
+import { useGoBackWhen } from '../../components/hooks/useGoBackWhen';
 import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { TaskList } from '../../components/tasks/TaskList';
 import { usePresentOverlay } from '../../context/OverlayContext';
 import { useScreenData } from '../../context/useScreenData';
 import { isOpenInCategory } from '../../domain/tasks/filters';
 import { buildSortedSections } from '../../domain/tasks/sections';
 import { findById } from '../../utils/collections';
-
-const SORT_ORDERS = ['dueDate', 'priority'];
+import { SortControl } from './components/SortControl';
 
 /** Takes over the tab bar's add button while the screen is visible. */
 function useAddButton(navigation, onPress) {
@@ -57,13 +56,7 @@ export const CategoryListScreen = ({ navigation, route }) => {
   );
   const { listRef, entryRef, focusEntry } = useEntryFocus();
   useAddButton(navigation, focusEntry);
-
-  // The category can be deleted here, or by an import or an erase.
-  useEffect(() => {
-    if (!category) {
-      navigation.goBack();
-    }
-  }, [category, navigation]);
+  useGoBackWhen(!category);
 
   if (!category) {
     return <Screen />;
@@ -95,15 +88,7 @@ export const CategoryListScreen = ({ navigation, route }) => {
               })}
             />
             {sections.length > 0 && (
-              <SegmentedControl
-                label={t('lists.sortBy')}
-                options={SORT_ORDERS.map(value => ({
-                  value,
-                  label: t(`lists.sortOrders.${value}`),
-                }))}
-                value={sortOrder}
-                onChange={setSortOrder}
-              />
+              <SortControl sortOrder={sortOrder} onChange={setSortOrder} />
             )}
           </View>
         }

@@ -1,7 +1,8 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useGoBackWhen } from '../../components/hooks/useGoBackWhen';
 import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
@@ -27,12 +28,7 @@ export const HabitHistoryScreen = ({ navigation, route }) => {
   const [pageIndex, setPageIndex] = useState(0);
   const habit = findById(tasks, taskId);
   const hasHabit = habit !== undefined && isHabit(habit);
-
-  useEffect(() => {
-    if (!hasHabit) {
-      navigation.goBack();
-    }
-  }, [hasHabit, navigation]);
+  useGoBackWhen(!hasHabit);
 
   if (!hasHabit) {
     return <Screen />;

@@ -1,11 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useFeatureGate } from '../../components/hooks/useFeatureGate';
 import { useScreenData } from '../../context/useScreenData';
-import { isFeatureAllowed } from '../../domain/premium/limits';
+import { FREE_RANGE, isRangeAllowed } from '../../domain/premium/limits';
 import { computeStatistics } from '../../domain/statistics/computeStatistics';
 import { toLocalInstant } from '../../utils/dates';
 
-const FREE_RANGE = '7d';
 const FIRST_PAGE = { range: FREE_RANGE, pageIndex: 0 };
 
 /**
@@ -24,8 +23,7 @@ export function useStatistics() {
     'today',
   );
   const [chosenPage, setChosenPage] = useState(FIRST_PAGE);
-  const isRangeLocked = value =>
-    value !== FREE_RANGE && !isFeatureAllowed('longRanges', data);
+  const isRangeLocked = value => !isRangeAllowed(value, data);
   const { range, pageIndex } = isRangeLocked(chosenPage.range)
     ? FIRST_PAGE
     : chosenPage;

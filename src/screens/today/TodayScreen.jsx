@@ -14,21 +14,22 @@ import { formatDate } from '../../utils/formatting';
 import { DayProgressRing } from './components/DayProgressRing';
 import { TodayEmptyState } from './components/TodayEmptyState';
 
-export const TodayScreen = ({ route }) => {
+export const TodayScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
   const data = useScreenData('tasks', 'habitChecks', 'today');
   const sections = useMemo(() => buildTodaySections(data, data.today), [data]);
   const progress = useMemo(() => computeDayProgress(data, data.today), [data]);
   const { listRef, entryRef, focusEntry } = useEntryFocus();
-  const entryRequestId = route.params?.entryRequestId;
+  const shouldFocusEntry = route.params?.shouldFocusEntry;
   useScrollToTop(listRef);
 
   useEffect(() => {
-    if (entryRequestId) {
+    if (shouldFocusEntry) {
       focusEntry();
+      navigation.setParams({ shouldFocusEntry: false });
     }
-  }, [entryRequestId, focusEntry]);
+  }, [focusEntry, navigation, shouldFocusEntry]);
 
   return (
     <Screen>

@@ -1,5 +1,4 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardInset } from '../../components/hooks/useKeyboardInset';
@@ -20,7 +19,6 @@ export const TabBar = ({ state, navigation }) => {
   const { t } = useTranslation();
   const { scheme, shadows } = useTheme();
   const { bottomMargin, clearance } = useTabBarLayout();
-  const entryRequestCount = useRef(0);
   if (useKeyboardInset() > 0) {
     return null;
   }
@@ -38,9 +36,8 @@ export const TabBar = ({ state, navigation }) => {
 
   const openEntryBar = () => {
     if (!isHandledByScreen('addPress', selectedRoute)) {
-      entryRequestCount.current += 1;
       navigation.navigate('Today', {
-        entryRequestId: entryRequestCount.current,
+        shouldFocusEntry: true,
       });
     }
   };

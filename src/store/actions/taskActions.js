@@ -4,7 +4,7 @@ import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
 import { toggleCheck } from '../../domain/habits/toggleCheck';
 import { editTask } from '../../domain/tasks/editTask';
-import { isListedToday, isOpenOneOff } from '../../domain/tasks/filters';
+import { canToggleTask, isOpenOneOff } from '../../domain/tasks/filters';
 import { removeTask, restoreTask } from '../../domain/tasks/removeTask';
 import {
   createTask,
@@ -110,11 +110,11 @@ export function createTaskActions({ getCurrentState, commitChanges }) {
   /** Completes or reopens a one-off task; checks or unchecks a habit today. */
   const toggleTask = createTaskAction((task, state) => {
     const { habitChecks, today, now } = state;
+    if (!canToggleTask(task, habitChecks, today)) {
+      return { error: 'notScheduled' };
+    }
     if (!isHabit(task)) {
       return setFieldsWithUndo(task, state, getToggledFields(task, now));
-    }
-    if (!isListedToday(task, habitChecks, today)) {
-      return { error: 'notScheduled' };
     }
     return commitChanges({
       habitChecks: toggleCheck(habitChecks, task.id, { id: createId(), now }),

@@ -5,6 +5,7 @@ import { useCreateCategory } from '../../../components/hooks/useCreateCategory';
 import { ListRow } from '../../../components/ListRow';
 import { usePresentOverlay } from '../../../context/OverlayContext';
 import { useAppState } from '../../../context/StoreContext';
+import { isHabit } from '../../../domain/habits/schedule';
 import { findById } from '../../../utils/collections';
 import { CategoryPickerSheet, NEW_CATEGORY } from './CategoryPickerSheet';
 
@@ -15,10 +16,13 @@ export const CategoryField = ({ draft, onChange }) => {
   const category = useAppState(state =>
     findById(state.categories, draft.categoryId),
   );
+  // Inbox lists no habits.
+  const defaultName = t(isHabit(draft) ? 'common.none' : 'lists.inbox');
 
   const pickCategory = async () => {
     const choice = await presentOverlay(CategoryPickerSheet, {
       categoryId: category?.id ?? null,
+      defaultName,
     });
     const categoryId =
       choice === NEW_CATEGORY ? (await createCategory())?.id : choice;
@@ -31,7 +35,7 @@ export const CategoryField = ({ draft, onChange }) => {
     <ListRow
       icon={faHashtag}
       label={t('editor.category')}
-      value={category?.name ?? t('lists.inbox')}
+      value={category?.name ?? defaultName}
       accessory={category && <ColorDot color={category.color} />}
       onPress={pickCategory}
     />

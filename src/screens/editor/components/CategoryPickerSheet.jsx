@@ -11,11 +11,11 @@ import { sortCategories } from '../../../domain/categories/category';
 
 export const NEW_CATEGORY = Symbol('newCategory');
 
-/** Closes with a category id, null for Inbox, or NEW_CATEGORY. */
-export const CategoryPickerSheet = ({ categoryId, onClose }) => {
+/** Closes with a category id, null for `defaultName`, or NEW_CATEGORY. */
+export const CategoryPickerSheet = ({ categoryId, defaultName, onClose }) => {
   const { t } = useTranslation();
   const categories = useAppState(state => state.categories);
-  const inbox = { id: null, name: t('lists.inbox'), color: INBOX_COLOR };
+  const inbox = { id: null, name: defaultName, color: INBOX_COLOR };
   const options = [inbox, ...sortCategories(categories)].map(
     ({ id, name, color }) => ({
       value: id,

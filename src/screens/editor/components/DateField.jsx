@@ -2,7 +2,11 @@ import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { useTranslation } from 'react-i18next';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { isHabit } from '../../../domain/habits/schedule';
-import { getLocalDate, toLocalInstant } from '../../../utils/dates';
+import {
+  getLaterDate,
+  getLocalDate,
+  toLocalInstant,
+} from '../../../utils/dates';
 import { formatRelativeDate } from '../../../utils/formatting';
 import { PickerRow } from './PickerRow';
 
@@ -10,12 +14,16 @@ import { PickerRow } from './PickerRow';
 export const DateField = ({ draft, startDate, onChange }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-  const date = isHabit(draft) ? startDate : draft.dueDate;
-  const canClear = !isHabit(draft) && date !== null;
+  const { today } = formatOptions;
+  const isStart = isHabit(draft);
+  const date = isStart ? startDate : draft.dueDate;
+  // A habit's past is fixed, so its picker offers only today and later.
+  const pickerDate = isStart ? getLaterDate(startDate, today) : (date ?? today);
 
+  // An inline picker also reports the date that it opens on.
   const pickDate = instant => {
     const dueDate = getLocalDate(instant);
-    if (dueDate !== date) {
+    if (date === null || dueDate !== pickerDate) {
       onChange({ dueDate });
     }
   };
@@ -24,13 +32,17 @@ export const DateField = ({ draft, startDate, onChange }) => {
     <PickerRow
       mode="date"
       icon={faCalendarDay}
-      label={t(isHabit(draft) ? 'editor.starts' : 'editor.date')}
+      label={t(isStart ? 'editor.starts' : 'editor.date')}
+      caption={isStart && draft.pastSchedules && t('editor.historyKept')}
       value={date ? formatRelativeDate(date, formatOptions) : t('common.none')}
-      instant={toLocalInstant(date ?? formatOptions.today, '12:00')}
+      instant={toLocalInstant(pickerDate, '12:00')}
+      minimumInstant={isStart ? toLocalInstant(today, '00:00') : undefined}
       clearLabel={t('editor.clearDate')}
       onPick={pickDate}
       onClear={
-        canClear ? () => onChange({ dueDate: null, dueTime: null }) : null
+        date && !isStart
+          ? () => onChange({ dueDate: null, dueTime: null })
+          : null
       }
     />
   );

@@ -11,6 +11,7 @@ import { useFormatOptions } from '../../../context/useFormatOptions';
 export const PickerRow = ({
   mode,
   instant,
+  minimumInstant,
   clearLabel,
   onPick,
   onClear,
@@ -57,6 +58,7 @@ export const PickerRow = ({
         <DateTimePicker
           mode={mode}
           value={instant}
+          minimumDate={minimumInstant}
           colorScheme={scheme}
           accentColor={colors.primary}
           uses24HourClock={uses24HourClock}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-
-const PRIORITIES = [0, 1, 2, 3];
+import { PRIORITIES } from '../../../constants/app';
 
 export const PriorityField = ({ draft, onChange }) => {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { isHabit } from '../../../domain/habits/schedule';
+import { inferDueDate } from '../../../domain/tasks/task';
 import {
-  addDays,
   getLocalTime,
   padTwoDigits,
   toLocalInstant,
@@ -17,6 +18,7 @@ export const TimeField = ({ draft, onChange }) => {
   const { clock } = useServices();
   const formatOptions = useFormatOptions();
   const { today } = formatOptions;
+  const impliedDate = useRef(null);
   const nextHour = `${padTwoDigits((clock.getNow().getHours() + 1) % 24)}:00`;
 
   const pickTime = instant => {
@@ -24,9 +26,13 @@ export const TimeField = ({ draft, onChange }) => {
     if (draft.dueTime === null) {
       fields.reminderOn = true;
     }
-    if (draft.dueDate === null && !isHabit(draft)) {
-      const hasPassed = fields.dueTime < getLocalTime(clock.getNow());
-      fields.dueDate = hasPassed ? addDays(today, 1) : today;
+    // A date that an earlier pick implied follows the time; a chosen one stays.
+    if (
+      [null, impliedDate.current].includes(draft.dueDate) &&
+      !isHabit(draft)
+    ) {
+      fields.dueDate = inferDueDate(fields.dueTime, clock.getNow());
+      impliedDate.current = fields.dueDate;
     }
     onChange(fields);
   };

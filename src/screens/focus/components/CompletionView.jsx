@@ -2,9 +2,10 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { Icon } from '../../../components/Icon';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { BREAK_MINUTES } from '../../../constants/limits';
@@ -19,11 +20,11 @@ export const CompletionView = ({ session, task }) => {
   const { startBreak, dismissCompletion } = useActions();
   const size = useRingSize() * 0.75;
   const title = t('focus.completedTitle', { count: session.plannedMinutes });
+  useAnnouncement(title);
 
   useEffect(() => {
     haptics.triggerSuccess();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [haptics, title]);
+  }, [haptics]);
 
   return (
     <View className="gap-3">

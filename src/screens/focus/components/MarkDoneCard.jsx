@@ -4,22 +4,18 @@ import { ListRow } from '../../../components/ListRow';
 import { CheckCircle } from '../../../components/tasks/CheckCircle';
 import { useTaskCommands } from '../../../components/tasks/useTaskCommands';
 import { useScreenData } from '../../../context/useScreenData';
-import { getCheckedDates } from '../../../domain/habits/checkIndex';
-import { isHabit } from '../../../domain/habits/schedule';
-import { isListedToday } from '../../../domain/tasks/filters';
+import { canToggleTask, isTaskChecked } from '../../../domain/tasks/filters';
 
 /** Ticks the linked task. A habit that is not scheduled today has no card. */
 export const MarkDoneCard = ({ task }) => {
   const { t } = useTranslation();
   const { toggleTask } = useTaskCommands();
   const { habitChecks, today } = useScreenData('habitChecks', 'today');
-  if (isHabit(task) && !isListedToday(task, habitChecks, today)) {
+  if (!canToggleTask(task, habitChecks, today)) {
     return null;
   }
 
-  const isChecked = isHabit(task)
-    ? getCheckedDates(habitChecks, task.id).has(today)
-    : task.status === 'done';
+  const isChecked = isTaskChecked(task, habitChecks, today);
   return (
     <Card>
       <ListRow

@@ -8,31 +8,28 @@ import { FocusLengthSheet } from '../../../components/FocusLengthSheet';
 import { FocusPresets } from '../../../components/FocusPresets';
 import { ListRow } from '../../../components/ListRow';
 import { usePresentOverlay } from '../../../context/OverlayContext';
-import { useActions, useAppState } from '../../../context/StoreContext';
+import { useActions } from '../../../context/StoreContext';
 import { TaskPickerSheet } from './TaskPickerSheet';
 import { TimerRing } from './TimerRing';
 
-/** `onChange` takes `{ minutes }` or `{ taskId }`. */
-export const SetupView = ({ chosenMinutes, task, onChange }) => {
+export const SetupView = ({ minutes, task, onMinutesChange, onTaskChange }) => {
   const { t } = useTranslation();
   const { startFocus } = useActions();
   const presentOverlay = usePresentOverlay();
-  const defaultMinutes = useAppState(state => state.settings.defaultFocusMin);
-  const minutes = chosenMinutes ?? defaultMinutes;
   const taskId = task?.id ?? null;
 
   const pickCustomLength = async () => {
     const title = t('focus.customTitle');
     const choice = await presentOverlay(FocusLengthSheet, { title, minutes });
     if (choice !== undefined) {
-      onChange({ minutes: choice });
+      onMinutesChange(choice);
     }
   };
 
   const pickTask = async () => {
     const choice = await presentOverlay(TaskPickerSheet, { taskId });
     if (choice !== undefined) {
-      onChange({ taskId: choice });
+      onTaskChange(choice);
     }
   };
 
@@ -47,7 +44,7 @@ export const SetupView = ({ chosenMinutes, task, onChange }) => {
       </View>
       <FocusPresets
         minutes={minutes}
-        onChange={preset => onChange({ minutes: preset })}
+        onChange={onMinutesChange}
         onCustomPress={pickCustomLength}
       />
       <Card>

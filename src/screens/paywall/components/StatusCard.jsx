@@ -1,16 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { IconTile } from '../../../components/IconTile';
 import { OFFER_HEIGHT_CLASS } from './PlanCard';
 
 /** Replaces the plan cards, and announces `title` to screen readers. */
 export const StatusCard = ({ icon, tone, title, message }) => {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  useAnnouncement(title);
   return (
     <Card className={`${OFFER_HEIGHT_CLASS} flex-row items-center gap-3 p-4`}>
       <IconTile icon={icon} tone={tone} />

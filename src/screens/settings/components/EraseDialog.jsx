@@ -1,22 +1,16 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { useTextField } from '../../../components/hooks/useTextField';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { TextField } from '../../../components/TextField';
 
 /** Closes with true once the user has typed the word, in any letter case. */
 export const EraseDialog = ({ onClose }) => {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [error, setError] = useState(null);
+  const { text, setError, fieldProps } = useTextField();
   const word = t('erase.word');
   const isMatch = text.trim().toUpperCase() === word;
-
-  const editText = nextText => {
-    setText(nextText);
-    setError(null);
-  };
 
   const submitText = () =>
     isMatch ? onClose(true) : setError(t('erase.mismatch', { word }));
@@ -31,14 +25,12 @@ export const EraseDialog = ({ onClose }) => {
     >
       <TextField
         label={t('erase.label', { word })}
-        value={text}
-        error={error}
+        {...fieldProps}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={editText}
         onSubmitEditing={submitText}
       />
       <Button

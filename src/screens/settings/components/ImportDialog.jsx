@@ -1,8 +1,7 @@
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/overlays/Dialog';
+import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { useAppStore } from '../../../context/StoreContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { countRecords } from '../../../domain/backup/countRecords';
@@ -20,30 +19,21 @@ export const ImportDialog = ({ backup, onClose }) => {
   const { exportedAt } = backup;
 
   return (
-    <Dialog
+    <ConfirmDialog
       icon={faDownload}
-      tone="streak"
+      tone="danger"
       title={t('backup.preview.title')}
       message={t('backup.preview.message', {
         date: formatDate(getTimestampDate(exportedAt), 'short', formatOptions),
         time: formatTime(getTimestampTime(exportedAt), formatOptions),
       })}
-      onDismiss={onClose}
+      confirmLabel={t('backup.preview.confirm')}
+      onClose={onClose}
     >
       <CountTable
         currentCounts={currentCounts}
         incomingCounts={countRecords(backup)}
       />
-      <Button
-        label={t('backup.preview.confirm')}
-        tone="danger"
-        onPress={() => onClose(true)}
-      />
-      <Button
-        label={t('common.cancel')}
-        variant="quiet"
-        onPress={() => onClose(false)}
-      />
-    </Dialog>
+    </ConfirmDialog>
   );
 };

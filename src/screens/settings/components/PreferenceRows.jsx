@@ -11,12 +11,11 @@ import { OptionSheet } from '../../../components/overlays/OptionSheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { THEMES } from '../../../constants/app';
+import { THEMES, WEEK_STARTS } from '../../../constants/app';
 import { usePresentOverlay } from '../../../context/OverlayContext';
 import { useActions, useAppState } from '../../../context/StoreContext';
 import { formatWeekday } from '../../../utils/formatting';
 
-const WEEK_STARTS = [1, 0];
 const THEME_ICONS = { system: faCircleHalfStroke, light: faSun, dark: faMoon };
 
 export const PreferenceRows = () => {

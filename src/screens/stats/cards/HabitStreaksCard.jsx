@@ -36,6 +36,7 @@ const HabitRow = ({ habit, streak }) => {
           {habit.title}
         </AppText>
         <View
+          collapsable={false}
           role="img"
           aria-label={t('task.streak', { count: streak.currentStreak })}
         >

@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from './interactions';
+import { createCategory, createTask, TODAY } from './records';
+import { readStored, renderApp } from './renderApp';
+
+export const category = createCategory();
+
+export async function openEditor(
+  task = createTask({ title: 'Report', dueDate: TODAY }),
+) {
+  const services = await renderApp({
+    data: { tasks: [task], categories: [category] },
+  });
+  await pressButton(new RegExp(`^${task.title}`));
+  return services;
+}
+
+export async function saveTask(services) {
+  await pressButton('Save');
+  return readStored(services, 'tasks')[0];
+}
+
+export function pickValue(mode, value) {
+  fireEvent(screen.getByLabelText(`${mode} picker`), 'change', {
+    target: { value },
+  });
+}
