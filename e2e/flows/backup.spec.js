@@ -1,23 +1,5 @@
-const fs = require('node:fs');
 const { expect, test } = require('../support/app');
-
-async function exportBackup(app) {
-  const download = app.page.waitForEvent('download');
-  await app.pressButton('Export backup');
-  return fs.readFileSync(await (await download).path(), 'utf8');
-}
-
-async function chooseFile(app, text) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Import backup');
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
-}
+const { chooseFile, exportBackup } = require('../support/backupFiles');
 
 function parseContent(text) {
   return { ...JSON.parse(text), exportedAt: null };

@@ -118,3 +118,12 @@ test("the preview's panel fires a reminder, whose tap opens the task", async ({
 
   await expect(app.getControl('textbox', 'Title')).toHaveValue('call dentist');
 });
+
+test('a double tap on Start leaves the session running', async ({ app }) => {
+  await app.openScenario('empty');
+  await app.openTab('Focus');
+
+  await app.getControl('button', 'Start').dblclick({ delay: 40 });
+
+  await expect(app.getText('24:58')).toBeVisible();
+});

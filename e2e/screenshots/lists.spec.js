@@ -30,6 +30,8 @@ captureStates({
     await app.page.keyboard.type('Garden\n');
     await app.pressButton(/^Garden/);
   },
+  'editor-completed': app =>
+    openList(app, 'oneCompletion', 'Completed', 'Call dentist'),
   'category-duplicate': async app => {
     await openList(app, 'sample', 'New category');
     await app.page.keyboard.type('work\n');

@@ -37,6 +37,10 @@ captureStates({
   },
   'editor-task': app => openEditor(app, /^Call dentist/),
   'editor-habit': app => openEditor(app, /^Water the plants/),
+  'editor-schedule-change': async app => {
+    await openEditor(app, /^Stretch/);
+    await app.pressControl('radio', 'Weekly');
+  },
   'editor-error': async app => {
     await openEditor(app, /^Call dentist/);
     await app.getControl('textbox', 'Title').fill('');

@@ -40,6 +40,7 @@ async function findSeriousViolations(page) {
  * @param {Record<string, (app: object) => Promise<void>>} reachStateByName
  */
 function captureStates(reachStateByName) {
+  test.use({ deviceScaleFactor: 2 });
   Object.entries(reachStateByName).forEach(([name, reachState]) => {
     test(name, async ({ app, page }) => {
       await page.addInitScript(suspendLongTimers);

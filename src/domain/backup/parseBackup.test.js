@@ -34,6 +34,15 @@ test.each([
   );
 });
 
+test('opens a habit that the file marks as done', () => {
+  expect(
+    parseEdited(
+      ['tasks.1.status', 'done'],
+      ['tasks.1.completedAt', '2027-01-11T09:00:00-05:00'],
+    ),
+  ).toStrictEqual(parseEdited());
+});
+
 test.each(['comment', 'tasks.0.starred', 'settings.premiumActive'])(
   'leaves out the unknown field %s',
   path => {
