@@ -49,3 +49,12 @@ export function memoizeByIdentity(compute) {
     return results.get(argument);
   };
 }
+
+/** For many look-ups in one immutable list; the result is shared and read-only. */
+export const indexById = memoizeByIdentity(records => {
+  const recordById = new Map();
+  for (const record of records) {
+    recordById.set(record.id, record);
+  }
+  return recordById;
+});

@@ -1,3 +1,4 @@
+import { indexById } from '../../utils/collections';
 import { sortCategories } from '../categories/category';
 import { allocatePercentages } from './arithmetic';
 
@@ -12,23 +13,18 @@ function tallyCategories(days, { tasks, categories }) {
   );
   const inboxRow = createRow(null);
   const rowByCategoryId = new Map(rows.map(row => [row.categoryId, row]));
-  const rowByTaskId = new Map();
-  for (const { id, categoryId } of tasks) {
-    const row = rowByCategoryId.get(categoryId);
-    if (row) {
-      rowByTaskId.set(id, row);
-    }
-  }
+  const taskById = indexById(tasks);
+  const getRow = task => rowByCategoryId.get(task?.categoryId) ?? inboxRow;
 
   for (const day of days) {
-    for (const { categoryId } of day.tasks) {
-      (rowByCategoryId.get(categoryId) ?? inboxRow).completedCount += 1;
+    for (const task of day.tasks) {
+      getRow(task).completedCount += 1;
     }
     for (const { taskId } of day.checks) {
-      (rowByTaskId.get(taskId) ?? inboxRow).completedCount += 1;
+      getRow(taskById.get(taskId)).completedCount += 1;
     }
     for (const { taskId, activeSeconds } of day.sessions) {
-      (rowByTaskId.get(taskId) ?? inboxRow).focusSeconds += activeSeconds;
+      getRow(taskById.get(taskId)).focusSeconds += activeSeconds;
     }
   }
   return [...rows, inboxRow];

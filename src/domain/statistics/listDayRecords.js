@@ -1,4 +1,4 @@
-import { findById } from '../../utils/collections';
+import { findById, indexById } from '../../utils/collections';
 import { collectDays } from './collectDays';
 import { summarizeDays } from './summarizeDays';
 
@@ -27,7 +27,7 @@ function sortByTimestamp(entries) {
  */
 export function listDayRecords(data, date) {
   const [day] = collectDays(data, date, date);
-  const taskById = new Map(data.tasks.map(task => [task.id, task]));
+  const taskById = indexById(data.tasks);
 
   function createEntry(id, taskId, timestamp) {
     const task = taskById.get(taskId) ?? null;

@@ -7,7 +7,7 @@ import { AppText, MAX_FONT_SCALE } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { StreakPill } from '../../../components/StreakPill';
 import { Touchable } from '../../../components/Touchable';
-import { findById } from '../../../utils/collections';
+import { indexById } from '../../../utils/collections';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { HabitStrip } from '../charts/HabitStrip';
 import { HabitLegend } from '../components/HabitLegend';
@@ -70,7 +70,7 @@ export const HabitStreaksCard = memo(({ statistics, tasks }) => {
       {visibleItems.map(streak => (
         <HabitRow
           key={streak.taskId}
-          habit={findById(tasks, streak.taskId)}
+          habit={indexById(tasks).get(streak.taskId)}
           streak={streak}
         />
       ))}
