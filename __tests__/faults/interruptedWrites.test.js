@@ -66,7 +66,7 @@ function describeData(store) {
   );
 }
 
-function relaunch({ services }) {
+function relaunchStore({ services }) {
   const storage = createFakeStorage(services.storage.getEntries());
   return openStore(createServicesWith({}, { storage }));
 }
@@ -88,7 +88,7 @@ describe.each(OPERATIONS)('%s', (_, writeCount, prepareOperation) => {
 
     expect(result.error).toBeUndefined();
     expect(describeData(store)).not.toBe(oldData);
-    expect(describeData(relaunch(store))).toBe(describeData(store));
+    expect(describeData(relaunchStore(store))).toBe(describeData(store));
   });
 
   test.each(writeIndexes)(
@@ -96,18 +96,18 @@ describe.each(OPERATIONS)('%s', (_, writeCount, prepareOperation) => {
     async writeIndex => {
       const { store, oldData } = await runOperation(writeIndex, Infinity);
 
-      expect(describeData(relaunch(store))).toBe(oldData);
+      expect(describeData(relaunchStore(store))).toBe(oldData);
     },
   );
 
   test('keeps the old data through a second kill, during the rollback', async () => {
     const { store, oldData } = await runOperation(writeCount - 1, Infinity);
     for (let afterCount = 0; afterCount <= writeCount; afterCount += 1) {
-      const nextStore = relaunch(store);
+      const nextStore = relaunchStore(store);
       nextStore.services.storage.failWrites({ afterCount });
       nextStore.actions.updateSettings({});
 
-      expect(describeData(relaunch(nextStore))).toBe(oldData);
+      expect(describeData(relaunchStore(nextStore))).toBe(oldData);
     }
   });
 
@@ -125,7 +125,7 @@ describe.each(OPERATIONS)('%s', (_, writeCount, prepareOperation) => {
 
       await operation();
 
-      expect(describeData(relaunch(store))).toBe(
+      expect(describeData(relaunchStore(store))).toBe(
         describeData(uninterrupted.store),
       );
     },
@@ -139,7 +139,7 @@ test.each([0, 1])(
     store.services.storage.failWrites({ afterCount });
     store.actions.addTask(createEntry());
 
-    expect(relaunch(store).getState()).toMatchObject({
+    expect(relaunchStore(store).getState()).toMatchObject({
       tasks: [],
       unreadableKeys: [],
     });
@@ -153,5 +153,5 @@ test('erase reports a recovery copy that it could not delete', async () => {
   expect(await store.actions.eraseAllData()).toEqual({
     error: 'eraseIncomplete',
   });
-  expect(relaunch(store).getState().tasks).toEqual([]);
+  expect(relaunchStore(store).getState().tasks).toEqual([]);
 });

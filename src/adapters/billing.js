@@ -73,7 +73,7 @@ async function getStatus() {
   return toStatus(findPurchase(purchases, 'purchased'));
 }
 
-async function restore() {
+async function restorePurchases() {
   const status = await getStatus();
   // Play's list is already complete, and the App Store's sync prompts for a password.
   if (status.active || Platform.OS === 'android') {
@@ -145,7 +145,7 @@ export function createBilling() {
   return {
     getPlans,
     getStatus,
-    restore,
+    restore: restorePurchases,
     purchase: purchasePlan,
     openManagement,
 
