@@ -2,12 +2,17 @@ const playwright = require('@playwright/test');
 
 const START_TIME = new Date('2027-01-11T10:15:00-05:00');
 const ANIMATION_MS = 600;
+// The app takes two quicker presses at one position for a double tap.
+const PRESS_INTERVAL_MS = 350;
 
 function createAppDriver(page) {
   // Inactive screens stay in the page, under aria-hidden.
   const getControl = (role, name) =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).last();
-  const pressControl = (role, name) => getControl(role, name).click();
+  const pressControl = async (role, name) => {
+    await page.waitForTimeout(PRESS_INTERVAL_MS);
+    await getControl(role, name).click();
+  };
 
   return {
     page,
