@@ -40,18 +40,26 @@ export function formatDate(date, length, { dateOrder, today }) {
     .format(patterns[length] + (isThisYear ? '' : patterns.year));
 }
 
-/** Yesterday, Today, Tomorrow, or else the medium date. */
-export function formatRelativeDate(date, { dateOrder, today }) {
+/** @returns {string | undefined} Yesterday, Today or Tomorrow */
+function findRelativeDayName(date, today) {
   const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
-  return key ? i18n.t(key) : formatDate(date, 'medium', { dateOrder, today });
+  return key && i18n.t(key);
+}
+
+/** Yesterday, Today, Tomorrow, or else the medium date. */
+export function formatRelativeDate(date, options) {
+  return (
+    findRelativeDayName(date, options.today) ??
+    formatDate(date, 'medium', options)
+  );
 }
 
 /** formatRelativeDate for the middle of a sentence: "Moved to tomorrow". */
 export function formatInlineDate(date, options) {
-  const text = formatRelativeDate(date, options);
-  return Math.abs(countDaysBetween(options.today, date)) <= 1
-    ? text.toLowerCase()
-    : text;
+  return (
+    findRelativeDayName(date, options.today)?.toLowerCase() ??
+    formatDate(date, 'medium', options)
+  );
 }
 
 export function formatTime(time, { uses24HourClock }) {

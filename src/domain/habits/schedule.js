@@ -19,6 +19,11 @@ export function isHabit(task) {
   return task.repeatRule !== 'none';
 }
 
+/** @param previousTask the stored version of `task`, or null for a new task */
+export function isNewHabit(task, previousTask) {
+  return isHabit(task) && !(previousTask && isHabit(previousTask));
+}
+
 /** True for a habit, and for a one-off task that was a habit earlier. */
 export function hasSchedule(task) {
   return isHabit(task) || task.pastSchedules !== undefined;

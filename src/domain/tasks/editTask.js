@@ -23,6 +23,10 @@ function normalizeFields(task) {
 }
 
 /** A new habit, or a new start date, starts no earlier than `today`. */
+export function getNewStartDate({ dueDate }, today) {
+  return getLaterDate(dueDate ?? today, today);
+}
+
 function getStartFields(task, changes, today) {
   const editedTask = { ...task, ...changes };
   if (!isHabit(editedTask)) {
@@ -32,7 +36,7 @@ function getStartFields(task, changes, today) {
     return {};
   }
   return {
-    dueDate: getLaterDate(editedTask.dueDate ?? today, today),
+    dueDate: getNewStartDate(editedTask, today),
     status: 'open',
     completedAt: null,
   };

@@ -7,7 +7,7 @@ import { useFeatureGate } from '../../components/hooks/useFeatureGate';
 import { useTaskCommands } from '../../components/tasks/useTaskCommands';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
-import { isHabit } from '../../domain/habits/schedule';
+import { isNewHabit } from '../../domain/habits/schedule';
 
 /** The ways out of the editor. Any other asks before it drops unsaved changes. */
 export function useEditorCommands({ task, changes, draft, isDirty }) {
@@ -18,10 +18,10 @@ export function useEditorCommands({ task, changes, draft, isDirty }) {
   const requestFeature = useFeatureGate();
   const confirmDiscard = useConfirmDiscard();
   const showToast = useShowToast();
-  const isFinished = useRef(false);
+  const isExitConfirmed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isFinished.current || (await confirmDiscard())) {
+    if (isExitConfirmed.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
@@ -30,9 +30,9 @@ export function useEditorCommands({ task, changes, draft, isDirty }) {
     if (navigation.isFocused()) {
       Keyboard.dismiss();
       // The dispatch is synchronous, and an editor underneath may still refuse it.
-      isFinished.current = true;
+      isExitConfirmed.current = true;
       navigateAway();
-      isFinished.current = false;
+      isExitConfirmed.current = false;
     }
   }
 
@@ -40,8 +40,7 @@ export function useEditorCommands({ task, changes, draft, isDirty }) {
     if (!isDirty) {
       return true;
     }
-    const isNewHabit = isHabit(draft) && !isHabit(task);
-    if (isNewHabit && !(await requestFeature('habits'))) {
+    if (isNewHabit(draft, task) && !(await requestFeature('habits'))) {
       return false;
     }
     return !actions.updateTask(task.id, changes).error;

@@ -1,4 +1,4 @@
-import { isHabit } from '../../domain/habits/schedule';
+import { isNewHabit } from '../../domain/habits/schedule';
 import { isFeatureAllowed } from '../../domain/premium/limits';
 import { findTaskError } from '../../domain/tasks/task';
 import { isTask } from '../persistence/shapes';
@@ -9,7 +9,7 @@ export function findSaveError(task, previousTask, state) {
   if (!isTask(task)) {
     return 'taskInvalid';
   }
-  const isNewHabit = isHabit(task) && !(previousTask && isHabit(previousTask));
-  const isOverLimit = isNewHabit && !isFeatureAllowed('habits', state);
+  const isOverLimit =
+    isNewHabit(task, previousTask) && !isFeatureAllowed('habits', state);
   return findTaskError(task) ?? (isOverLimit ? 'habitLimit' : null);
 }

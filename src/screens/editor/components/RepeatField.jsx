@@ -4,7 +4,8 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { REPEAT_RULES } from '../../../constants/app';
 import { useAppState } from '../../../context/StoreContext';
-import { getLaterDate, getWeekday } from '../../../utils/dates';
+import { getNewStartDate } from '../../../domain/tasks/editTask';
+import { getWeekday } from '../../../utils/dates';
 import { WeekdayPicker } from './WeekdayPicker';
 
 export const RepeatField = ({ draft, savedDays, error, onChange }) => {
@@ -13,9 +14,7 @@ export const RepeatField = ({ draft, savedDays, error, onChange }) => {
 
   const selectRule = repeatRule => {
     if (repeatRule !== draft.repeatRule) {
-      const firstWeekday = getWeekday(
-        getLaterDate(draft.dueDate ?? today, today),
-      );
+      const firstWeekday = getWeekday(getNewStartDate(draft, today));
       onChange({
         repeatRule,
         repeatDays: savedDays.length > 0 ? savedDays : [firstWeekday],
