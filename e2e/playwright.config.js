@@ -1,7 +1,8 @@
 const { execSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 
-const BASE_URL = 'http://127.0.0.1:8090';
+const PORT = process.env.PREVIEW_PORT ?? 8090;
+const BASE_URL = `http://127.0.0.1:${PORT}`;
 const BUILD_TIMEOUT_MS = 600000;
 
 function findChromium() {
@@ -33,7 +34,7 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: 'npm run dev',
+    command: `npm run dev -- --port ${PORT}`,
     cwd: '..',
     url: `${BASE_URL}/dev/index.bundle?platform=web&dev=true`,
     timeout: BUILD_TIMEOUT_MS,
