@@ -1,6 +1,24 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from './en.json';
+import data from './en/data.json';
+import entry from './en/entry.json';
+import focus from './en/focus.json';
+import habits from './en/habits.json';
+import lists from './en/lists.json';
+import reminders from './en/reminders.json';
+import shared from './en/shared.json';
+import stats from './en/stats.json';
+
+const en = {
+  ...data,
+  ...entry,
+  ...focus,
+  ...habits,
+  ...lists,
+  ...reminders,
+  ...shared,
+  ...stats,
+};
 
 export const i18n = createInstance();
 
