@@ -34,7 +34,7 @@ function createTokens(text, winners, startOffsets, endOffsets) {
  *   endIndex: number }[] }} `tokens` holds the winning token of each type, in
  *   text order; `endIndex` is exclusive. `title` is never truncated.
  */
-export function parseQuickEntry(text, options) {
+function parseLine(text, options) {
   const { words, startOffsets, endOffsets } = splitWords(text);
   const matches = findMatches(words, options);
   const { winners, dayPart } = selectMatches(
@@ -56,6 +56,54 @@ export function parseQuickEntry(text, options) {
     newCategoryName: newCategoryToken ? newCategoryToken.text.slice(1) : null,
     repeatRule: schedule.repeatRule,
     repeatDays: schedule.repeatDays,
+    recurrence: null,
+    endDate: null,
+    notice: null,
     tokens,
   };
+}
+
+function listEdits(text, { tokens, dueTime, newCategoryName }, { categories }) {
+  const replaceToken = (kind, replacement) => {
+    const token = tokens.find(({ type }) => type === kind);
+    return {
+      kind,
+      text:
+        text.slice(0, token.startIndex) +
+        replacement(token.text) +
+        text.slice(token.endIndex),
+    };
+  };
+  const edits = [];
+  if (
+    tokens.some(
+      token =>
+        token.type === 'time' &&
+        /\b(?:[5-9]|1[01])(?::\d\d)?$/.test(token.text) &&
+        !/\b(?:0|1[2-9]|2\d)\d?:/.test(token.text),
+    )
+  ) {
+    edits.push(
+      replaceToken('time', typed => typed + (dueTime < '12:00' ? 'pm' : 'am')),
+    );
+  }
+  categories
+    .filter(
+      ({ name }) =>
+        newCategoryName &&
+        name.toLowerCase().startsWith(newCategoryName.toLowerCase()),
+    )
+    .forEach(({ name }) =>
+      edits.push(replaceToken('category', () => `#${name.replace(/ /g, '-')}`)),
+    );
+  return edits.slice(0, 3);
+}
+
+export function parseQuickEntry(text, options) {
+  const entry = parseLine(text, options);
+  const suggestions = listEdits(text, entry, options).map(edit => ({
+    ...parseLine(edit.text, options),
+    ...edit,
+  }));
+  return { ...entry, suggestions };
 }

@@ -24,7 +24,11 @@ function findDismissedMatches(words, matches, dismissedTokens) {
     const namedMatches =
       equalMatches.length > 0
         ? equalMatches
-        : candidates.filter(match => joinFullRange(match).includes(phrase));
+        : candidates.filter(
+            match =>
+              joinFullRange(match).includes(phrase) ||
+              phrase.includes(joinWords(words, match)),
+          );
     namedMatches.forEach(match => dismissed.add(match));
   });
   return dismissed;
