@@ -1,4 +1,5 @@
 import { findById } from '../../utils/collections';
+import { getTimestampDate } from '../../utils/dates';
 import { getCheckedDates } from '../habits/checkIndex';
 import { isHabit, isScheduledOn } from '../habits/schedule';
 
@@ -20,9 +21,12 @@ export function isListedToday(task, habitChecks, today) {
     const checkedDates = getCheckedDates(habitChecks, task.id);
     return checkedDates.has(today) || isScheduledOn(task, checkedDates, today);
   }
-  return (
-    task.status === 'open' && task.dueDate !== null && task.dueDate <= today
-  );
+  if (task.status === 'done') {
+    return false;
+  }
+  return task.dueDate === null
+    ? getTimestampDate(task.createdAt) === today
+    : task.dueDate <= today;
 }
 
 /** Includes a task whose category record is missing. */

@@ -39,10 +39,13 @@ function buildDaySections(tasks, getDate, sortTasks) {
 export function buildTodaySections({ tasks, habitChecks }, today) {
   return buildKindSections(
     tasks.filter(task => isListedToday(task, habitChecks, today)),
-    ['overdue', 'today', 'habits'],
+    ['overdue', 'today', 'habits', 'addedToday'],
     task => {
       if (isHabit(task)) {
         return 'habits';
+      }
+      if (task.dueDate === null) {
+        return 'addedToday';
       }
       return isOverdue(task, today) ? 'overdue' : 'today';
     },

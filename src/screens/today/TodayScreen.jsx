@@ -8,7 +8,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { TaskList } from '../../components/tasks/TaskList';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { useScreenData } from '../../context/useScreenData';
-import { computeDayProgress } from '../../domain/statistics/computeDayProgress';
+import { computeTodayProgress } from '../../domain/tasks/computeTodayProgress';
 import { buildTodaySections } from '../../domain/tasks/sections';
 import { formatDate } from '../../utils/formatting';
 import { DayProgressRing } from './components/DayProgressRing';
@@ -19,7 +19,10 @@ export const TodayScreen = ({ navigation, route }) => {
   const formatOptions = useFormatOptions();
   const data = useScreenData('tasks', 'habitChecks', 'today');
   const sections = useMemo(() => buildTodaySections(data, data.today), [data]);
-  const progress = useMemo(() => computeDayProgress(data, data.today), [data]);
+  const progress = useMemo(
+    () => computeTodayProgress(data, data.today),
+    [data],
+  );
   const { listRef, entryRef, focusEntry } = useEntryFocus();
   const shouldFocusEntry = route.params?.shouldFocusEntry;
   useScrollToTop(listRef);

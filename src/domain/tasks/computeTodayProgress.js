@@ -1,0 +1,19 @@
+import { getCompletionDate } from '../statistics/recordDates';
+import { isListedToday, isTaskChecked } from './filters';
+
+/**
+ * @returns {{completedCount: number, totalCount: number}} `totalCount` adds the
+ * open rows of Today to the completions of `today`, so the two are equal only
+ * when no row is open
+ */
+export function computeTodayProgress({ tasks, habitChecks }, today) {
+  const completedCount =
+    habitChecks.filter(check => check.date === today).length +
+    tasks.filter(task => getCompletionDate(task) === today).length;
+  const openCount = tasks.filter(
+    task =>
+      isListedToday(task, habitChecks, today) &&
+      !isTaskChecked(task, habitChecks, today),
+  ).length;
+  return { completedCount, totalCount: completedCount + openCount };
+}

@@ -1,0 +1,90 @@
+import { memoizeByIdentity } from '../../utils/collections';
+import { normalizeWhitespace } from '../../utils/text';
+import { compareByDueDate, sortByNewestCompletion } from './order';
+
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+// The characters that NFD does not reduce to the letter that a keyboard offers.
+const REPLACEMENTS = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  ς: 'σ',
+  '’': "'",
+};
+const REPLACEABLE_PATTERN = new RegExp(
+  `[\u0300-\u036f${Object.keys(REPLACEMENTS).join('')}]`,
+  'g',
+);
+
+/** Removes case and accents. The result may differ from `text` in length. */
+function foldText(text) {
+  const lowerCaseText = text.toLowerCase();
+  return NON_ASCII_PATTERN.test(text)
+    ? lowerCaseText
+        .normalize('NFD')
+        .replace(REPLACEABLE_PATTERN, match => REPLACEMENTS[match] ?? '')
+    : lowerCaseText;
+}
+
+const getFoldedText = memoizeByIdentity(({ title, notes }) =>
+  foldText(notes ? `${title}\n${notes}` : title),
+);
+
+function listQueryWords(query) {
+  return normalizeWhitespace(foldText(query)).split(' ').filter(Boolean);
+}
+
+/**
+ * @returns {object[]} the tasks whose title and notes together contain every
+ * word of `query`, ignoring case and accents: the open ones by due date, then
+ * the completed ones, newest first. A blank `query` matches every task.
+ */
+export function searchTasks(tasks, query) {
+  const matches = listQueryWords(query).reduce(
+    (candidates, word) =>
+      candidates.filter(task => getFoldedText(task).includes(word)),
+    tasks,
+  );
+  return matches
+    .filter(task => task.status === 'open')
+    .sort(compareByDueDate)
+    .concat(
+      sortByNewestCompletion(matches.filter(task => task.status === 'done')),
+    );
+}
+
+/**
+ * @returns {{text: string, isMatch: boolean}[]} `text` cut at the start and the
+ * end of each occurrence of a word of `query`
+ */
+export function splitByMatches(text, query) {
+  const characters = Array.from(text);
+  const foldedCharacters = characters.map(foldText);
+  const foldedText = foldedCharacters.join('');
+  const matchFlags = new Array(foldedText.length).fill(false);
+  for (const word of listQueryWords(query)) {
+    let index = foldedText.indexOf(word);
+    while (index >= 0) {
+      matchFlags.fill(true, index, index + word.length);
+      index = foldedText.indexOf(word, index + word.length);
+    }
+  }
+
+  const segments = [];
+  let foldedLength = 0;
+  characters.forEach((character, index) => {
+    // A combining accent folds to nothing, so it takes the flag of its letter.
+    foldedLength += foldedCharacters[index].length;
+    const isMatch = matchFlags[foldedLength - 1] ?? false;
+    const lastSegment = segments[segments.length - 1];
+    if (lastSegment?.isMatch === isMatch) {
+      lastSegment.text += character;
+    } else {
+      segments.push({ text: character, isMatch });
+    }
+  });
+  return segments;
+}
