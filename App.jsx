@@ -28,12 +28,13 @@ const AppContent = () => (
   </ToastProvider>
 );
 
-export const App = ({ services }) => (
+/** Without `store`, the app opens its own on `services`. */
+export const App = ({ services, store }) => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <I18nextProvider i18n={i18n}>
         <ServicesContext value={services}>
-          <StoreProvider>
+          <StoreProvider store={store}>
             <ThemeProvider>
               <CrashBoundary>
                 <AppContent />

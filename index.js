@@ -12,6 +12,7 @@ import { createHaptics } from './src/adapters/haptics';
 import { createNotifier } from './src/adapters/notifier';
 import { createSplash } from './src/adapters/splash';
 import { createStorage } from './src/adapters/storage';
+import { createAppStore } from './src/store/createAppStore';
 
 const services = {
   storage: createStorage(),
@@ -25,6 +26,10 @@ const services = {
   DateTimePicker,
 };
 
-const Root = () => <App services={services} />;
+// Created outside React: a notification event can start the process with no
+// screen, and a second store would overwrite this one's writes.
+const store = createAppStore(services);
+
+const Root = () => <App services={services} store={store} />;
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -7,9 +7,9 @@ import { useServices } from './ServicesContext';
 
 const StoreContext = createContext(null);
 
-export const StoreProvider = ({ children }) => {
+export const StoreProvider = ({ store: existingStore, children }) => {
   const services = useServices();
-  const [store] = useState(() => createAppStore(services));
+  const [store] = useState(() => existingStore ?? createAppStore(services));
 
   useEffect(() => {
     const sync = startSync(store, services);
