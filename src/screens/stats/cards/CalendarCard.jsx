@@ -11,7 +11,7 @@ import { HeatGrid } from '../charts/HeatGrid';
 import { HeatLegend } from '../charts/HeatLegend';
 import { ChartCard } from '../components/ChartCard';
 import { DayDetailsButton } from '../components/DayDetailsButton';
-import { formatDoneCount, formatSpokenReading } from '../readings';
+import { formatDoneCount, formatSpokenHeading } from '../headings';
 import { useSelection } from '../useSelection';
 import { createCalendarGrids } from './calendarGrids';
 
@@ -19,7 +19,7 @@ function describeDay({ date, completedCount, focusSeconds }, formatOptions, t) {
   const duration = formatDuration(focusSeconds);
   return {
     scope: formatRelativeDate(date, formatOptions),
-    figure: formatDoneCount(completedCount, t),
+    value: formatDoneCount(completedCount, t),
     detail: focusSeconds > 0 ? t('stats.calendar.focus', { duration }) : '',
   };
 }
@@ -44,18 +44,18 @@ export const CalendarCard = memo(({ statistics, range, periodKey }) => {
   const days = grids.flatMap(grid => grid.cells);
   const { selectedIndex, onSelect } = useSelection(periodKey);
   const day = days[selectedIndex];
-  const reading = day
+  const heading = day
     ? describeDay(day, formatOptions, t)
     : {
         title: t('stats.calendar.title'),
-        figure: String(activeDayCount),
+        value: String(activeDayCount),
         detail: t('stats.calendar.activeDays', { count: activeDayCount }),
       };
 
   return (
     <ChartCard
       testID="calendar-card"
-      reading={reading}
+      heading={heading}
       accessory={day && <DayDetailsButton date={day.date} />}
     >
       <View className="mt-3 gap-2.5">
@@ -66,7 +66,7 @@ export const CalendarCard = memo(({ statistics, range, periodKey }) => {
             testID={`calendar-chart-${gridIndex}`}
             cells={cells}
             summary={summarizeGrid(cells, formatOptions, t)}
-            valueText={formatSpokenReading(reading)}
+            valueText={formatSpokenHeading(heading)}
             selectedIndex={cells.includes(day) ? cells.indexOf(day) : null}
             onSelect={index =>
               onSelect(index === null ? null : days.indexOf(cells[index]))

@@ -11,8 +11,8 @@ import { TitledCard } from '../components/TitledCard';
 import {
   describeCategory,
   formatDoneCount,
-  formatSpokenReading,
-} from '../readings';
+  formatSpokenHeading,
+} from '../headings';
 import { useSelection } from '../useSelection';
 import { useCollapsedList } from './useCollapsedList';
 
@@ -22,17 +22,17 @@ const SHARE_WIDTH = 36;
 const MAX_CENTER_FONT_SCALE = 1.1;
 
 function formatSpokenSlice({ name, value, share }, t) {
-  return formatSpokenReading({
+  return formatSpokenHeading({
     scope: name,
-    figure: formatDoneCount(value, t),
+    value: formatDoneCount(value, t),
     detail: share,
   });
 }
 
-const CenterLabel = ({ figure, caption }) => (
+const CenterLabel = ({ value, caption }) => (
   <>
     <AppText variant="figure" maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}>
-      {figure}
+      {value}
     </AppText>
     <AppText
       variant="axis"
@@ -105,7 +105,7 @@ export const CategoryCard = memo(({ statistics, categories, periodKey }) => {
           }
         >
           <CenterLabel
-            figure={selectedSlice?.total ?? formatCount(completedCount)}
+            value={selectedSlice?.total ?? formatCount(completedCount)}
             caption={selectedSlice?.name ?? t('stats.done')}
           />
         </PieChart>

@@ -10,7 +10,7 @@ import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChangePill } from '../components/ChangePill';
 import { ChartCard } from '../components/ChartCard';
 import { DayDetailsButton } from '../components/DayDetailsButton';
-import { describeProgress, formatSpokenReading } from '../readings';
+import { describeProgress, formatSpokenHeading } from '../headings';
 import { useBucketChart } from './useBucketChart';
 
 export const CompletedCard = memo(period => {
@@ -25,13 +25,13 @@ export const CompletedCard = memo(period => {
   );
   const total = formatCount(completedCount);
   const { taskCount, checkCount } = bucket ?? statistics;
-  const reading = {
+  const heading = {
     title: t('stats.completed.title'),
     scope,
     ...(bucket
       ? describeProgress(bucket, t)
       : {
-          figure: total,
+          value: total,
           detail: t('stats.perDay', {
             average: formatAverage(completionsPerDay),
           }),
@@ -44,7 +44,7 @@ export const CompletedCard = memo(period => {
   );
 
   return (
-    <ChartCard testID="completed-card" reading={reading} accessory={accessory}>
+    <ChartCard testID="completed-card" heading={heading} accessory={accessory}>
       <BarChart
         {...chartProps}
         testID="completed-chart"
@@ -58,7 +58,7 @@ export const CompletedCard = memo(period => {
           },
         ]}
         summary={t('stats.completed.summary', { total })}
-        valueText={formatSpokenReading(reading)}
+        valueText={formatSpokenHeading(heading)}
       />
       <Legend
         items={[

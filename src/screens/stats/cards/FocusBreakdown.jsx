@@ -6,8 +6,8 @@ import { Divider } from '../../../components/Divider';
 import { findById } from '../../../utils/collections';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
-import { FigureRow } from '../components/FigureRow';
-import { describeCategory } from '../readings';
+import { MetricRow } from '../components/MetricRow';
+import { describeCategory } from '../headings';
 import { useCollapsedList } from './useCollapsedList';
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -39,7 +39,7 @@ export const FocusBreakdown = memo(({ statistics, categories }) => {
     COLLAPSED_ROW_COUNT,
     'focus',
   );
-  const figures = [
+  const metrics = [
     {
       label: t('stats.focus.sessions'),
       value: formatCount(statistics.sessionCount),
@@ -56,7 +56,7 @@ export const FocusBreakdown = memo(({ statistics, categories }) => {
   return (
     <>
       <Divider className="mb-3.5 mt-2" />
-      <FigureRow figures={figures} />
+      <MetricRow metrics={metrics} />
       <View className="mt-3.5 gap-2.5 pb-1">
         {visibleItems.map(({ categoryId, focusSeconds }) => (
           <CategoryBar

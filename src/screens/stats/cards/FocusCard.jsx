@@ -7,7 +7,7 @@ import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChangePill } from '../components/ChangePill';
 import { ChartCard } from '../components/ChartCard';
 import { DayDetailsButton } from '../components/DayDetailsButton';
-import { formatSpokenReading } from '../readings';
+import { formatSpokenHeading } from '../headings';
 import { FocusBreakdown } from './FocusBreakdown';
 import { useBucketChart } from './useBucketChart';
 
@@ -19,7 +19,7 @@ function describeFocus(bucket, statistics, t) {
         average: formatDuration(statistics.focusSecondsPerDay),
       });
   return {
-    figure: formatDuration(focusSeconds),
+    value: formatDuration(focusSeconds),
     detail: sessionCount === 0 ? t('stats.focus.noSessions') : detail,
   };
 }
@@ -30,7 +30,7 @@ export const FocusCard = memo(period => {
   const { bucket, scope, date, chartProps } = useBucketChart(period);
   const values = statistics.buckets.map(item => item.focusSeconds);
   const hasSessions = statistics.sessionCount > 0;
-  const reading = {
+  const heading = {
     title: t('stats.focus.title'),
     scope,
     ...describeFocus(bucket, statistics, t),
@@ -42,7 +42,7 @@ export const FocusCard = memo(period => {
   );
 
   return (
-    <ChartCard testID="focus-card" reading={reading} accessory={accessory}>
+    <ChartCard testID="focus-card" heading={heading} accessory={accessory}>
       <BarChart
         {...chartProps}
         testID="focus-chart"
@@ -52,7 +52,7 @@ export const FocusCard = memo(period => {
         summary={t('stats.focus.summary', {
           total: formatDuration(statistics.focusSeconds),
         })}
-        valueText={formatSpokenReading(reading)}
+        valueText={formatSpokenHeading(heading)}
       />
       {hasSessions && (
         <FocusBreakdown statistics={statistics} categories={categories} />

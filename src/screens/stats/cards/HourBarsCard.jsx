@@ -5,7 +5,7 @@ import { BarChart } from '../charts/BarChart';
 import { createPeakSeries } from '../charts/createPeakSeries';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
-import { formatDoneCount, formatSpokenReading } from '../readings';
+import { formatDoneCount, formatSpokenHeading } from '../headings';
 import { useHourChart } from './useHourChart';
 
 export const HourBarsCard = memo(period => {
@@ -13,21 +13,21 @@ export const HourBarsCard = memo(period => {
   const { hourCounts, busiestHour } = period.statistics;
   const { formatHours, chartProps } = useHourChart(period);
   const hour = chartProps.selectedIndex ?? busiestHour;
-  const reading = {
+  const heading = {
     title: t(
       hour === busiestHour ? 'stats.hours.title' : 'stats.hours.selectedTitle',
     ),
-    figure: formatHours(hour),
+    value: formatHours(hour),
     detail: formatDoneCount(hourCounts[hour], t),
   };
   return (
-    <ChartCard testID="hours-card" reading={reading}>
+    <ChartCard testID="hours-card" heading={heading}>
       <BarChart
         {...chartProps}
         height={PLOT_HEIGHTS.short}
         axis={createCountAxis(hourCounts)}
         series={createPeakSeries(hourCounts, busiestHour)}
-        valueText={formatSpokenReading(reading)}
+        valueText={formatSpokenHeading(heading)}
       />
     </ChartCard>
   );

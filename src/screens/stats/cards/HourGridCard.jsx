@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatWeekday } from '../../../utils/formatting';
 import { HeatGrid } from '../charts/HeatGrid';
 import { ChartCard } from '../components/ChartCard';
-import { formatDoneCount, formatSpokenReading } from '../readings';
+import { formatDoneCount, formatSpokenHeading } from '../headings';
 import { useHourChart } from './useHourChart';
 
 const GRID_ROW_HEIGHT = 19;
@@ -28,20 +28,20 @@ export const HourGridCard = memo(period => {
   const cells = useMemo(() => listHourCells(weekdayHours), [weekdayHours]);
   const cell = cells[chartProps.selectedIndex];
   const weekday = formatWeekday(cell?.weekday ?? busiestHourWeekday, 'long');
-  const reading = cell
+  const heading = cell
     ? {
         title: t('stats.hours.selectedTitle'),
         scope: t('stats.weekdays', { weekday }),
-        figure: formatHours(cell.column),
+        value: formatHours(cell.column),
         detail: formatDoneCount(cell.count, t),
       }
     : {
         title: t('stats.hours.title'),
-        figure: formatHours(busiestHour),
+        value: formatHours(busiestHour),
         detail: t('stats.hours.peakWeekday', { weekday }),
       };
   return (
-    <ChartCard testID="hours-card" reading={reading}>
+    <ChartCard testID="hours-card" heading={heading}>
       <View className="mt-3">
         <HeatGrid
           {...chartProps}
@@ -50,7 +50,7 @@ export const HourGridCard = memo(period => {
           rowLabels={weekdayHours.map(row =>
             formatWeekday(row.weekday, 'short'),
           )}
-          valueText={formatSpokenReading(reading)}
+          valueText={formatSpokenHeading(heading)}
         />
       </View>
     </ChartCard>

@@ -9,13 +9,13 @@ import { ProgressRing } from '../../../components/ProgressRing';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { ChangePill } from '../components/ChangePill';
-import { FigureLine } from '../components/FigureLine';
-import { FigureRow } from '../components/FigureRow';
+import { MetricLine } from '../components/MetricLine';
+import { MetricRow } from '../components/MetricRow';
 import {
   formatDayCount,
   formatDoneCount,
   formatPlannedCount,
-} from '../readings';
+} from '../headings';
 
 const NARROW_WINDOW_WIDTH = 360;
 const MAX_RING_FONT_SCALE = 1.1;
@@ -60,7 +60,7 @@ export const SummaryCard = memo(({ statistics, range }) => {
   const isStacked = useHasLargeText();
   const { completionRate, completedCount, plannedCount } = statistics;
   const { ratePoints } = statistics.comparison;
-  const figures = [
+  const metrics = [
     {
       label: t('stats.summary.tasksDone'),
       value: formatCount(statistics.taskCount),
@@ -83,9 +83,9 @@ export const SummaryCard = memo(({ statistics, range }) => {
           <AppText variant="caption" tone="foreground-muted">
             {t('stats.summary.rate')}
           </AppText>
-          <FigureLine
+          <MetricLine
             accessible
-            figure={formatDoneCount(completedCount, t)}
+            value={formatDoneCount(completedCount, t)}
             detail={formatPlannedCount(plannedCount, t)}
           />
           {ratePoints !== null && (
@@ -98,7 +98,7 @@ export const SummaryCard = memo(({ statistics, range }) => {
         </View>
       </View>
       <Divider />
-      <FigureRow figures={figures} />
+      <MetricRow metrics={metrics} />
     </Card>
   );
 });

@@ -7,19 +7,19 @@ import { LineChart } from '../charts/LineChart';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
 import { DayDetailsButton } from '../components/DayDetailsButton';
-import { formatSpokenReading } from '../readings';
+import { formatSpokenHeading } from '../headings';
 import { useBucketChart } from './useBucketChart';
 
 function compareRates({ completionRate }, previous, t) {
-  const figure = formatRate(completionRate);
+  const value = formatRate(completionRate);
   if (completionRate === null) {
-    return { figure, detail: t('stats.nothingPlanned') };
+    return { value, detail: t('stats.nothingPlanned') };
   }
   if (previous.completionRate === null) {
-    return { figure, detail: t('stats.trend.noComparison') };
+    return { value, detail: t('stats.trend.noComparison') };
   }
   const rate = formatRate(previous.completionRate);
-  return { figure, detail: t('stats.trend.was', { rate }) };
+  return { value, detail: t('stats.trend.was', { rate }) };
 }
 
 function listRates({ buckets }) {
@@ -32,7 +32,7 @@ export const TrendCard = memo(period => {
   const { previous } = statistics;
   const { bucket, scope, date, chartProps } = useBucketChart(period);
   const periodRates = compareRates(statistics, previous, t);
-  const reading = bucket
+  const heading = bucket
     ? {
         title: t('stats.trend.selectedTitle'),
         scope,
@@ -50,7 +50,7 @@ export const TrendCard = memo(period => {
   return (
     <ChartCard
       testID="trend-card"
-      reading={reading}
+      heading={heading}
       accessory={date && <DayDetailsButton date={date} />}
     >
       <LineChart
@@ -61,9 +61,9 @@ export const TrendCard = memo(period => {
         values={listRates(statistics)}
         previousValues={listRates(previous)}
         summary={t('stats.trend.summary', {
-          reading: formatSpokenReading(periodRates),
+          heading: formatSpokenHeading(periodRates),
         })}
-        valueText={formatSpokenReading(reading)}
+        valueText={formatSpokenHeading(heading)}
       />
       {previous.completionRate !== null && <Legend items={legendItems} />}
     </ChartCard>

@@ -39,7 +39,9 @@ const Bars = ({ series, axis, geometry }) => {
   const barWidth = Math.min(MAX_BAR_WIDTH, bandWidth * BAR_SHARE);
   const sumLayers = (items, index) =>
     sumBy(items, ({ values }) => values[index]);
-  const totals = series[0].values.map((_, index) => sumLayers(series, index));
+  const totals = series[0].values.map((value, index) =>
+    value === null ? null : sumLayers(series, index),
+  );
   const outlierIndex = totals.findIndex(total => total > axis.maximum);
 
   function drawBar(index, height, radius) {
@@ -51,7 +53,7 @@ const Bars = ({ series, axis, geometry }) => {
   // A layer reaches down to the baseline, behind the layers below it. One that
   // ends near the top is rounded just enough to stay inside the bar's corners.
   function drawLayer(layerIndex, index) {
-    if (series[layerIndex].values[index] === 0) {
+    if (!series[layerIndex].values[index]) {
       return '';
     }
     const total = totals[index];
@@ -105,8 +107,9 @@ const Bars = ({ series, axis, geometry }) => {
 };
 
 /**
- * A bar above the axis maximum is drawn broken, with its value on top.
- * @param {{tone: string, values: number[]}[]} series stacked from the bottom
+ * A bar above the axis maximum is drawn broken, with its value on top. A total
+ * of 0 is drawn as a stub, and a null value as no bar.
+ * @param {{tone: string, values: (?number)[]}[]} series stacked from the bottom
  */
 export const BarChart = ({ series, ...plotProps }) => (
   <Plot

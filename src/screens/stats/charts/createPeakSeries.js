@@ -1,11 +1,15 @@
-/** Two BarChart series for `values`, so that the bar at `peakIndex` stands out. */
-export function createPeakSeries(values, peakIndex) {
-  const filterValues = isPeak =>
+/**
+ * Two BarChart series for `values`, so that the bar at `peakIndex` stands out.
+ * @param {(?number)[]} values
+ * @param {'primary' | 'focus'} tone
+ */
+export function createPeakSeries(values, peakIndex, tone = 'primary') {
+  const selectValues = isPeak =>
     values.map((value, index) =>
-      (index === peakIndex) === isPeak ? value : 0,
+      value === null || (index === peakIndex) === isPeak ? value : 0,
     );
   return [
-    { tone: 'primary-soft', values: filterValues(false) },
-    { tone: 'primary', values: filterValues(true) },
+    { tone: `${tone}-soft`, values: selectValues(false) },
+    { tone, values: selectValues(true) },
   ];
 }

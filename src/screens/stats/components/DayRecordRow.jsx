@@ -11,7 +11,7 @@ import { CardSlice } from '../../../components/tasks/CardSlice';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { getTimestampTime } from '../../../utils/dates';
 import { formatDuration, formatTime } from '../../../utils/formatting';
-import { describeCategory, joinPhrases } from '../readings';
+import { describeCategory, joinPhrases } from '../headings';
 
 function describeCompletion({ type, task }, time, t) {
   const isHabitCheck = type === 'habit';

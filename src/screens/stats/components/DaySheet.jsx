@@ -15,7 +15,7 @@ import {
   formatDuration,
 } from '../../../utils/formatting';
 import { DayRecordRow } from './DayRecordRow';
-import { FigureRow } from './FigureRow';
+import { MetricRow } from './MetricRow';
 
 // A longer list mounts in batches, which would make a fitted sheet jump.
 const MAX_FITTED_ROW_COUNT = 6;
@@ -23,14 +23,14 @@ const FIRST_SCREEN_ROW_COUNT = 14;
 
 const DayTotals = ({ day }) => {
   const { t } = useTranslation();
-  const figures = [
+  const metrics = [
     { label: t('stats.day.done'), value: formatCount(day.completedCount) },
     { label: t('stats.day.planned'), value: formatCount(day.plannedCount) },
     { label: t('stats.focus.title'), value: formatDuration(day.focusSeconds) },
   ];
   return (
     <Card className="p-4">
-      <FigureRow figures={figures} />
+      <MetricRow metrics={metrics} />
     </Card>
   );
 };

@@ -8,13 +8,13 @@ import { IconTile } from '../../../components/IconTile';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { formatCount, formatRepeat } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
-import { FigureRow } from '../components/FigureRow';
-import { formatDayCount, joinPhrases } from '../readings';
+import { MetricRow } from '../components/MetricRow';
+import { formatDayCount, joinPhrases } from '../headings';
 
 export const StreakCard = ({ habit, history }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-  const figures = [
+  const metrics = [
     {
       label: t('habitHistory.bestStreak'),
       value: formatDayCount(history.bestStreak, t),
@@ -45,7 +45,7 @@ export const StreakCard = ({ habit, history }) => {
         </View>
       </View>
       <Divider />
-      <FigureRow figures={figures} />
+      <MetricRow metrics={metrics} />
     </Card>
   );
 };

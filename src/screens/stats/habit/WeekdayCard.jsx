@@ -7,7 +7,7 @@ import { createPeakSeries } from '../charts/createPeakSeries';
 import { listWeekdayLabelSets } from '../charts/labelSets';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
-import { describeProgress, formatSpokenReading } from '../readings';
+import { describeProgress, formatSpokenHeading } from '../headings';
 import { useSelection } from '../useSelection';
 
 function describeWeekdays({ bestWeekday, completionRate }, selectedRow, t) {
@@ -19,9 +19,9 @@ function describeWeekdays({ bestWeekday, completionRate }, selectedRow, t) {
     };
   }
   return bestWeekday === null
-    ? { figure: formatRate(completionRate), detail: t('habitHistory.overall') }
+    ? { value: formatRate(completionRate), detail: t('habitHistory.overall') }
     : {
-        figure: formatWeekday(bestWeekday, 'long'),
+        value: formatWeekday(bestWeekday, 'long'),
         detail: t('habitHistory.mostReliable'),
       };
 }
@@ -39,12 +39,12 @@ export const WeekdayCard = ({ taskId, history }) => {
   const { weekdayRates, bestWeekday } = history;
   const selection = useSelection(taskId);
   const weekdays = weekdayRates.map(row => row.weekday);
-  const reading = {
+  const heading = {
     title: t('habitHistory.byWeekday'),
     ...describeWeekdays(history, weekdayRates[selection.selectedIndex], t),
   };
   return (
-    <ChartCard testID="weekday-card" reading={reading}>
+    <ChartCard testID="weekday-card" heading={heading}>
       <BarChart
         {...selection}
         testID="weekday-chart"
@@ -58,7 +58,7 @@ export const WeekdayCard = ({ taskId, history }) => {
         summary={t('habitHistory.weekdaySummary', {
           rates: weekdayRates.map(row => formatSpokenRate(row, t)).join(', '),
         })}
-        valueText={formatSpokenReading(reading)}
+        valueText={formatSpokenHeading(heading)}
       />
     </ChartCard>
   );

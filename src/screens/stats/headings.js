@@ -4,16 +4,16 @@ import { formatRate } from '../../utils/statisticsFormatting';
 
 /**
  * What a chart's heading shows: the whole period, or the selected item.
- * @typedef {{title: string, scope?: string, figure: string, detail?: string}} Reading
+ * @typedef {{title: string, scope?: string, value: string, detail?: string}} Heading
  */
 
 export function joinPhrases(...phrases) {
   return phrases.filter(Boolean).join(' · ');
 }
 
-/** @param {Reading} reading */
-export function formatSpokenReading({ scope, figure, detail }) {
-  return [scope, figure, detail].filter(Boolean).join(', ');
+/** @param {Heading} heading */
+export function formatSpokenHeading({ scope, value, detail }) {
+  return [scope, value, detail].filter(Boolean).join(', ');
 }
 
 export function formatDayCount(count, t) {
@@ -35,12 +35,12 @@ export function describeProgress(totals, t) {
   const { completedCount, plannedCount, completionRate } = totals;
   if (plannedCount === 0 || completedCount > plannedCount) {
     return {
-      figure: formatDoneCount(completedCount, t),
+      value: formatDoneCount(completedCount, t),
       detail: formatPlannedCount(plannedCount, t),
     };
   }
   return {
-    figure: t('stats.doneOfPlanned', {
+    value: t('stats.doneOfPlanned', {
       completed: formatCount(completedCount),
       planned: formatCount(plannedCount),
     }),

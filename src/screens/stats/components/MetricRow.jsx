@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 
-/** @param {{label: string, value: string}[]} figures */
-export const FigureRow = ({ figures }) => (
+/** @param {{label: string, value: string}[]} metrics */
+export const MetricRow = ({ metrics }) => (
   <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-    {figures.map(({ label, value }) => (
+    {metrics.map(({ label, value }) => (
       <View
         key={label}
         accessible

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 
-/** A large figure, and its `detail` on the same baseline. */
-export const FigureLine = ({ figure, detail, ...viewProps }) => (
+/** A large value, and its `detail` on the same baseline. */
+export const MetricLine = ({ value, detail, ...viewProps }) => (
   <View className="flex-row flex-wrap items-baseline gap-x-1.5" {...viewProps}>
-    <AppText variant="figure">{figure}</AppText>
+    <AppText variant="figure">{value}</AppText>
     <AppText variant="caption" tone="foreground-muted" className="shrink">
       {detail}
     </AppText>
