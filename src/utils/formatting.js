@@ -90,10 +90,14 @@ export function formatRepeat({ repeatRule, repeatDays }, { weekStart }) {
     .join(', ');
 }
 
-/** The one format of focus time, in whole minutes rounded down: 1h 15m. */
+/** The one format of focus time, to the nearest minute: 0m, <1m, 1h 15m. */
 export function formatDuration(seconds) {
-  const hours = Math.floor(seconds / 3600);
-  const minutes = Math.floor((seconds % 3600) / 60);
+  const totalMinutes = Math.round(seconds / 60);
+  if (totalMinutes === 0 && seconds > 0) {
+    return i18n.t('focus.underOneMinute');
+  }
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
   if (hours === 0) {
     return i18n.t('duration.minutes', { minutes });
   }

@@ -74,9 +74,12 @@ test.each([
 
 test.each([
   [0, '0m'],
-  [119, '1m'],
-  [3599, '59m'],
-  [3600, '1h'],
+  [29, '<1m'],
+  [43, '1m'],
+  [89, '1m'],
+  [110, '2m'],
+  [3569, '59m'],
+  [3570, '1h'],
   [4500, '1h 15m'],
 ])('formats %i seconds of focus as %s', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected);

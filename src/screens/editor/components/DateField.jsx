@@ -1,5 +1,6 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { useTranslation } from 'react-i18next';
+import { PickerRow } from '../../../components/PickerRow';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { isHabit } from '../../../domain/habits/schedule';
 import {
@@ -8,7 +9,6 @@ import {
   toLocalInstant,
 } from '../../../utils/dates';
 import { formatRelativeDate } from '../../../utils/formatting';
-import { PickerRow } from './PickerRow';
 
 /** The due date of a one-off task, or the `startDate` of a habit's schedule. */
 export const DateField = ({ draft, startDate, onChange }) => {

@@ -1,6 +1,7 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PickerRow } from '../../../components/PickerRow';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { isHabit } from '../../../domain/habits/schedule';
@@ -11,7 +12,6 @@ import {
   toLocalInstant,
 } from '../../../utils/dates';
 import { formatTime } from '../../../utils/formatting';
-import { PickerRow } from './PickerRow';
 
 export const TimeField = ({ draft, onChange }) => {
   const { t } = useTranslation();
