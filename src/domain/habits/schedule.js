@@ -1,13 +1,15 @@
-import { memoizeByIdentity } from '../../utils/collections';
 import {
   addDays,
   ALL_WEEKDAYS,
-  findEarliestDate,
+  fromDayNumber,
   getDayNumberWeekday,
+  getLaterDate,
   getTimestampDate,
   toDayNumber,
   WORK_DAYS,
 } from '../../utils/dates';
+
+/** @typedef {'done' | 'skipped' | 'unscheduled' | 'pending' | 'missed'} HabitDayStatus */
 
 const WEEKDAYS_BY_RULE = {
   none: [],
@@ -19,14 +21,24 @@ export function isHabit(task) {
   return task.repeatRule !== 'none';
 }
 
-/** @param previousTask the stored version of `task`, or null for a new task */
-export function isNewHabit(task, previousTask) {
-  return isHabit(task) && !(previousTask && isHabit(previousTask));
+export function isPausedHabit(task) {
+  return isHabit(task) && Boolean(task.pausedOn);
 }
 
-/** True for a habit, and for a one-off task that was a habit earlier. */
-export function hasSchedule(task) {
-  return isHabit(task) || task.pastSchedules !== undefined;
+export function isFinishedHabit(task, today) {
+  return isHabit(task) && Boolean(task.endDate) && task.endDate < today;
+}
+
+/** Includes a habit whose start is after `today`. */
+export function isActiveHabit(task, today) {
+  return isHabit(task) && !isPausedHabit(task) && !isFinishedHabit(task, today);
+}
+
+/** True for a habit, and for a one-off task with days from its time as one. */
+export function hasHabitHistory(task, checkedDates) {
+  return (
+    isHabit(task) || task.pastSchedules !== undefined || checkedDates.size > 0
+  );
 }
 
 /** @returns {number[]} the weekdays that the rule covers; 0 is Sunday */
@@ -34,67 +46,136 @@ export function getRepeatWeekdays({ repeatRule, repeatDays }) {
   return WEEKDAYS_BY_RULE[repeatRule] ?? repeatDays;
 }
 
-const findFirstCheckDate = memoizeByIdentity(findEarliestDate);
-
-/** The first date of the task's current repeat rule. */
-export function getRuleStartDate(task, checkedDates) {
-  const lastSchedule = task.pastSchedules?.[task.pastSchedules.length - 1];
-  const lowerBound = lastSchedule ? addDays(lastSchedule.endDate, 1) : '';
-  const startDate = task.dueDate ?? getTimestampDate(task.createdAt);
-  if (startDate <= lowerBound) {
-    return lowerBound;
-  }
-  const checkDate = lastSchedule
-    ? findEarliestDate(checkedDates, lowerBound)
-    : findFirstCheckDate(checkedDates);
-  return checkDate !== null && checkDate < startDate ? checkDate : startDate;
+export function getHabitStartDate(habit) {
+  return habit.dueDate ?? getTimestampDate(habit.createdAt);
 }
 
-function createPeriod(rule, startDate, endDay) {
-  return {
-    startDay: toDayNumber(startDate),
-    endDay,
-    weekdays: getRepeatWeekdays(rule),
-  };
+/** The first date of the current rule: the start, a rule change or a Resume. */
+export function getRuleStartDate(habit) {
+  const lastSchedule = habit.pastSchedules?.[habit.pastSchedules.length - 1];
+  const lowerBound = lastSchedule ? addDays(lastSchedule.endDate, 1) : '';
+  return getLaterDate(getHabitStartDate(habit), lowerBound);
+}
+
+/** The last day before the pause or the end of `task`, or Infinity. */
+export function getLastActiveDay({ endDate, pausedOn }) {
+  return Math.min(
+    endDate ? toDayNumber(endDate) : Infinity,
+    pausedOn ? toDayNumber(pausedOn) - 1 : Infinity,
+  );
 }
 
 /**
- * @returns {{startDay: number, endDay: number, weekdays: number[]}[]} the past
- * and current rules of `task`, oldest first, as inclusive day number ranges
+ * @returns {{startDay: number, endDay: number, weekdays: number[], rule: object}[]}
+ * the rules of `task` that cover a day, oldest first, as inclusive ranges
  */
-export function buildSchedule(task, checkedDates) {
-  const pastPeriods = (task.pastSchedules ?? []).map(rule =>
-    createPeriod(rule, rule.startDate, toDayNumber(rule.endDate)),
-  );
-  const startDate = getRuleStartDate(task, checkedDates);
-  return [...pastPeriods, createPeriod(task, startDate, Infinity)];
+export function listRulePeriods(task) {
+  const lastActiveDay = getLastActiveDay(task);
+  const createPeriod = (rule, startDate, endDay) => ({
+    startDay: toDayNumber(startDate),
+    endDay: Math.min(endDay, lastActiveDay),
+    weekdays: getRepeatWeekdays(rule),
+    rule,
+  });
+  return (task.pastSchedules ?? [])
+    .map(rule => createPeriod(rule, rule.startDate, toDayNumber(rule.endDate)))
+    .concat(createPeriod(task, getRuleStartDate(task), Infinity))
+    .filter(
+      period => period.weekdays.length > 0 && period.startDay <= period.endDay,
+    );
 }
 
-export function isScheduledDay(schedule, dayNumber) {
-  for (let index = schedule.length - 1; index >= 0; index -= 1) {
-    const period = schedule[index];
+/** Everything that getHabitDayStatus reads. Build it once per habit. */
+export function buildSchedule(task, checkedDates) {
+  const periods = listRulePeriods(task);
+  // TRANSITION: an array as well, until every caller reads `periods`.
+  return Object.assign(
+    periods.length > 0
+      ? [...periods]
+      : [{ startDay: toDayNumber(getRuleStartDate(task)), endDay: -Infinity }],
+    {
+      periods,
+      checkedDates,
+      skippedDates: new Set(task.skippedDates),
+      isPaused: isPausedHabit(task),
+    },
+  );
+}
+
+function findPeriod(periods, dayNumber) {
+  for (let index = periods.length - 1; index >= 0; index -= 1) {
+    const period = periods[index];
     if (dayNumber >= period.startDay) {
-      return (
-        dayNumber <= period.endDay &&
-        period.weekdays.includes(getDayNumberWeekday(dayNumber))
-      );
+      return dayNumber <= period.endDay ? period : null;
     }
   }
-  return false;
+  return null;
 }
 
-/** @returns {number} the first scheduled day from `firstDay` on, or Infinity */
-export function findNextScheduledDay(schedule, firstDay) {
-  for (const { startDay, endDay, weekdays } of schedule) {
-    const searchStartDay = Math.max(startDay, firstDay);
-    const lastDay = Math.min(endDay, searchStartDay + 6);
-    for (let day = searchStartDay; day <= lastDay; day += 1) {
-      if (weekdays.includes(getDayNumberWeekday(day))) {
+/**
+ * The only definition of a habit's day. A scheduled day after today is pending.
+ * @returns {HabitDayStatus}
+ */
+export function getHabitDayStatus(schedule, dayNumber, todayNumber) {
+  const date = fromDayNumber(dayNumber);
+  if (schedule.checkedDates.has(date)) {
+    return 'done';
+  }
+  if (schedule.skippedDates.has(date)) {
+    return 'skipped';
+  }
+  const period = findPeriod(schedule.periods, dayNumber);
+  if (!period?.weekdays.includes(getDayNumberWeekday(dayNumber))) {
+    return 'unscheduled';
+  }
+  if (dayNumber >= todayNumber) {
+    // A wrong clock can leave `pausedOn` after today.
+    return schedule.isPaused ? 'unscheduled' : 'pending';
+  }
+  return dayNumber === period.startDay ? 'unscheduled' : 'missed';
+}
+
+/** @param {HabitDayStatus} status */
+export function isPlannedStatus(status) {
+  return status !== 'skipped' && status !== 'unscheduled';
+}
+
+/** @returns {number} the first pending day from `firstDay` on, or Infinity */
+export function findNextPendingDay(schedule, firstDay, todayNumber) {
+  for (const { startDay, endDay } of schedule.periods) {
+    for (let day = Math.max(startDay, firstDay); day <= endDay; day += 1) {
+      if (getHabitDayStatus(schedule, day, todayNumber) === 'pending') {
         return day;
       }
     }
   }
   return Infinity;
+}
+
+// TRANSITION: the rest is deleted once its callers have moved.
+
+export function isNewHabit(task, previousTask) {
+  return isHabit(task) && !(previousTask && isHabit(previousTask));
+}
+
+export function hasSchedule(task) {
+  return isHabit(task) || task.pastSchedules !== undefined;
+}
+
+export function isScheduledDay(schedule, dayNumber) {
+  return Boolean(
+    findPeriod(schedule.periods, dayNumber)?.weekdays.includes(
+      getDayNumberWeekday(dayNumber),
+    ),
+  );
+}
+
+export function findNextScheduledDay(schedule, firstDay) {
+  return findNextPendingDay(
+    { ...schedule, checkedDates: new Set() },
+    firstDay,
+    firstDay,
+  );
 }
 
 export function isScheduledOn(task, checkedDates, date) {

@@ -53,7 +53,7 @@ function getRuleEndDate(editedTask, checkedDates, today) {
  * when there are checks, which would otherwise move the next start backwards.
  */
 function getEndedRuleFields(task, checkedDates, endDate) {
-  const startDate = getRuleStartDate(task, checkedDates);
+  const startDate = getRuleStartDate(task);
   const hasHistory = isHabit(task) || checkedDates.size > 0;
   if (!hasHistory || startDate > endDate) {
     return {};

@@ -1,0 +1,78 @@
+import { MAX_YEAR } from '../../constants/limits';
+import {
+  addDays,
+  countDaysBetween,
+  countMonthDays,
+  createDate,
+  getLaterDate,
+} from '../../utils/dates';
+
+/**
+ * @typedef {object} Recurrence
+ * @property {'day' | 'week' | 'month' | 'year'} unit
+ * @property {number} interval
+ * @property {string} anchorDate this occurrence's date before any postponement
+ * @property {number} dayOfMonth 1 to 31; a shorter month uses its last day
+ */
+
+const DAYS_PER_UNIT = { day: 1, week: 7 };
+const MONTHS_PER_UNIT = { month: 1, year: 12 };
+const LAST_DATE = `${MAX_YEAR}-12-31`;
+
+/** @returns {Recurrence} a series whose current occurrence is on `anchorDate` */
+export function createRecurrence({ unit, interval, dayOfMonth }, anchorDate) {
+  return {
+    unit,
+    interval,
+    anchorDate,
+    dayOfMonth: dayOfMonth ?? Number(anchorDate.slice(8)),
+  };
+}
+
+function findNextMonthDate({ unit, interval, anchorDate, dayOfMonth }) {
+  const [anchorYear, anchorMonth] = anchorDate.split('-').map(Number);
+  const monthIndex = anchorMonth - 1 + interval * MONTHS_PER_UNIT[unit];
+  const year = anchorYear + Math.floor(monthIndex / 12);
+  const month = (monthIndex % 12) + 1;
+  const day = Math.min(dayOfMonth, countMonthDays(year, month));
+  return year > MAX_YEAR ? null : createDate(year, month, day);
+}
+
+function findNextDayDate({ unit, interval, anchorDate }, today) {
+  const stepDays = interval * DAYS_PER_UNIT[unit];
+  const elapsedDays = Math.max(0, countDaysBetween(anchorDate, today));
+  const offset = (Math.floor(elapsedDays / stepDays) + 1) * stepDays;
+  return offset > countDaysBetween(anchorDate, LAST_DATE)
+    ? null
+    : addDays(anchorDate, offset);
+}
+
+/**
+ * A series in months or years skips no date, because each may be a bill. One in
+ * days or weeks continues at its first date after `today`.
+ * @param {Recurrence} recurrence
+ * @returns {?string} null when the date would be after MAX_YEAR
+ */
+export function findNextOccurrenceDate(recurrence, today) {
+  return recurrence.unit in MONTHS_PER_UNIT
+    ? findNextMonthDate(recurrence)
+    : findNextDayDate(recurrence, today);
+}
+
+/**
+ * @param {Recurrence} recurrence
+ * @returns {string[]} the first `count` dates of the series that are after both
+ * its current occurrence and `afterDate`
+ */
+export function listLaterOccurrenceDates(recurrence, afterDate, count) {
+  const lowerBound = getLaterDate(afterDate, recurrence.anchorDate);
+  const dates = [];
+  let date = findNextOccurrenceDate(recurrence, lowerBound);
+  while (date !== null && dates.length < count) {
+    if (date > lowerBound) {
+      dates.push(date);
+    }
+    date = findNextOccurrenceDate({ ...recurrence, anchorDate: date }, date);
+  }
+  return dates;
+}
