@@ -4,7 +4,9 @@ import { buildSchedule, getHabitDayStatus } from './schedule';
 
 /** No day before the first check can add to a streak; Infinity without one. */
 const findFirstCheckDay = memoizeByIdentity(checkedDates =>
-  checkedDates.size > 0 ? toDayNumber(findEarliestDate(checkedDates)) : Infinity,
+  checkedDates.size > 0
+    ? toDayNumber(findEarliestDate(checkedDates))
+    : Infinity,
 );
 
 /** The done days after the last missed one, up to `lastDate`. */
