@@ -1,4 +1,9 @@
-import { fromDayNumber, toDayNumber } from '../../utils/dates';
+import { memoizeByIdentity } from '../../utils/collections';
+import {
+  findEarliestDate,
+  fromDayNumber,
+  toDayNumber,
+} from '../../utils/dates';
 import {
   buildSchedule,
   getHabitDayStatus,
@@ -6,7 +11,30 @@ import {
   isHabit,
 } from './schedule';
 
-const RECENT_DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
+const RECENT_DAY_COUNT = 7;
+
+/** Infinity for an empty set of dates. */
+export const findEarliestDay = memoizeByIdentity(dates =>
+  dates.size > 0 ? toDayNumber(findEarliestDate(dates)) : Infinity,
+);
+
+/** Every earlier day of `schedule` is unscheduled; Infinity if all days are. */
+export function findFirstHabitDay({ periods, checkedDates, skippedDates }) {
+  return Math.min(
+    periods[0]?.startDay ?? Infinity,
+    findEarliestDay(checkedDates),
+    findEarliestDay(skippedDates),
+  );
+}
+
+/** @returns {HabitDayStatus[]} from `firstDay` to `lastDay`, both included */
+export function listHabitDayStatuses(schedule, firstDay, lastDay, todayNumber) {
+  const statuses = [];
+  for (let day = firstDay; day <= lastDay; day += 1) {
+    statuses.push(getHabitDayStatus(schedule, day, todayNumber));
+  }
+  return statuses;
+}
 
 /** getHabitDayStatus for a single `date`. */
 export function getHabitStatusOn(task, checkedDates, date, today) {
@@ -21,10 +49,10 @@ export function getHabitStatusOn(task, checkedDates, date, today) {
 export function listRecentHabitDays(task, checkedDates, today) {
   const schedule = buildSchedule(task, checkedDates);
   const todayNumber = toDayNumber(today);
-  return RECENT_DAY_OFFSETS.map(offset => ({
-    date: fromDayNumber(todayNumber + offset),
-    status: getHabitDayStatus(schedule, todayNumber + offset, todayNumber),
-  }));
+  const firstDay = todayNumber - RECENT_DAY_COUNT + 1;
+  return listHabitDayStatuses(schedule, firstDay, todayNumber, todayNumber).map(
+    (status, index) => ({ date: fromDayNumber(firstDay + index), status }),
+  );
 }
 
 /** A former habit counts as ended on the last day of its past schedules. */
