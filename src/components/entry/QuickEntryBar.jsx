@@ -32,18 +32,20 @@ const SubmitButton = ({ onPress }) => {
 
 /**
  * Holds its own draft, so a keystroke renders nothing outside it. Its `ref` has
- * `focusInput(exampleText?)`. An entry without a tag goes into `categoryId`.
+ * `focusInput(exampleText?)`. Props other than `placeholder` and `onSaved(task)`
+ * are the list's defaults; see ListDefaults.
  */
-export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
+export const QuickEntryBar = memo(props => {
+  const { ref, placeholder, onSaved, ...listDefaults } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [draft, setDraft] = useState(createDraft);
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef(null);
   const submittedDraft = useRef(null);
-  const saveEntry = useSaveEntry(categoryId);
-  const announceEntry = useAnnounceEntry(categoryId);
-  const parseEntry = useEntryParser();
+  const parseEntry = useEntryParser(listDefaults);
+  const saveEntry = useSaveEntry(parseEntry);
+  const announceEntry = useAnnounceEntry(listDefaults.categoryId ?? null);
   const entry = parseEntry(draft);
   useBlurOnKeyboardHide(inputRef);
 
@@ -68,7 +70,7 @@ export const QuickEntryBar = memo(({ ref, placeholder, categoryId = null }) => {
     const task = await saveEntry(draft);
     if (task) {
       setDraft(createDraft());
-      announceEntry(task);
+      (onSaved ?? announceEntry)(task);
     } else {
       submittedDraft.current = null;
     }

@@ -4,18 +4,16 @@ import { useActions } from '../../context/StoreContext';
 import { isHabit } from '../../domain/habits/schedule';
 import { findTaskError } from '../../domain/tasks/task';
 import { useConfirm } from '../hooks/useConfirm';
-import { useFeatureGate } from '../hooks/useFeatureGate';
+import { useFeatureGate } from '../premium/useFeatureGate';
 import { dismissToken } from './draft';
-import { useEntryParser } from './useEntryParser';
 
 /**
  * Returns `saveEntry(draft)`, which asks what the entry needs and then stores
  * it. It resolves to the new task, or to undefined when the draft must be kept.
  */
-export function useSaveEntry(defaultCategoryId) {
+export function useSaveEntry(parseEntry) {
   const { t } = useTranslation();
   const { addTask } = useActions();
-  const parseEntry = useEntryParser();
   const requestFeature = useFeatureGate();
   const askConfirmation = useConfirm();
 
@@ -42,12 +40,14 @@ export function useSaveEntry(defaultCategoryId) {
       if (isAccepted === undefined) {
         return undefined;
       }
-      if (!isAccepted || !(await requestFeature('categories'))) {
+      if (!isAccepted) {
         const tag = entry.tokens.find(token => token.type === 'category');
         return saveEntry(dismissToken(draft, tag));
       }
+      if (!(await requestFeature('categories'))) {
+        return undefined;
+      }
     }
-    const categoryId = entry.categoryId ?? defaultCategoryId;
-    return addTask({ ...entry, categoryId, rawInput: draft.text }).task;
+    return addTask({ ...entry, rawInput: draft.text }).task;
   };
 }

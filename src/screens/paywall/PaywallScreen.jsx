@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useRestorePurchases } from '../../components/hooks/useRestorePurchases';
+import { useRestorePurchases } from '../../components/premium/useRestorePurchases';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppState } from '../../context/StoreContext';
 import { BenefitList } from './components/BenefitList';

@@ -1,8 +1,8 @@
 import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { useManageSubscription } from '../../../components/hooks/useManageSubscription';
-import { usePlanStatus } from '../../../components/hooks/usePlanStatus';
+import { useManageSubscription } from '../../../components/premium/useManageSubscription';
+import { usePlanStatus } from '../../../components/premium/usePlanStatus';
 import { StatusCard } from './StatusCard';
 
 export const SubscribedSection = ({ onClose }) => {
