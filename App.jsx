@@ -8,6 +8,7 @@ import { AppNotices } from './src/components/AppNotices';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { OverlayHost } from './src/components/overlays/OverlayHost';
 import { ToastHost } from './src/components/overlays/ToastHost';
+import { DoubleTapProvider } from './src/context/DoubleTapContext';
 import { OverlayProvider } from './src/context/OverlayContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { StoreProvider } from './src/context/StoreContext';
@@ -36,9 +37,11 @@ export const App = ({ services, store }) => (
         <ServicesContext value={services}>
           <StoreProvider store={store}>
             <ThemeProvider>
-              <CrashBoundary>
-                <AppContent />
-              </CrashBoundary>
+              <DoubleTapProvider>
+                <CrashBoundary>
+                  <AppContent />
+                </CrashBoundary>
+              </DoubleTapProvider>
             </ThemeProvider>
           </StoreProvider>
         </ServicesContext>

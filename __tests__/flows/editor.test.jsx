@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { category, openEditor, pickValue, saveTask } from '../support/editor';
-import { pressButton, pressControl, typeText } from '../support/interactions';
+import {
+  pressButton,
+  pressControl,
+  toggleSwitch,
+  typeText,
+} from '../support/interactions';
 import { createHabit, createTask, TODAY } from '../support/records';
 import { readStored } from '../support/renderApp';
 
@@ -50,7 +55,7 @@ describe('saving', () => {
     const services = await openEditor(
       createTask({ dueDate: TODAY, dueTime: '16:00', reminderOn: true }),
     );
-    await pressControl('switch', /^Remind me/);
+    await toggleSwitch(/^Remind me/);
 
     expect((await saveTask(services)).reminderOn).toBe(false);
     expect(services.notifier.getPending()).toEqual([]);

@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  toggleSwitch,
   submitEntry,
 } from '../support/interactions';
 import { createTask } from '../support/records';
@@ -77,9 +78,9 @@ test('closing a sheet keeps the setting', async () => {
 test('the reminders switch cancels and reschedules the reminders', async () => {
   const { notifier } = await openSettings({ data: REMINDER_DATA });
 
-  await pressControl('switch', 'Reminders');
+  await toggleSwitch('Reminders');
   expect(notifier.getPending()).toHaveLength(0);
-  await pressControl('switch', 'Reminders');
+  await toggleSwitch('Reminders');
   expect(notifier.getPending()).toHaveLength(1);
 });
 
@@ -87,7 +88,7 @@ test('a setting that cannot be stored stays as it was', async () => {
   const { storage } = await openSettings();
   storage.failWrites();
 
-  await pressControl('switch', 'Reminders');
+  await toggleSwitch('Reminders');
 
   expect(screen.getByRole('switch', { name: 'Reminders' })).toBeChecked();
   expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();

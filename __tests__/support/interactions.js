@@ -23,6 +23,12 @@ export function pressControl(role, name) {
   return pressElement(screen.getByRole(role, { name }));
 }
 
+export async function toggleSwitch(name) {
+  const control = screen.getByRole('switch', { name });
+  fireEvent(control, 'valueChange', !control.props.value);
+  await waitForAnimations();
+}
+
 export function pressButton(name) {
   return pressControl('button', name);
 }

@@ -2,15 +2,17 @@ const playwright = require('@playwright/test');
 
 const START_TIME = new Date('2027-01-11T10:15:00-05:00');
 const ANIMATION_MS = 600;
-// The app takes two quicker presses at one position for a double tap.
+// The page's clock skips this between presses, so that two are never a double tap.
 const PRESS_INTERVAL_MS = 350;
 
-function createAppDriver(page) {
+function createAppDriver(page, hasFixedTime) {
   // Inactive screens stay in the page, under aria-hidden.
   const getControl = (role, name) =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).last();
   const pressControl = async (role, name) => {
-    await page.waitForTimeout(PRESS_INTERVAL_MS);
+    if (hasFixedTime) {
+      await page.clock.fastForward(PRESS_INTERVAL_MS);
+    }
     await getControl(role, name).click();
   };
 
@@ -73,7 +75,7 @@ const test = playwright.test.extend({
     if (hasFixedTime) {
       await page.clock.setSystemTime(START_TIME);
     }
-    await runTest({ ...createAppDriver(page), errors });
+    await runTest({ ...createAppDriver(page, hasFixedTime), errors });
     playwright.expect(errors).toEqual([]);
   },
 });

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const SIZE_CLASSES = { large: 'min-h-[54px] px-5', small: 'min-h-touch px-4' };
+const SIZE_CLASSES = { large: 'min-h-field px-5', small: 'min-h-touch px-4' };
 
 function getRoles(variant, tone) {
   return {

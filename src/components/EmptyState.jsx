@@ -23,14 +23,14 @@ export const EmptyState = ({
       <AppText
         role="heading"
         variant="heading"
-        className="mt-4 max-w-[310px] text-center"
+        className="mt-4 max-w-80 text-center"
       >
         {title}
       </AppText>
       <AppText tone="foreground-muted" className="mt-1.5 text-center">
         {message}
       </AppText>
-      {children && <View className="mt-6 min-w-[200px]">{children}</View>}
+      {children && <View className="mt-6 min-w-52">{children}</View>}
     </View>
   );
 };

@@ -29,7 +29,7 @@ export const ListRow = ({
       {...touchableProps}
     >
       {icon && !hasLargeText && (
-        <View className="w-[26px] items-center">
+        <View className="w-icon items-center">
           <Icon icon={icon} tone={iconTone ?? tone ?? 'foreground-muted'} />
         </View>
       )}

@@ -10,7 +10,7 @@ export const PageHeader = ({ title, accessory }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="w-full max-w-content flex-row items-center gap-3 self-center px-gutter pb-3 pt-4">
+    <View className="w-full max-w-content flex-row items-center gap-3 self-center px-gutter pt-4">
       <IconButton
         icon={faArrowLeft}
         label={t('common.back')}

@@ -5,7 +5,7 @@ import { Divider } from './Divider';
 /** A card of rows with a divider between each two. */
 export const RowGroup = ({
   children,
-  dividerClassName = 'ml-[54px]',
+  dividerClassName = 'ml-indent',
   ...cardProps
 }) => (
   <Card {...cardProps}>

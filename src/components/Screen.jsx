@@ -1,11 +1,18 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgeFade } from './EdgeFade';
 import { useKeyboardInset } from './hooks/useKeyboardInset';
+import { useIsInTab } from './hooks/useTabBarLayout';
+import { ToastDock } from './overlays/ToastDock';
 
-/** The page behind a screen, clear of the status bar, cut-outs and keyboard. */
-export const Screen = ({ children }) => {
+/**
+ * The page behind a screen, clear of the status bar, cut-outs and keyboard.
+ * `children` is a scroll view, which fades under the optional fixed `header`.
+ */
+export const Screen = ({ header, children }) => {
   const insets = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
+  const isInTab = useIsInTab();
   return (
     <View
       className="flex-1 bg-background"
@@ -16,7 +23,12 @@ export const Screen = ({ children }) => {
         paddingBottom: keyboardInset,
       }}
     >
-      {children}
+      {header}
+      <View className="flex-1">
+        {children}
+        <EdgeFade edge="top" />
+      </View>
+      {!isInTab && <ToastDock />}
     </View>
   );
 };

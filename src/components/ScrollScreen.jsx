@@ -6,8 +6,7 @@ import { Screen } from './Screen';
 export const ScrollScreen = ({ header, children }) => {
   const scrollProps = useScrollProps();
   return (
-    <Screen>
-      {header}
+    <Screen header={header}>
       <ScrollView {...scrollProps}>{children}</ScrollView>
     </Screen>
   );

@@ -1,43 +1,33 @@
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
-import { DURATIONS_MS } from '../constants/tokens';
+import { Switch } from 'react-native';
+import { useSingleTap } from '../context/DoubleTapContext';
+import { useTheme } from '../context/ThemeContext';
 import { ListRow } from './ListRow';
 
-const THUMB_TRAVEL = 18;
-
-const SwitchTrack = ({ isOn, disabled }) => {
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
-          duration: DURATIONS_MS.fade,
-        }),
-      },
-    ],
-  }));
+/** Disabled, the row's text stays readable. */
+export const SwitchRow = ({ isOn, disabled, onChange, ...rowProps }) => {
+  const { colors } = useTheme();
+  const toggleSwitch = useSingleTap(() => onChange(!isOn));
   return (
-    <View
-      className={`w-12 rounded-full p-[3px] ${isOn ? 'bg-primary' : 'bg-outline'} ${disabled ? 'opacity-40' : ''}`}
-    >
-      <Animated.View style={thumbStyle}>
-        <View className="h-6 w-6 rounded-full bg-thumb" />
-      </Animated.View>
-    </View>
+    <ListRow
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      hasChevron={false}
+      accessory={
+        <Switch
+          aria-label={rowProps.label}
+          value={isOn}
+          disabled={disabled}
+          hitSlop={10}
+          trackColor={{ false: colors.outline, true: colors.primary }}
+          ios_backgroundColor={colors.outline}
+          thumbColor={colors.thumb}
+          // The preview reads this instead of thumbColor while the switch is on.
+          activeThumbColor={colors.thumb}
+          onValueChange={() => toggleSwitch()}
+        />
+      }
+      {...rowProps}
+    />
   );
 };
-
-/** A row that is one switch as a whole. Disabled, its text stays readable. */
-export const SwitchRow = ({ isOn, disabled, onChange, ...rowProps }) => (
-  <ListRow
-    role="switch"
-    aria-checked={isOn}
-    aria-disabled={disabled}
-    accessory={<SwitchTrack isOn={isOn} disabled={disabled} />}
-    hasChevron={false}
-    onPress={disabled ? undefined : () => onChange(!isOn)}
-    {...rowProps}
-  />
-);

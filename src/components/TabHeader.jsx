@@ -6,11 +6,16 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The first child of a tab's scrolling content. */
-export const TabHeader = ({ caption, title, accessory }) => {
+export const TabHeader = ({
+  caption,
+  title,
+  accessory,
+  hasSettings = true,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="flex-row items-center gap-2.5 pb-4 pt-3">
+    <View className="flex-row items-center gap-2.5 pb-4">
       <View className="flex-1">
         <AppText variant="caption" tone="foreground-muted">
           {caption}
@@ -20,11 +25,13 @@ export const TabHeader = ({ caption, title, accessory }) => {
         </AppText>
       </View>
       {accessory}
-      <IconButton
-        icon={faGear}
-        label={t('common.settings')}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      {hasSettings && (
+        <IconButton
+          icon={faGear}
+          label={t('common.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      )}
     </View>
   );
 };

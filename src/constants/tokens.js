@@ -3,6 +3,7 @@ export const PALETTES = {
     background: '#F8F7F3',
     card: '#FFFFFF',
     'card-muted': '#F1F2EE',
+    selected: '#FFFFFF',
     foreground: '#111827',
     'foreground-muted': '#5F6875',
     border: '#E6E7E3',
@@ -12,6 +13,7 @@ export const PALETTES = {
     'primary-soft': '#7CC392',
     'primary-surface': '#E7F5EC',
     focus: '#4A55CF',
+    'focus-soft': '#AEB3EA',
     'focus-surface': '#ECEEFD',
     streak: '#A84D08',
     'streak-surface': '#FFF4E6',
@@ -24,6 +26,7 @@ export const PALETTES = {
     background: '#0F172A',
     card: '#1E293B',
     'card-muted': '#273549',
+    selected: '#42536B',
     foreground: '#F1F5F9',
     'foreground-muted': '#9FADC0',
     border: '#334155',
@@ -33,6 +36,7 @@ export const PALETTES = {
     'primary-soft': '#2F7D4A',
     'primary-surface': '#17362A',
     focus: '#9AA5FF',
+    'focus-soft': '#566193',
     'focus-surface': '#2A3360',
     streak: '#F5B24A',
     'streak-surface': '#3A2C12',
@@ -85,7 +89,20 @@ export const TYPE_SCALE = {
 
 export const RADII = { sheet: 28, card: 22, control: 16, tile: 12 };
 
-export const SIZES = { gutter: 20, touch: 44, row: 56, content: 600 };
+/** Named lengths in points, beside Tailwind's scale of 4-point steps. */
+export const SIZES = {
+  fade: 16,
+  gutter: 20,
+  // A check circle, and the column of a row's icon.
+  icon: 26,
+  chip: 34,
+  touch: 44,
+  field: 52,
+  // From a card's edge to the text of a row with an icon.
+  indent: 54,
+  row: 56,
+  content: 600,
+};
 
 export const DURATIONS_MS = { fade: 160, sheet: 240, hold: 420, chart: 400 };
 

@@ -1,4 +1,4 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { DURATIONS_MS } from '../constants/tokens';
 
@@ -11,6 +11,7 @@ export const IsClosingContext = createContext(false);
 function createOverlayCommands(setOverlays) {
   const closeHandlers = new Set();
   let overlayCount = 0;
+  let dirtyOverlayCount = 0;
 
   function removeOverlay(key) {
     setOverlays(overlays =>
@@ -52,7 +53,19 @@ function createOverlayCommands(setOverlays) {
     closeHandlers.forEach(closeOverlay => closeOverlay());
   }
 
-  return { presentOverlay, dismissOverlays };
+  function reportUnsavedChanges() {
+    dirtyOverlayCount += 1;
+    return () => {
+      dirtyOverlayCount -= 1;
+    };
+  }
+
+  return {
+    presentOverlay,
+    dismissOverlays,
+    reportUnsavedChanges,
+    hasUnsavedChanges: () => dirtyOverlayCount > 0,
+  };
 }
 
 export const OverlayProvider = ({ children }) => {
@@ -74,9 +87,17 @@ export function usePresentOverlay() {
   return useContext(OverlayCommandsContext).presentOverlay;
 }
 
-/** Returns a function that closes the keyboard and every sheet and dialog. */
-export function useDismissOverlays() {
-  return useContext(OverlayCommandsContext).dismissOverlays;
+export function useOverlayCommands() {
+  return useContext(OverlayCommandsContext);
+}
+
+/** While `isDirty`, `hasUnsavedChanges()` is true. */
+export function useReportUnsavedChanges(isDirty) {
+  const { reportUnsavedChanges } = useOverlayCommands();
+  useEffect(
+    () => (isDirty ? reportUnsavedChanges() : undefined),
+    [isDirty, reportUnsavedChanges],
+  );
 }
 
 export function useOverlays() {

@@ -1,7 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from './StoreContext';
+
+/** A read-only view of `store` that follows it only while the screen has focus. */
+function createFocusedStore(store, navigation) {
+  let state = store.getState();
+  return {
+    getState: () => state,
+    subscribe(onChange) {
+      const updateState = () => {
+        if (navigation.isFocused()) {
+          state = store.getState();
+          onChange();
+        }
+      };
+      const unsubscribeFromStore = store.subscribe(updateState);
+      const unsubscribeFromFocus = navigation.addListener('focus', updateState);
+      updateState();
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+  };
+}
 
 /**
  * Selects the named fields of the state, as one object. The object keeps its
@@ -10,27 +34,14 @@ import { useAppStore } from './StoreContext';
 export function useScreenData(...fieldNames) {
   const navigation = useNavigation();
   const store = useAppStore();
-  const visibleState = useRef(store.getState());
-  const selectFields = useShallow(state =>
-    Object.fromEntries(fieldNames.map(name => [name, state[name]])),
+  const focusedStore = useMemo(
+    () => createFocusedStore(store, navigation),
+    [store, navigation],
   );
-
-  const subscribeToChanges = useCallback(
-    onChange => {
-      const unsubscribeFromStore = store.subscribe(onChange);
-      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
-      return () => {
-        unsubscribeFromStore();
-        unsubscribeFromFocus();
-      };
-    },
-    [navigation, store],
+  return useStore(
+    focusedStore,
+    useShallow(state =>
+      Object.fromEntries(fieldNames.map(name => [name, state[name]])),
+    ),
   );
-
-  return useSyncExternalStore(subscribeToChanges, () => {
-    if (navigation.isFocused()) {
-      visibleState.current = store.getState();
-    }
-    return selectFields(visibleState.current);
-  });
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useDismissOverlays } from '../../context/OverlayContext';
+import { useOverlayCommands } from '../../context/OverlayContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
@@ -18,7 +18,7 @@ export function useAnnounceEntry(listCategoryId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
-  const dismissOverlays = useDismissOverlays();
+  const { dismissOverlays } = useOverlayCommands();
   const showToast = useShowToast();
   const formatOptions = useFormatOptions();
 

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
 
@@ -5,12 +6,15 @@ import { useConfirm } from './useConfirm';
 export function useConfirmDiscard() {
   const { t } = useTranslation();
   const askConfirmation = useConfirm();
-  return () =>
-    askConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      tone: 'danger',
-    });
+  return useCallback(
+    () =>
+      askConfirmation({
+        title: t('discard.title'),
+        message: t('discard.message'),
+        confirmLabel: t('discard.confirm'),
+        cancelLabel: t('discard.cancel'),
+        tone: 'danger',
+      }),
+    [askConfirmation, t],
+  );
 }

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDismissOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
 import { getReminderTaskId } from '../../domain/reminders/notificationIds';
 import { findById } from '../../utils/collections';
+import { useDismissOverlays } from '../overlays/useDismissOverlays';
 
 /** Opens the task or the timer of a tapped notification, once `isReady`. */
 export function useNotificationPresses(navigationRef, isReady) {
@@ -19,8 +19,10 @@ export function useNotificationPresses(navigationRef, isReady) {
     if (!isReady) {
       return undefined;
     }
-    return notifier.subscribeToPress(notificationId => {
-      dismissOverlays();
+    return notifier.subscribeToPress(async notificationId => {
+      if (!(await dismissOverlays())) {
+        return;
+      }
       const taskId = getReminderTaskId(notificationId);
       if (taskId === null) {
         navigationRef.navigate('Tabs', { screen: 'Focus' }, { pop: true });

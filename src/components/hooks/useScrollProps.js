@@ -1,12 +1,11 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { SIZES } from '../../constants/tokens';
-import { useTabBarLayout } from './useTabBarLayout';
+import { useIsInTab, useTabBarLayout } from './useTabBarLayout';
 
 /** Props for a screen's scroll view: gutters, width limit and tab bar clearance. */
 export function useScrollProps() {
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTab = useIsInTab();
   const { bottomMargin, clearance } = useTabBarLayout();
   const paddingBottom = isInTab ? clearance : bottomMargin + SIZES.gutter;
   return useMemo(
@@ -20,6 +19,7 @@ export function useScrollProps() {
         maxWidth: SIZES.content,
         alignSelf: 'center',
         paddingHorizontal: SIZES.gutter,
+        paddingTop: SIZES.fade,
         paddingBottom,
       },
     }),

@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSingleTap } from '../../context/DoubleTapContext';
 import { IsClosingContext } from '../../context/OverlayContext';
-import { useGuardedPress } from '../hooks/useGuardedPress';
 import { useKeyboardInset } from '../hooks/useKeyboardInset';
 
 const TOP_MARGIN = 16;
@@ -46,7 +46,7 @@ export const OverlayFrame = ({
   const keyboardInset = useKeyboardInset();
   const isClosing = useContext(IsClosingContext);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
-  const handleBackdropPress = useGuardedPress(onDismiss);
+  const handleBackdropPress = useSingleTap(onDismiss);
   useAndroidBack(handlesBack && !isClosing, onDismiss);
 
   return (
@@ -74,5 +74,5 @@ export const OverlayFrame = ({
   );
 };
 
-// Ignores a second tap while the overlay animates out.
+// The screen behind a closing overlay is usable at once.
 const styles = StyleSheet.create({ closing: { pointerEvents: 'none' } });

@@ -15,10 +15,14 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS_MS, SIZES } from '../../constants/tokens';
+import { useReportUnsavedChanges } from '../../context/OverlayContext';
 import { AppText } from '../AppText';
+import { EdgeFade } from '../EdgeFade';
+import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
 import { useKeyboardInset } from '../hooks/useKeyboardInset';
 import { IconButton } from '../IconButton';
 import { OverlayFrame } from './OverlayFrame';
+import { ToastDock } from './ToastDock';
 import { useOverlayProgress } from './useOverlayProgress';
 
 const DISMISS_DISTANCE = 90;
@@ -49,26 +53,47 @@ function useDragToDismiss(onDismiss) {
   return { gesture, dragOffset };
 }
 
+/** Props for the scroll view of a sheet, whose content scrolls to the sheet's edge. */
+export function useSheetScrollProps() {
+  const insets = useSafeAreaInsets();
+  const hasKeyboard = useKeyboardInset() > 0;
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      paddingHorizontal: SIZES.gutter,
+      paddingTop: SIZES.fade,
+      paddingBottom: SIZES.gutter + (hasKeyboard ? 0 : insets.bottom),
+    },
+  };
+}
+
 /**
- * A bottom sheet. `action` sits opposite the close button. Its content scrolls,
- * unless `hasOwnScroll` says that `children` holds a list.
+ * A bottom sheet. `action` sits opposite the close button, and `header` stays
+ * above the scrolling content. With `hasOwnScroll`, `children` is a list that
+ * takes useSheetScrollProps. With `isDirty`, the sheet asks before it is dismissed.
  */
 export const Sheet = ({
   title,
   action,
+  header,
   onDismiss,
+  isDirty = false,
   isFullHeight = false,
   hasOwnScroll = false,
   handlesBack,
   children,
 }) => {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const paddingBottom =
-    SIZES.gutter + (useKeyboardInset() > 0 ? 0 : insets.bottom);
+  const scrollProps = useSheetScrollProps();
+  const confirmDiscard = useConfirmDiscard();
+  useReportUnsavedChanges(isDirty);
   const windowHeight = useWindowDimensions().height;
   const progress = useOverlayProgress(DURATIONS_MS.sheet);
-  const dismissSheet = () => onDismiss();
+  const dismissSheet = async () => {
+    if (!isDirty || (await confirmDiscard())) {
+      onDismiss();
+    }
+  };
   const { gesture, dragOffset } = useDragToDismiss(dismissSheet);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [
@@ -92,10 +117,10 @@ export const Sheet = ({
           className="shrink grow rounded-t-sheet bg-background"
         >
           <GestureDetector gesture={gesture}>
-            <View collapsable={false} className="px-gutter pb-3">
+            <View collapsable={false} className="px-gutter">
               <View className="my-2 h-1 w-10 self-center rounded-full bg-border" />
               <View className="flex-row items-center gap-2">
-                <View className="min-w-[68px]">
+                <View className="min-w-16">
                   <IconButton
                     icon={faXmark}
                     label={t('common.close')}
@@ -109,21 +134,20 @@ export const Sheet = ({
                 >
                   {title}
                 </AppText>
-                <View className="min-w-[68px] items-end">{action}</View>
+                <View className="min-w-16 items-end">{action}</View>
               </View>
             </View>
           </GestureDetector>
-          {hasOwnScroll ? (
-            <View className="shrink grow px-gutter" style={{ paddingBottom }}>
-              {children}
-            </View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="px-gutter" style={{ paddingBottom }}>
-                {children}
-              </View>
-            </ScrollView>
-          )}
+          {header && <View className="px-gutter pt-3">{header}</View>}
+          <View className="shrink grow">
+            {hasOwnScroll ? (
+              children
+            ) : (
+              <ScrollView {...scrollProps}>{children}</ScrollView>
+            )}
+            <EdgeFade edge="top" />
+          </View>
+          <ToastDock />
         </View>
       </Animated.View>
     </OverlayFrame>
