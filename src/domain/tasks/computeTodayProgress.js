@@ -1,5 +1,5 @@
 import { getCompletionDate } from '../statistics/recordDates';
-import { isListedToday, isTaskChecked } from './filters';
+import { getRowStatus, isListedToday } from './filters';
 
 /**
  * @returns {{completedCount: number, totalCount: number}} `totalCount` adds the
@@ -13,7 +13,7 @@ export function computeTodayProgress({ tasks, habitChecks }, today) {
   const openCount = tasks.filter(
     task =>
       isListedToday(task, habitChecks, today) &&
-      !isTaskChecked(task, habitChecks, today),
+      getRowStatus(task, habitChecks, today) === 'pending',
   ).length;
   return { completedCount, totalCount: completedCount + openCount };
 }

@@ -40,6 +40,8 @@ test.each([
   ['an older undated task', {}, '0/0'],
   ["tomorrow's task", { dueDate: '2027-01-12' }, '0/0'],
   ['an unchecked habit', { repeatRule: 'daily' }, '0/1'],
+  ['a skipped habit', { repeatRule: 'daily', skippedDates: [TODAY] }, '0/0'],
+  ['a paused habit', { repeatRule: 'daily', pausedOn: TODAY }, '0/0'],
   ["another day's habit", { repeatRule: 'weekly', repeatDays: [2] }, '0/0'],
 ])('counts %s', (_, fields, expected) => {
   expect(formatProgress([createTask(fields)])).toBe(expected);

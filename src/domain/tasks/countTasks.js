@@ -1,20 +1,20 @@
 import { isHabit } from '../habits/schedule';
-import { isInInbox, isOpenInCategory, isUpcoming } from './filters';
+import { isInInbox, isOpenItem, isUpcoming } from './filters';
 
-/** The number of rows in each fixed list, and of open items by category id. */
+/** The count of each fixed list and category. Paused and finished habits are in none. */
 export function countTasks({ tasks, categories }, today) {
-  const openTasks = tasks.filter(task => task.status === 'open');
+  const openTasks = tasks.filter(task => isOpenItem(task, today));
   const countOpenTasks = predicate => openTasks.filter(predicate).length;
   return {
     open: openTasks.length,
     inbox: countOpenTasks(task => isInInbox(task, categories)),
     upcoming: countOpenTasks(task => isUpcoming(task, today)),
     habits: countOpenTasks(isHabit),
-    completed: tasks.length - openTasks.length,
+    completed: tasks.filter(task => task.status === 'done').length,
     byCategoryId: new Map(
       categories.map(({ id }) => [
         id,
-        countOpenTasks(task => isOpenInCategory(task, id)),
+        countOpenTasks(task => task.categoryId === id),
       ]),
     ),
   };

@@ -48,7 +48,7 @@ export const CategoryListScreen = ({ navigation, route }) => {
   const sections = useMemo(
     () =>
       buildSortedSections(
-        tasks.filter(task => isOpenInCategory(task, categoryId)),
+        tasks.filter(task => isOpenInCategory(task, categoryId, today)),
         sortOrder,
         today,
       ),
