@@ -7,13 +7,21 @@ import { useActions, useAppState } from '../context/StoreContext';
 import { useShowToast } from '../context/ToastContext';
 import { useConfirm } from './hooks/useConfirm';
 
+function describeFailure(t, { kind, cause }) {
+  if (kind !== 'invalidValue') {
+    return t(`errors.${kind}`);
+  }
+  const field = t([`backup.fields.${cause.fieldName}`, 'backup.fields.other']);
+  return t('invalidValue', { field });
+}
+
 function useFailureNotice() {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const failure = useAppState(state => state.failure);
   useEffect(() => {
     if (failure) {
-      showToast({ message: t(`errors.${failure.kind}`), isError: true });
+      showToast({ message: describeFailure(t, failure), isError: true });
     }
   }, [failure, showToast, t]);
 }

@@ -11,6 +11,7 @@ export function createDefaultSettings(weekStart) {
     premiumActive: false,
     premiumExpiresAt: null,
     premiumPlan: null,
+    premiumPendingPurchase: null,
   };
 }
 

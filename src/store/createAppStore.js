@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { hasPremium } from '../domain/premium/limits';
+import { findInvalidChange } from '../domain/records/findInvalidChange';
 import { createDefaultSettings } from '../domain/settings';
 import { getLocalDate } from '../utils/dates';
+import { logError } from '../utils/logError';
 import { createBackupActions } from './actions/backupActions';
 import { createCategoryActions } from './actions/categoryActions';
 import { createFocusActions } from './actions/focusActions';
@@ -39,7 +41,7 @@ function createInitialState({ data, unreadableKeys }, services) {
     notificationPermission: 'undetermined',
     needsExactAlarms: false,
     canScheduleExactly: true,
-    // A new {kind: 'storage' | 'notifications', cause} object for each failure.
+    // A new {kind, cause} object for each failure that AppNotices reports.
     failure: null,
   };
 }
@@ -70,7 +72,7 @@ export function createAppStore(services) {
   }
 
   /** Stores the keys of `changes` that differ, and only then shows them. */
-  function commitChanges(changes, { result = {}, transientState } = {}) {
+  function storeChanges(changes, { result = {}, transientState } = {}) {
     const state = getState();
     const changedEntries = Object.entries(changes).filter(
       ([key, value]) => value !== state[key],
@@ -78,6 +80,7 @@ export function createAppStore(services) {
     try {
       persistence.saveData(Object.fromEntries(changedEntries));
     } catch (cause) {
+      logError('saveData', cause);
       setState({ failure: { kind: 'storage', cause } });
       return { error: 'storage' };
     }
@@ -90,12 +93,24 @@ export function createAppStore(services) {
     return result;
   }
 
+  /** Like storeChanges, but refuses a value that an import would not read back. */
+  function commitChanges(changes, options) {
+    const cause = findInvalidChange(changes, getState());
+    if (cause === null) {
+      return storeChanges(changes, options);
+    }
+    logError('validateChanges', cause);
+    setState({ failure: { kind: 'invalidValue', cause } });
+    return { error: cause.code };
+  }
+
   const context = {
     services,
     persistence,
     getCurrentState,
     setState,
     commitChanges,
+    storeChanges,
   };
   const actions = {
     ...createTaskActions(context),

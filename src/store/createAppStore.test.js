@@ -66,7 +66,7 @@ test('refuses settings that the next launch would reject', () => {
   const { actions, services } = openStoreWith();
 
   expect(actions.updateSettings({ theme: 'sepia' })).toEqual({
-    error: 'storage',
+    error: 'settingsInvalid',
   });
   expect(openStore(services).getState().unreadableKeys).toEqual([]);
 });

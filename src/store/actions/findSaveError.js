@@ -1,14 +1,9 @@
 import { isNewHabit } from '../../domain/habits/schedule';
 import { isFeatureAllowed } from '../../domain/premium/limits';
 import { findTaskError } from '../../domain/tasks/task';
-import { isTask } from '../persistence/shapes';
 
 /** @param previousTask the stored version of `task`, or null for a new task */
 export function findSaveError(task, previousTask, state) {
-  // One malformed record would make the next launch reject every task.
-  if (!isTask(task)) {
-    return 'taskInvalid';
-  }
   const isOverLimit =
     isNewHabit(task, previousTask) && !isFeatureAllowed('habits', state);
   return findTaskError(task) ?? (isOverLimit ? 'habitLimit' : null);

@@ -1,11 +1,14 @@
 import { getPreferences } from '../../domain/settings';
 
-/** Replaces every record and preference, or none. The premium fields stay. */
-export function replaceAllData({ getCurrentState, commitChanges }, data) {
+/**
+ * Replaces every record and preference, or none. The premium fields stay.
+ * @param data already validated, so it is not checked again
+ */
+export function replaceAllData({ getCurrentState, storeChanges }, data) {
   const { tasks, habitChecks, categories, focusSessions } = data;
   const state = getCurrentState();
   const settings = { ...state.settings, ...getPreferences(data.settings) };
-  return commitChanges(
+  return storeChanges(
     {
       tasks,
       habitChecks,

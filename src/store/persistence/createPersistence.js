@@ -33,10 +33,6 @@ export function createPersistence({ storage, clock }) {
     if (listSerializers[key]) {
       return [key, listSerializers[key](value)];
     }
-    // The long lists are too slow to check here; their actions check new records.
-    if (!SHAPE_CHECKS[key](value)) {
-      throw new Error(`The next launch would reject this value of "${key}"`);
-    }
     return [key, JSON.stringify(value)];
   }
 

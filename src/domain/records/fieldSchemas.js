@@ -1,6 +1,11 @@
 import * as v from 'valibot';
-import { MAX_YEAR, MIN_YEAR } from '../../constants/limits';
+import {
+  MAX_FOCUS_MINUTES,
+  MIN_FOCUS_MINUTES,
+  MIN_YEAR,
+} from '../../constants/limits';
 import { countMonthDays } from '../../utils/dates';
+import { countCharacters } from '../../utils/text';
 import { normalizeTimestamp } from './normalizeTimestamp';
 
 const DATE_SOURCE = '\\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01])';
@@ -23,14 +28,11 @@ function isRealDate(text) {
   );
 }
 
-function hasSupportedYear(text) {
-  const year = Number(text.slice(0, 4));
-  return year >= MIN_YEAR && year <= MAX_YEAR;
-}
-
+// There is no upper bound below 9999: a date that was entered within MAX_YEAR
+// can be postponed beyond it.
 const supportedYear = v.check(
-  hasSupportedYear,
-  `expected a year from ${MIN_YEAR} to ${MAX_YEAR}`,
+  text => Number(text.slice(0, 4)) >= MIN_YEAR,
+  `expected a year from ${MIN_YEAR} on`,
 );
 
 export const dateSchema = v.pipe(
@@ -56,3 +58,28 @@ export const timestampSchema = v.pipe(
   v.transform(normalizeTimestamp),
   supportedYear,
 );
+
+export const idSchema = v.pipe(v.string(), v.nonEmpty());
+
+export function createIntegerSchema(min, max) {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
+
+export const focusMinutesSchema = createIntegerSchema(
+  MIN_FOCUS_MINUTES,
+  MAX_FOCUS_MINUTES,
+);
+
+export function createNameSchema(maxLength) {
+  // A character is at most two code units, so few texts need to be counted.
+  const isShortEnough = text =>
+    text.length <= maxLength ||
+    (text.length <= maxLength * 2 && countCharacters(text) <= maxLength);
+  return v.pipe(
+    v.string(),
+    v.check(
+      text => text.trim() !== '' && isShortEnough(text),
+      `expected 1 to ${maxLength} characters`,
+    ),
+  );
+}
