@@ -1,6 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext } from 'react';
-import { useDismissOverlays } from '../../context/OverlayContext';
+import { useDismissOverlays } from '../overlays/useDismissOverlays';
 
 function getTabParams({ listName, categoryId }) {
   if (listName === 'today') {
@@ -17,8 +17,9 @@ function getTabParams({ listName, categoryId }) {
 export function useOpenList() {
   const container = useContext(NavigationContainerRefContext);
   const dismissOverlays = useDismissOverlays();
-  return list => {
-    dismissOverlays();
-    container.navigate('Tabs', getTabParams(list), { pop: true });
+  return async list => {
+    if (await dismissOverlays()) {
+      container.navigate('Tabs', getTabParams(list), { pop: true });
+    }
   };
 }

@@ -2,6 +2,9 @@ import { MAX_CATEGORY_NAME_LENGTH } from '../../constants/limits';
 import { CATEGORY_COLORS } from '../../constants/tokens';
 import { countCharacters, normalizeWhitespace } from '../../utils/text';
 
+// The name of the fixed list that holds the tasks without a category.
+const RESERVED_NAME_KEY = 'inbox';
+
 /** Names with the same key are duplicates. */
 export function getCategoryNameKey(name) {
   return normalizeWhitespace(name).normalize().toLowerCase();
@@ -14,7 +17,7 @@ export function findCategoryByName(categories, name) {
 
 /**
  * @param otherCategories every category except the one being named
- * @returns {'nameEmpty' | 'nameTooLong' | 'nameDuplicate' | null}
+ * @returns {'nameEmpty' | 'nameTooLong' | 'nameReserved' | 'nameDuplicate' | null}
  */
 export function findCategoryNameError(name, otherCategories) {
   const characterCount = countCharacters(normalizeWhitespace(name));
@@ -23,6 +26,9 @@ export function findCategoryNameError(name, otherCategories) {
   }
   if (characterCount > MAX_CATEGORY_NAME_LENGTH) {
     return 'nameTooLong';
+  }
+  if (getCategoryNameKey(name) === RESERVED_NAME_KEY) {
+    return 'nameReserved';
   }
   return findCategoryByName(otherCategories, name) ? 'nameDuplicate' : null;
 }

@@ -12,6 +12,7 @@ const COLORS = Object.values(CATEGORY_COLORS);
 test.each([
   ['whitespace alone', ' \t', 'nameEmpty'],
   ['31 characters', 'a'.repeat(31), 'nameTooLong'],
+  ['the name of the Inbox', ' inBox ', 'nameReserved'],
   ['another letter case', ' CAFÉ ', 'nameDuplicate'],
   ['a decomposed accent', 'Cafe\u0301', 'nameDuplicate'],
 ])('refuses a name with %s', (_, name, expected) => {
