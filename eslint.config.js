@@ -42,6 +42,18 @@ const ICON_BARREL = {
   message: 'Import each icon by its own path; the barrel adds 922 kB.',
 };
 
+const LOCAL_TIME_MESSAGE =
+  'Date keeps its old time zone after travel on Hermes; use utils/dates.js.';
+
+const localTimeProperties = ['FullYear', 'Month', 'Date', 'Day', 'Hours']
+  .concat('Minutes', 'TimezoneOffset')
+  .map(field => ({ property: `get${field}`, message: LOCAL_TIME_MESSAGE }));
+
+const localTimeCalls = [
+  "CallExpression[callee.name='moment']",
+  "NewExpression[callee.name='Date'][arguments.length>1]",
+].map(selector => ({ selector, message: LOCAL_TIME_MESSAGE }));
+
 module.exports = [
   { ignores: ['android/', 'ios/', 'build/', 'coverage/'] },
   ...reactNativeConfig,
@@ -65,6 +77,8 @@ module.exports = [
     files: ['index.js', 'App.jsx', 'src/**/*.{js,jsx}'],
     ignores: ['**/*.test.*'],
     rules: {
+      'no-restricted-properties': ['error', ...localTimeProperties],
+      'no-restricted-syntax': ['error', ...localTimeCalls],
       'import/no-restricted-paths': [
         'error',
         {

@@ -12,7 +12,11 @@ import { createHaptics } from './src/adapters/haptics';
 import { createNotifier } from './src/adapters/notifier';
 import { createSplash } from './src/adapters/splash';
 import { createStorage } from './src/adapters/storage';
+import { getDeviceUtcOffset } from './src/adapters/timeZone';
 import { createAppStore } from './src/store/createAppStore';
+import { setUtcOffsetSource } from './src/utils/timeZone';
+
+setUtcOffsetSource(getDeviceUtcOffset);
 
 const services = {
   storage: createStorage(),

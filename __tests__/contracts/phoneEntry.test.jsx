@@ -13,6 +13,7 @@ async function launchApp(os) {
     NotifeeApiModule: createNativeNotifications(reactNative).module,
     StoreBilling: createNativeStoreBilling(reactNative).module,
     RNFSManager: createNativeFileSystem().module,
+    DeviceTimeZone: { getUtcOffset: () => -300 },
     RNBootSplash: { hide: hideSplash },
     RNLocalize: { getCountry: () => 'US', uses24HourClock: () => false },
     RNDocumentPicker: {},

@@ -74,12 +74,12 @@ describe('Info.plist', () => {
   });
 });
 
-test('the target compiles every Swift file', () => {
-  const swiftFiles = listDirectory('ios/Sorrel').filter(name =>
-    name.endsWith('.swift'),
+test('the target compiles every source file', () => {
+  const sourceFiles = listDirectory('ios/Sorrel').filter(name =>
+    /\.(swift|m)$/.test(name),
   );
 
-  expect(listBuildPhaseFiles('Sources')).toEqual(swiftFiles.sort());
+  expect(listBuildPhaseFiles('Sources')).toEqual(sourceFiles.sort());
 });
 
 test('the app icon is 1024 pixels square and has no alpha channel', () => {

@@ -7,9 +7,10 @@ import { MAX_YEAR, MIN_YEAR } from '../constants/limits';
 
 const CENTERED_STYLE = { alignSelf: 'center' };
 
-// Keeps a date importable. Android's dialog is limited to 1900-2100 by default.
-const MINIMUM_DATE = new Date(MIN_YEAR, 0, 1);
-const MAXIMUM_DATE = new Date(MAX_YEAR, 11, 31);
+// In range in every zone, which keeps a date importable.
+// Android's dialog is limited to 1900-2100 by default.
+const MINIMUM_DATE = new Date(Date.UTC(MIN_YEAR, 0, 2));
+const MAXIMUM_DATE = new Date(Date.UTC(MAX_YEAR, 11, 31));
 
 /** iOS takes the week start and the 12/24-hour format from the system only. */
 const InlinePicker = ({

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { getUtcOffset } from './timeZone';
 
 // A `date` is a 'YYYY-MM-DD' string, a `time` is 'HH:mm', a `timestamp` is an
 // ISO string with a UTC offset, an `instant` is a Date, and a `dayNumber`
@@ -108,34 +109,61 @@ export function findEarliestDate(dates, lowerBound = '') {
   return earliestDate;
 }
 
+/** A Date whose UTC fields are the local wall clock at `epochMs`. */
+function toWallClock(epochMs) {
+  return new Date(epochMs + getUtcOffset(epochMs) * MILLISECONDS_PER_MINUTE);
+}
+
 export function getLocalDate(instant) {
-  return createDate(
-    instant.getFullYear(),
-    instant.getMonth() + 1,
-    instant.getDate(),
-  );
+  const wallClockMs = toWallClock(instant.getTime()).getTime();
+  return fromDayNumber(Math.floor(wallClockMs / MILLISECONDS_PER_DAY));
 }
 
 export function getLocalTime(instant) {
-  const minutes = padTwoDigits(instant.getMinutes());
-  return `${padTwoDigits(instant.getHours())}:${minutes}`;
+  const wallClock = toWallClock(instant.getTime());
+  const minutes = padTwoDigits(wallClock.getUTCMinutes());
+  return `${padTwoDigits(wallClock.getUTCHours())}:${minutes}`;
 }
 
-/** A time that daylight saving skips resolves to the same time after the gap. */
-export function toLocalInstant(date, time) {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(year, month - 1, day, hour, minute);
+/**
+ * A time that daylight saving skips resolves to the same time after the gap.
+ * One that it repeats resolves to the first instant, unless only the second is
+ * later than `afterMs`.
+ */
+export function toLocalInstant(date, time, afterMs = -Infinity) {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const candidates = [-MILLISECONDS_PER_DAY, MILLISECONDS_PER_DAY].map(
+    shiftMs =>
+      wallClockMs -
+      getUtcOffset(wallClockMs + shiftMs) * MILLISECONDS_PER_MINUTE,
+  );
+  if (candidates[0] === candidates[1]) {
+    return new Date(candidates[0]);
+  }
+  const matches = candidates.filter(
+    epochMs => toWallClock(epochMs).getTime() === wallClockMs,
+  );
+  return new Date(
+    matches.find(epochMs => epochMs > afterMs) ?? matches[0] ?? candidates[0],
+  );
+}
+
+function formatTimestamp(epochMs, length) {
+  const offset = getUtcOffset(epochMs);
+  const hours = padTwoDigits(Math.floor(Math.abs(offset) / 60));
+  const minutes = padTwoDigits(Math.abs(offset) % 60);
+  const wallClock = toWallClock(epochMs).toISOString().slice(0, length);
+  return `${wallClock}${offset < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
 /** @param {Date | number} instant */
 export function createTimestamp(instant) {
-  return moment(instant).format();
+  return formatTimestamp(Number(instant), 'YYYY-MM-DDTHH:mm:ss'.length);
 }
 
 /** Like createTimestamp, with milliseconds, for the end of a countdown. */
 export function createPreciseTimestamp(instant) {
-  return moment(instant).format('YYYY-MM-DDTHH:mm:ss.SSSZ');
+  return formatTimestamp(Number(instant), 'YYYY-MM-DDTHH:mm:ss.SSS'.length);
 }
 
 /** The date on the wall clock when `timestamp` was recorded. */
