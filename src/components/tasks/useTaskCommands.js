@@ -1,81 +1,139 @@
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FREE_HABIT_LIMIT } from '../../constants/limits';
+import { usePresentOverlay } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
+import { isFeatureAllowed } from '../../domain/premium/limits';
+import { removeById } from '../../utils/collections';
 import { formatInlineDate } from '../../utils/formatting';
 import { useConfirm } from '../hooks/useConfirm';
+import { useFeatureGate } from '../premium/useFeatureGate';
+import { DeleteTaskDialog } from './DeleteTaskDialog';
 
 /**
- * The store's task actions with their haptics, questions and Undo toasts. Each
- * command reports whether it changed the task.
+ * The store's task actions with their haptics, questions and toasts. Each command
+ * returns whether it changed anything; one that may ask returns a promise of that.
  */
 export function useTaskCommands() {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const store = useAppStore();
+  const { actions, getState } = useAppStore();
   const showToast = useShowToast();
+  const presentOverlay = usePresentOverlay();
   const askConfirmation = useConfirm();
+  const requestFeature = useFeatureGate();
   const formatOptions = useFormatOptions();
 
   return useMemo(() => {
+    const formatDay = date => formatInlineDate(date, formatOptions);
+
+    /** Shows no toast when `getMessage(result)` is falsy. */
     function reportResult(result, getMessage) {
-      if (result.error === 'notScheduled') {
-        showToast({ message: t('errors.notScheduled'), isError: true });
-      }
       if (result.error) {
+        // AppNotices reports a failed or invalid write, which has no text here.
+        const message = t(`task.errors.${result.error}`, { defaultValue: '' });
+        if (message) {
+          showToast({ message, isError: true });
+        }
         return false;
       }
       haptics.triggerTick();
-      if (result.undo) {
-        const action = { label: t('common.undo'), onPress: result.undo };
-        showToast({ message: getMessage(result.task), action });
+      const message = getMessage(result);
+      if (message) {
+        showToast({ message, undo: result.undo });
       }
       return true;
     }
 
-    function confirmDeletion(task, checkCount) {
-      const messageKey =
-        checkCount > 0 ? 'task.deleteHabitMessage' : 'task.deleteMessage';
-      return askConfirmation({
-        icon: faTrash,
-        tone: 'danger',
-        title: t(isHabit(task) ? 'task.deleteHabitTitle' : 'task.deleteTitle'),
-        message: t(messageKey, { count: checkCount, title: task.title }),
-        confirmLabel: t('common.delete'),
-      });
+    function describeToggle({ task, nextTask }) {
+      if (nextTask) {
+        return t('task.completedNext', { date: formatDay(nextTask.dueDate) });
+      }
+      return t(task.status === 'done' ? 'task.completed' : 'task.reopened');
+    }
+
+    async function deleteTask(task, { isAlwaysConfirmed = false } = {}) {
+      const checkCount = getCheckedDates(getState().habitChecks, task.id).size;
+      const choice =
+        isAlwaysConfirmed || checkCount > 0 || task.recurrence
+          ? await presentOverlay(DeleteTaskDialog, { task, checkCount })
+          : 'delete';
+      if (choice === 'skip') {
+        return reportResult(actions.skipOccurrence(task.id), result =>
+          t('task.skippedNext', { date: formatDay(result.task.dueDate) }),
+        );
+      }
+      const key = isHabit(task) ? 'task.habitDeleted' : 'task.deleted';
+      return (
+        choice === 'delete' &&
+        reportResult(actions.deleteTask(task.id), () =>
+          t(task.recurrence ? 'task.seriesEnded' : key),
+        )
+      );
+    }
+
+    async function pauseHabit(habit) {
+      const state = getState();
+      const tasks = removeById(state.tasks, habit.id);
+      const isConfirmed =
+        isFeatureAllowed('habits', { ...state, tasks }) ||
+        (await askConfirmation({
+          icon: faPause,
+          tone: 'streak',
+          title: t('task.pauseTitle'),
+          message: t('task.pauseMessage', { limit: FREE_HABIT_LIMIT }),
+          confirmLabel: t('task.pause'),
+        }));
+      return (
+        isConfirmed === true &&
+        reportResult(actions.pauseHabit(habit.id), () => t('task.habitPaused'))
+      );
     }
 
     return {
+      deleteTask,
+      pauseHabit,
+      resumeHabit: async habit =>
+        (await requestFeature('habits')) &&
+        reportResult(actions.resumeHabit(habit.id), () =>
+          t('task.habitResumed'),
+        ),
       toggleTask: task =>
-        reportResult(store.actions.toggleTask(task.id), ({ status }) =>
-          t(status === 'done' ? 'task.completed' : 'task.reopened'),
+        reportResult(
+          actions.toggleTask(task.id),
+          result => !isHabit(task) && describeToggle(result),
         ),
-
       postponeTask: task =>
-        reportResult(store.actions.postponeTask(task.id), ({ dueDate }) =>
-          t('task.postponed', {
-            date: formatInlineDate(dueDate, formatOptions),
-          }),
+        reportResult(actions.postponeTask(task.id), result =>
+          t('task.postponed', { date: formatDay(result.task.dueDate) }),
         ),
-
-      async deleteTask(task, { isAlwaysConfirmed = false } = {}) {
-        const checkCount = getCheckedDates(
-          store.getState().habitChecks,
-          task.id,
-        ).size;
-        const needsConfirmation = isAlwaysConfirmed || checkCount > 0;
-        if (needsConfirmation && !(await confirmDeletion(task, checkCount))) {
-          return false;
-        }
-        return reportResult(store.actions.deleteTask(task.id), () =>
-          t(isHabit(task) ? 'task.habitDeleted' : 'task.deleted'),
-        );
-      },
+      setHabitDay: (habit, date, status) =>
+        reportResult(
+          actions.setHabitDay(habit.id, date, status),
+          () =>
+            status === 'skipped' &&
+            t('task.skippedDay', { date: formatDay(date) }),
+        ),
+      moveOverdueToToday: () =>
+        reportResult(actions.moveOverdueToToday(), ({ movedCount }) =>
+          t('task.movedToToday', { count: movedCount }),
+        ),
     };
-  }, [askConfirmation, formatOptions, haptics, showToast, store, t]);
+  }, [
+    actions,
+    askConfirmation,
+    formatOptions,
+    getState,
+    haptics,
+    presentOverlay,
+    requestFeature,
+    showToast,
+    t,
+  ]);
 }
