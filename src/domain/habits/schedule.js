@@ -34,11 +34,14 @@ export function isActiveHabit(task, today) {
   return isHabit(task) && !isPausedHabit(task) && !isFinishedHabit(task, today);
 }
 
-/** True for a habit, and for a one-off task with days from its time as one. */
+/** True for a habit, and for a one-off task that was a habit earlier. */
+export function hasSchedule(task) {
+  return isHabit(task) || task.pastSchedules !== undefined;
+}
+
+/** A task that was a habit for less than a day has checks but no schedule. */
 export function hasHabitHistory(task, checkedDates) {
-  return (
-    isHabit(task) || task.pastSchedules !== undefined || checkedDates.size > 0
-  );
+  return hasSchedule(task) || checkedDates.size > 0;
 }
 
 /** @returns {number[]} the weekdays that the rule covers; 0 is Sunday */
@@ -67,9 +70,9 @@ export function getLastActiveDay({ endDate, pausedOn }) {
 
 /**
  * @returns {{startDay: number, endDay: number, weekdays: number[], rule: object}[]}
- * the rules of `task` that cover a day, oldest first, as inclusive ranges
+ * the past and current rules of `task`, oldest first, as inclusive ranges
  */
-export function listRulePeriods(task) {
+export function listPeriods(task) {
   const lastActiveDay = getLastActiveDay(task);
   const createPeriod = (rule, startDate, endDay) => ({
     startDay: toDayNumber(startDate),
@@ -80,9 +83,12 @@ export function listRulePeriods(task) {
   return (task.pastSchedules ?? [])
     .map(rule => createPeriod(rule, rule.startDate, toDayNumber(rule.endDate)))
     .concat(createPeriod(task, getRuleStartDate(task), Infinity))
-    .filter(
-      period => period.weekdays.length > 0 && period.startDay <= period.endDay,
-    );
+    .filter(period => period.startDay <= period.endDay);
+}
+
+/** The periods of listPeriods that schedule any weekday. */
+export function listRulePeriods(task) {
+  return listPeriods(task).filter(period => period.weekdays.length > 0);
 }
 
 /** Everything that getHabitDayStatus reads. Build it once per habit. */
@@ -156,10 +162,6 @@ export function findNextPendingDay(schedule, firstDay, todayNumber) {
 
 export function isNewHabit(task, previousTask) {
   return isHabit(task) && !(previousTask && isHabit(previousTask));
-}
-
-export function hasSchedule(task) {
-  return isHabit(task) || task.pastSchedules !== undefined;
 }
 
 export function isScheduledDay(schedule, dayNumber) {

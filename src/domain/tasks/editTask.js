@@ -1,86 +1,117 @@
-import { addDays, getLaterDate } from '../../utils/dates';
+import { omitFields } from '../../utils/collections';
 import { normalizeWhitespace } from '../../utils/text';
-import { getRuleStartDate, isHabit } from '../habits/schedule';
+import {
+  getHabitStartDate,
+  isFinishedHabit,
+  isHabit,
+} from '../habits/schedule';
+import {
+  closePastDays,
+  correctStartDate,
+  cutFutureDates,
+} from '../habits/scheduleChanges';
+import { inferDueDate, reopenTask, startSeries } from './task';
 
-/** The start date of a habit is part of its schedule. */
-function hasSameSchedule(task, editedTask) {
+function hasSameRule(first, second) {
   return (
-    task.repeatRule === editedTask.repeatRule &&
-    task.repeatDays.join() === editedTask.repeatDays.join() &&
-    (!isHabit(task) || task.dueDate === editedTask.dueDate)
+    first.repeatRule === second.repeatRule &&
+    first.repeatDays.join() === second.repeatDays.join()
   );
 }
 
-function normalizeFields(task) {
-  const hasDay = isHabit(task) || task.dueDate !== null;
+/** A new `recurrence` replaces a habit's rule, unless `changes` sets both. */
+function mergeChanges(task, changes) {
+  const merged = { ...task, ...changes };
+  const repeatRule =
+    changes.repeatRule ?? (changes.recurrence ? 'none' : task.repeatRule);
   return {
-    ...task,
-    title: normalizeWhitespace(task.title),
-    notes: task.notes?.trim() || null,
-    dueTime: hasDay ? task.dueTime : null,
-    repeatDays: task.repeatRule === 'weekly' ? [...task.repeatDays].sort() : [],
+    ...merged,
+    title: normalizeWhitespace(merged.title),
+    notes: merged.notes?.trim() || null,
+    repeatRule,
+    repeatDays: repeatRule === 'weekly' ? [...merged.repeatDays].sort() : [],
   };
 }
 
-/** A new habit, or a new start date, starts no earlier than `today`. */
-export function getNewStartDate({ dueDate }, today) {
-  return getLaterDate(dueDate ?? today, today);
+/** `edited` with the past days of `task`, so that its rule applies from `today`. */
+function applyFromToday(task, edited, today) {
+  const { pastSchedules } = closePastDays(task, today);
+  return pastSchedules
+    ? { ...edited, pastSchedules }
+    : omitFields(edited, ['pastSchedules']);
 }
 
-function getStartFields(task, changes, today) {
-  const editedTask = { ...task, ...changes };
-  if (!isHabit(editedTask)) {
-    return isHabit(task) ? { dueDate: changes.dueDate ?? null } : {};
-  }
-  if (isHabit(task) && task.dueDate === editedTask.dueDate) {
-    return {};
+function editHabit(task, edited, today) {
+  const isRestarted =
+    isFinishedHabit(task, today) && !isFinishedHabit(edited, today);
+  const habit =
+    isRestarted || !hasSameRule(task, edited)
+      ? applyFromToday(task, edited, today)
+      : edited;
+  return getHabitStartDate(edited) === getHabitStartDate(task)
+    ? habit
+    : correctStartDate(
+        { ...habit, dueDate: task.dueDate },
+        edited.dueDate,
+        today,
+      );
+}
+
+/** A new date or unit moves the series; a new interval keeps its anchor. */
+function editSeries(task, edited, today) {
+  const { unit, interval } = edited.recurrence;
+  return task.recurrence?.unit === unit && task.dueDate === edited.dueDate
+    ? { ...edited, recurrence: { ...task.recurrence, interval } }
+    : startSeries(reopenTask(edited), { unit, interval }, today);
+}
+
+function editOneOff(task, edited, changes, { today, now }) {
+  const dueDate =
+    edited.dueDate ??
+    (changes.dueTime ? inferDueDate(changes.dueTime, now) : null);
+  // Clearing the date of an existing series ends it.
+  if (edited.recurrence && (dueDate !== null || changes.recurrence)) {
+    return editSeries(task, { ...edited, dueDate }, today);
   }
   return {
-    dueDate: getNewStartDate(editedTask, today),
-    status: 'open',
-    completedAt: null,
+    ...omitFields(edited, ['recurrence']),
+    dueDate,
+    dueTime: dueDate === null ? null : edited.dueTime,
   };
 }
 
-/** Yesterday, or a checked `today` that would cancel a later start. */
-function getRuleEndDate(editedTask, checkedDates, today) {
-  const startsLater = isHabit(editedTask) && editedTask.dueDate > today;
-  return startsLater && checkedDates.has(today) ? today : addDays(today, -1);
+function editSchedule(task, changes, time) {
+  const { today } = time;
+  const edited = mergeChanges(task, changes);
+  if (isHabit(edited)) {
+    const habit = omitFields(
+      edited,
+      edited.endDate ? ['recurrence'] : ['recurrence', 'endDate'],
+    );
+    return isHabit(task)
+      ? editHabit(task, habit, today)
+      : { ...reopenTask(habit), dueDate: changes.dueDate ?? today };
+  }
+  const oneOff = omitFields(edited, ['endDate', 'pausedOn']);
+  if (!isHabit(task)) {
+    return editOneOff(task, oneOff, changes, time);
+  }
+  const { dueDate = today } = changes;
+  const formerHabit = { ...applyFromToday(task, oneOff, today), dueDate };
+  return editOneOff(task, formerHabit, changes, time);
 }
 
 /**
- * Ends the current rule of `task` on `endDate`. The rule 'none' is recorded too
- * when there are checks, which would otherwise move the next start backwards.
+ * @param changes only the fields that the user edited. A habit's `dueDate` is
+ * its start, and `recurrence` is `{unit, interval}` or null.
+ * @param {{today: string, now: Date}} time `now` dates a time that has no date
+ * @returns the task as it would be saved
  */
-function getEndedRuleFields(task, checkedDates, endDate) {
-  const startDate = getRuleStartDate(task);
-  const hasHistory = isHabit(task) || checkedDates.size > 0;
-  if (!hasHistory || startDate > endDate) {
-    return {};
-  }
-  const { repeatRule, repeatDays, pastSchedules = [] } = task;
-  return {
-    pastSchedules: [
-      ...pastSchedules,
-      { startDate, endDate, repeatRule, repeatDays },
-    ],
-  };
-}
-
-/**
- * @param changes only the fields that the user edited
- * @param {{checkedDates: Set<string>, today: string}} history
- * @returns the task as it would be saved; a new rule applies from `today`
- */
-export function editTask(task, changes, { checkedDates, today }) {
-  const editedTask = normalizeFields({
-    ...task,
-    ...changes,
-    ...getStartFields(task, changes, today),
-  });
-  if (hasSameSchedule(task, editedTask)) {
-    return editedTask;
-  }
-  const endDate = getRuleEndDate(editedTask, checkedDates, today);
-  return { ...editedTask, ...getEndedRuleFields(task, checkedDates, endDate) };
+export function editTask(task, changes, time) {
+  const edited = editSchedule(cutFutureDates(task, time.today), changes, time);
+  const isMoved =
+    edited.dueDate !== task.dueDate ||
+    edited.dueTime !== task.dueTime ||
+    !hasSameRule(task, edited);
+  return isMoved ? omitFields(edited, ['snooze']) : edited;
 }

@@ -17,7 +17,12 @@ import {
 
 const DAYS_PER_UNIT = { day: 1, week: 7 };
 const MONTHS_PER_UNIT = { month: 1, year: 12 };
-const LAST_DATE = `${MAX_YEAR}-12-31`;
+export const LAST_DATE = `${MAX_YEAR}-12-31`;
+
+/** Every single day or week is a habit, not a recurrence. */
+export function getMinimumInterval(unit) {
+  return unit in DAYS_PER_UNIT ? 2 : 1;
+}
 
 /** @returns {Recurrence} a series whose current occurrence is on `anchorDate` */
 export function createRecurrence({ unit, interval, dayOfMonth }, anchorDate) {

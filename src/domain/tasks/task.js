@@ -1,15 +1,36 @@
-import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { MAX_TITLE_LENGTH, MIN_YEAR } from '../../constants/limits';
+import { omitFields } from '../../utils/collections';
 import {
   addDays,
   createTimestamp,
-  getLaterDate,
   getLocalDate,
   getLocalTime,
 } from '../../utils/dates';
 import { countCharacters } from '../../utils/text';
+import { getHabitStartDate } from '../habits/schedule';
+import {
+  createRecurrence,
+  findNextOccurrenceDate,
+  getMinimumInterval,
+  LAST_DATE,
+} from './recurrence';
 
-/** @returns {'titleEmpty' | 'titleTooLong' | 'repeatDaysEmpty' | null} */
-export function findTaskError({ title, repeatRule, repeatDays }) {
+const FIRST_DATE = `${MIN_YEAR}-01-01`;
+
+function isOutOfRange(date) {
+  return Boolean(date) && (date < FIRST_DATE || date > LAST_DATE);
+}
+
+function hasValidInterval({ unit, interval }) {
+  return Number.isInteger(interval) && interval >= getMinimumInterval(unit);
+}
+
+/**
+ * @param task a task, or a result of parseQuickEntry, which has no `createdAt`
+ * @returns {?string} a key of the `errors` texts
+ */
+export function findTaskError(task) {
+  const { title, repeatRule, repeatDays, recurrence, dueDate, endDate } = task;
   if (title === '') {
     return 'titleEmpty';
   }
@@ -19,13 +40,23 @@ export function findTaskError({ title, repeatRule, repeatDays }) {
   if (repeatRule === 'weekly' && repeatDays.length === 0) {
     return 'repeatDaysEmpty';
   }
+  if (recurrence && !hasValidInterval(recurrence)) {
+    return 'intervalInvalid';
+  }
+  if (isOutOfRange(dueDate) || isOutOfRange(endDate)) {
+    return 'dateOutOfRange';
+  }
+  const hasStart = Boolean(dueDate ?? task.createdAt);
+  if (endDate && hasStart && endDate < getHabitStartDate(task)) {
+    return 'endBeforeStart';
+  }
   return null;
 }
 
 /** @param entry a result of parseQuickEntry, plus the typed `rawInput` */
 export function createTask(entry, { id, now }) {
   const timestamp = createTimestamp(now);
-  return {
+  const task = {
     id,
     title: entry.title,
     notes: null,
@@ -42,23 +73,68 @@ export function createTask(entry, { id, now }) {
     createdAt: timestamp,
     updatedAt: timestamp,
   };
+  if (entry.recurrence) {
+    return startSeries(task, entry.recurrence, getLocalDate(now));
+  }
+  return entry.endDate ? { ...task, endDate: entry.endDate } : task;
 }
 
-/** The fields that complete an open one-off task, or reopen a done one. */
-export function getToggledFields(task, now) {
-  return task.status === 'open'
-    ? { status: 'done', completedAt: createTimestamp(now) }
-    : { status: 'open', completedAt: null };
+/** Anchors a series on the date of `task`, or on `today` when it has none. */
+export function startSeries(task, rule, today) {
+  const dueDate = task.dueDate ?? today;
+  return { ...task, dueDate, recurrence: createRecurrence(rule, dueDate) };
 }
 
-/** One day later, but never in the past; an undated task moves to tomorrow. */
-export function getPostponedDate(task, now) {
-  const today = getLocalDate(now);
-  return getLaterDate(addDays(task.dueDate ?? today, 1), today);
+/** Only the open task of a series has `recurrence`, so reopening adds none. */
+export function completeTask(task, now) {
+  return {
+    ...omitFields(task, ['recurrence', 'snooze']),
+    status: 'done',
+    completedAt: createTimestamp(now),
+  };
+}
+
+export function reopenTask(task) {
+  return { ...task, status: 'open', completedAt: null };
+}
+
+/** Moves this occurrence alone: a series keeps its anchor. */
+export function moveTask(task, dueDate) {
+  return { ...omitFields(task, ['snooze']), dueDate };
+}
+
+/** @returns {?object} `task` on the next date of its series, if there is one */
+export function advanceSeries(task, today) {
+  const anchorDate = findNextOccurrenceDate(task.recurrence, today);
+  return (
+    anchorDate && {
+      ...moveTask(task, anchorDate),
+      recurrence: { ...task.recurrence, anchorDate },
+    }
+  );
+}
+
+/** @returns {?object} the task that follows `task` in its series, if any */
+export function createNextOccurrence(task, { id, now }) {
+  const entry = task.recurrence && advanceSeries(task, getLocalDate(now));
+  if (!entry) {
+    return null;
+  }
+  const { notes, reminderOn } = task;
+  return { ...createTask(entry, { id, now }), notes, reminderOn };
 }
 
 /** A time with no date means today, or tomorrow from that minute on. */
 export function inferDueDate(dueTime, now) {
   const today = getLocalDate(now);
   return dueTime > getLocalTime(now) ? today : addDays(today, 1);
+}
+
+/** One day later, but never before `now`; an undated task moves to tomorrow. */
+export function getPostponedDate({ dueDate, dueTime }, now) {
+  const today = getLocalDate(now);
+  if (dueDate === null || dueDate >= today) {
+    return addDays(dueDate ?? today, 1);
+  }
+  return dueTime === null ? today : inferDueDate(dueTime, now);
 }

@@ -1,19 +1,16 @@
 import { v4 as createId } from 'uuid';
 import { findCategoryByName } from '../../domain/categories/category';
-import { getCheckedDates } from '../../domain/habits/checkIndex';
-import { isHabit } from '../../domain/habits/schedule';
-import { toggleCheck } from '../../domain/habits/toggleCheck';
-import { editTask } from '../../domain/tasks/editTask';
-import { canToggleTask, isOpenOneOff } from '../../domain/tasks/filters';
-import { removeTask, restoreTask } from '../../domain/tasks/removeTask';
+import { pauseHabit } from '../../domain/habits/scheduleChanges';
 import {
-  createTask,
-  getPostponedDate,
-  getToggledFields,
-} from '../../domain/tasks/task';
-import { findById, replaceRecord } from '../../utils/collections';
-import { createTimestamp } from '../../utils/dates';
+  countActiveHabits,
+  isActivatingHabit,
+  isFeatureAllowed,
+} from '../../domain/premium/limits';
+import { editTask } from '../../domain/tasks/editTask';
+import { removeTask, restoreTask } from '../../domain/tasks/removeTask';
+import { createTask } from '../../domain/tasks/task';
 import { prepareCategory } from './categoryActions';
+import { createTaskActionHelpers } from './createTaskActionHelpers';
 import { findSaveError } from './findSaveError';
 
 /** The category may have been added while the draft waited behind a prompt. */
@@ -29,47 +26,22 @@ function resolveCategory(name, state) {
     : { categoryId: category.id, categories: categories.concat(category) };
 }
 
-export function createTaskActions({ getCurrentState, commitChanges }) {
-  /** Turns `(task, state, ...rest)` into an action that takes a task id. */
-  function createTaskAction(runAction) {
-    return (taskId, ...rest) => {
-      const state = getCurrentState();
-      const task = findById(state.tasks, taskId);
-      return task ? runAction(task, state, ...rest) : { error: 'taskMissing' };
-    };
-  }
-
-  /** An import or erase expires the returned function. */
-  function createUndo({ replacementCount }, undoChange) {
-    return () =>
-      getCurrentState().replacementCount === replacementCount
-        ? undoChange()
-        : { error: 'undoExpired' };
-  }
-
-  // The earlier date or status may be invalid beside a new rule or time.
-  const restoreFields = createTaskAction((task, { tasks }, original, fields) =>
-    task.repeatRule === original.repeatRule && task.dueTime === original.dueTime
-      ? commitChanges({ tasks: replaceRecord(tasks, { ...task, ...fields }) })
-      : { error: 'undoExpired' },
+/**
+ * Whether a habit added since the deletion of `task` has taken its place within
+ * the free limit. After a lapse, the count from before the deletion is allowed.
+ */
+function isRestoreOverLimit(task, stateBefore, state) {
+  return (
+    isActivatingHabit(task, null, state.today) &&
+    !isFeatureAllowed('habits', state) &&
+    countActiveHabits(state) >= countActiveHabits(stateBefore)
   );
+}
 
-  /** Its `undo` restores only these fields, so that later edits survive. */
-  function setFieldsWithUndo(task, state, changedFields) {
-    const { tasks, now } = state;
-    const fields = { ...changedFields, updatedAt: createTimestamp(now) };
-    const previousFields = Object.fromEntries(
-      Object.keys(fields).map(name => [name, task[name]]),
-    );
-    const updatedTask = { ...task, ...fields };
-    const undo = createUndo(state, () =>
-      restoreFields(task.id, task, previousFields),
-    );
-    return commitChanges(
-      { tasks: replaceRecord(tasks, updatedTask) },
-      { result: { task: updatedTask, undo } },
-    );
-  }
+export function createTaskActions(context) {
+  const { getCurrentState, commitChanges } = context;
+  const { createTaskAction, createUndo, saveTask } =
+    createTaskActionHelpers(context);
 
   /** Also creates the category `entry.newCategoryName`, when it is set. */
   function addTask(entry) {
@@ -95,47 +67,23 @@ export function createTaskActions({ getCurrentState, commitChanges }) {
     );
   }
 
-  const updateTask = createTaskAction((task, state, changes) => {
-    const checkedDates = getCheckedDates(state.habitChecks, task.id);
-    const updatedTask = {
-      ...editTask(task, changes, { checkedDates, today: state.today }),
-      updatedAt: createTimestamp(state.now),
-    };
-    const error = findSaveError(updatedTask, task, state);
-    return error
-      ? { error }
-      : commitChanges({ tasks: replaceRecord(state.tasks, updatedTask) });
-  });
-
-  /** Completes or reopens a one-off task; checks or unchecks a habit today. */
-  const toggleTask = createTaskAction((task, state) => {
-    const { habitChecks, today, now } = state;
-    if (!canToggleTask(task, habitChecks, today)) {
-      return { error: 'notScheduled' };
-    }
-    if (!isHabit(task)) {
-      return setFieldsWithUndo(task, state, getToggledFields(task, now));
-    }
-    return commitChanges({
-      habitChecks: toggleCheck(habitChecks, task.id, { id: createId(), now }),
-    });
-  });
-
-  const postponeTask = createTaskAction((task, state) =>
-    isOpenOneOff(task)
-      ? setFieldsWithUndo(task, state, {
-          dueDate: getPostponedDate(task, state.now),
-        })
-      : { error: 'notPostponable' },
+  const updateTask = createTaskAction((task, state, changes) =>
+    saveTask(editTask(task, changes, state), task, state),
   );
 
+  /** Over the free limit, its `undo` restores a habit paused, and says so. */
   const deleteTask = createTaskAction((task, state) => {
     const { changes, removal } = removeTask(state, task.id);
-    const undo = createUndo(state, () =>
-      commitChanges(restoreTask(getCurrentState(), removal)),
-    );
+    const undo = createUndo(state, laterState => {
+      const isPaused = isRestoreOverLimit(task, state, laterState);
+      const restoredTask = isPaused ? pauseHabit(task, laterState.today) : task;
+      return commitChanges(
+        restoreTask(laterState, { ...removal, task: restoredTask }),
+        { result: isPaused ? { isPaused } : {} },
+      );
+    });
     return commitChanges(changes, { result: { undo } });
   });
 
-  return { addTask, updateTask, toggleTask, postponeTask, deleteTask };
+  return { addTask, updateTask, deleteTask };
 }
