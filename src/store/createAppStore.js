@@ -7,6 +7,8 @@ import { logError } from '../utils/logError';
 import { createBackupActions } from './actions/backupActions';
 import { createCategoryActions } from './actions/categoryActions';
 import { createFocusActions } from './actions/focusActions';
+import { createHabitActions } from './actions/habitActions';
+import { createOccurrenceActions } from './actions/occurrenceActions';
 import { createPremiumActions } from './actions/premiumActions';
 import { createSettingsActions } from './actions/settingsActions';
 import { createTaskActions } from './actions/taskActions';
@@ -114,6 +116,8 @@ export function createAppStore(services) {
   };
   const actions = {
     ...createTaskActions(context),
+    ...createOccurrenceActions(context),
+    ...createHabitActions(context),
     ...createCategoryActions(context),
     ...createFocusActions(context),
     ...createSettingsActions(context),

@@ -58,3 +58,10 @@ export const indexById = memoizeByIdentity(records => {
   }
   return recordById;
 });
+
+/** A copy of `record` without the fields in `names`. */
+export function omitFields(record, names) {
+  const copy = { ...record };
+  names.forEach(name => delete copy[name]);
+  return copy;
+}

@@ -73,7 +73,12 @@ export function formatWeekday(weekday, length) {
   return names[length];
 }
 
-export function formatRepeat({ repeatRule, repeatDays }, { weekStart }) {
+/** For a habit or a repeating task: Weekdays, Every 2 weeks; otherwise Never. */
+export function formatRepeat(task, { weekStart }) {
+  const { repeatRule, repeatDays, recurrence } = task;
+  if (recurrence) {
+    return i18n.t(`repeat.${recurrence.unit}`, { count: recurrence.interval });
+  }
   if (repeatRule !== 'weekly') {
     return i18n.t(`repeat.${repeatRule}`);
   }

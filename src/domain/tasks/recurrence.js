@@ -1,10 +1,10 @@
-import { MAX_YEAR } from '../../constants/limits';
 import {
   addDays,
   countDaysBetween,
   countMonthDays,
   createDate,
   getLaterDate,
+  getTimestampDate,
 } from '../../utils/dates';
 
 /**
@@ -17,7 +17,8 @@ import {
 
 const DAYS_PER_UNIT = { day: 1, week: 7 };
 const MONTHS_PER_UNIT = { month: 1, year: 12 };
-export const LAST_DATE = `${MAX_YEAR}-12-31`;
+const LAST_YEAR = 9999;
+export const LAST_DATE = `${LAST_YEAR}-12-31`;
 
 /** Every single day or week is a habit, not a recurrence. */
 export function getMinimumInterval(unit) {
@@ -34,13 +35,20 @@ export function createRecurrence({ unit, interval, dayOfMonth }, anchorDate) {
   };
 }
 
+/** @returns {Recurrence} complete, also when a backup gave only the rule */
+export function getRecurrence({ recurrence, dueDate, createdAt }) {
+  const anchorDate =
+    recurrence.anchorDate ?? dueDate ?? getTimestampDate(createdAt);
+  return createRecurrence(recurrence, anchorDate);
+}
+
 function findNextMonthDate({ unit, interval, anchorDate, dayOfMonth }) {
   const [anchorYear, anchorMonth] = anchorDate.split('-').map(Number);
   const monthIndex = anchorMonth - 1 + interval * MONTHS_PER_UNIT[unit];
   const year = anchorYear + Math.floor(monthIndex / 12);
   const month = (monthIndex % 12) + 1;
   const day = Math.min(dayOfMonth, countMonthDays(year, month));
-  return year > MAX_YEAR ? null : createDate(year, month, day);
+  return year > LAST_YEAR ? null : createDate(year, month, day);
 }
 
 function findNextDayDate({ unit, interval, anchorDate }, today) {
@@ -56,7 +64,7 @@ function findNextDayDate({ unit, interval, anchorDate }, today) {
  * A series in months or years skips no date, because each may be a bill. One in
  * days or weeks continues at its first date after `today`.
  * @param {Recurrence} recurrence
- * @returns {?string} null when the date would be after MAX_YEAR
+ * @returns {?string} null when the date would be after LAST_DATE
  */
 export function findNextOccurrenceDate(recurrence, today) {
   return recurrence.unit in MONTHS_PER_UNIT
@@ -65,11 +73,11 @@ export function findNextOccurrenceDate(recurrence, today) {
 }
 
 /**
- * @param {Recurrence} recurrence
- * @returns {string[]} the first `count` dates of the series that are after both
- * its current occurrence and `afterDate`
+ * @returns {string[]} the first `count` dates of the series of `task` that are
+ * after both its original date and `afterDate`
  */
-export function listLaterOccurrenceDates(recurrence, afterDate, count) {
+export function listLaterOccurrenceDates(task, afterDate, count) {
+  const recurrence = getRecurrence(task);
   const lowerBound = getLaterDate(afterDate, recurrence.anchorDate);
   const dates = [];
   let date = findNextOccurrenceDate(recurrence, lowerBound);

@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH, MIN_YEAR } from '../../constants/limits';
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { omitFields } from '../../utils/collections';
 import {
   addDays,
@@ -12,14 +12,8 @@ import {
   createRecurrence,
   findNextOccurrenceDate,
   getMinimumInterval,
-  LAST_DATE,
+  getRecurrence,
 } from './recurrence';
-
-const FIRST_DATE = `${MIN_YEAR}-01-01`;
-
-function isOutOfRange(date) {
-  return Boolean(date) && (date < FIRST_DATE || date > LAST_DATE);
-}
 
 function hasValidInterval({ unit, interval }) {
   return Number.isInteger(interval) && interval >= getMinimumInterval(unit);
@@ -42,9 +36,6 @@ export function findTaskError(task) {
   }
   if (recurrence && !hasValidInterval(recurrence)) {
     return 'intervalInvalid';
-  }
-  if (isOutOfRange(dueDate) || isOutOfRange(endDate)) {
-    return 'dateOutOfRange';
   }
   const hasStart = Boolean(dueDate ?? task.createdAt);
   if (endDate && hasStart && endDate < getHabitStartDate(task)) {
@@ -85,7 +76,7 @@ export function startSeries(task, rule, today) {
   return { ...task, dueDate, recurrence: createRecurrence(rule, dueDate) };
 }
 
-/** Only the open task of a series has `recurrence`, so reopening adds none. */
+/** Only the open task of a series has its `recurrence`. */
 export function completeTask(task, now) {
   return {
     ...omitFields(task, ['recurrence', 'snooze']),
@@ -95,7 +86,11 @@ export function completeTask(task, now) {
 }
 
 export function reopenTask(task) {
-  return { ...task, status: 'open', completedAt: null };
+  return {
+    ...omitFields(task, ['recurrence']),
+    status: 'open',
+    completedAt: null,
+  };
 }
 
 /** Moves this occurrence alone: a series keeps its anchor. */
@@ -105,11 +100,12 @@ export function moveTask(task, dueDate) {
 
 /** @returns {?object} `task` on the next date of its series, if there is one */
 export function advanceSeries(task, today) {
-  const anchorDate = findNextOccurrenceDate(task.recurrence, today);
+  const recurrence = getRecurrence(task);
+  const anchorDate = findNextOccurrenceDate(recurrence, today);
   return (
     anchorDate && {
       ...moveTask(task, anchorDate),
-      recurrence: { ...task.recurrence, anchorDate },
+      recurrence: { ...recurrence, anchorDate },
     }
   );
 }

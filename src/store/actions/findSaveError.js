@@ -1,10 +1,13 @@
-import { isNewHabit } from '../../domain/habits/schedule';
-import { isFeatureAllowed } from '../../domain/premium/limits';
+import {
+  isActivatingHabit,
+  isFeatureAllowed,
+} from '../../domain/premium/limits';
 import { findTaskError } from '../../domain/tasks/task';
 
 /** @param previousTask the stored version of `task`, or null for a new task */
 export function findSaveError(task, previousTask, state) {
   const isOverLimit =
-    isNewHabit(task, previousTask) && !isFeatureAllowed('habits', state);
+    isActivatingHabit(task, previousTask, state.today) &&
+    !isFeatureAllowed('habits', state);
   return findTaskError(task) ?? (isOverLimit ? 'habitLimit' : null);
 }

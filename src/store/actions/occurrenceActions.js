@@ -97,7 +97,7 @@ export function createOccurrenceActions(context) {
       return { error: 'notPostponable' };
     }
     const dueDate = getPostponedDate(task, state.now);
-    return dueDate > LAST_DATE
+    return task.dueDate === LAST_DATE
       ? { error: 'dateOutOfRange' }
       : changeTasks(state, [task], () => moveTask(task, dueDate));
   });
