@@ -29,7 +29,9 @@ test('5. a session that ends in the background notifies and counts', async () =>
   ]);
   await returnToForeground();
 
-  expect(screen.getByText('1 minute, well spent')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('timer', { name: '1 minute, well spent' }),
+  ).toBeOnTheScreen();
   expect(readStored(services, 'focusSessions')).toMatchObject([
     { state: 'completed', activeSeconds: 60 },
   ]);

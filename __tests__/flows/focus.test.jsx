@@ -127,7 +127,9 @@ describe('a completed session', () => {
     await relaunchApp(services, 60 * MINUTE_MS);
     await openTab('Focus');
 
-    expect(screen.getByText('25 minutes, well spent')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('timer', { name: '25 minutes, well spent' }),
+    ).toBeOnTheScreen();
   });
 
   test('can mark its task as done', async () => {
@@ -140,7 +142,7 @@ describe('a completed session', () => {
 
   test('offers a break that survives a restart', async () => {
     const services = await completeSession();
-    await pressButton('Take a 5-min break');
+    await pressButton('5-min break');
 
     await relaunchApp(services, 2 * MINUTE_MS);
     await openTab('Focus');
@@ -148,10 +150,10 @@ describe('a completed session', () => {
     expect(screen.getByText('03:00')).toBeOnTheScreen();
   });
 
-  test('Skip returns to a timer with the same task', async () => {
+  test('Finish returns to a timer with the same task', async () => {
     await completeSession();
 
-    await pressButton('Skip break');
+    await pressButton('Finish');
 
     expect(
       screen.getByRole('button', { name: 'Linked task: Report' }),

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { QuickEntryBar } from '../../src/components/entry/QuickEntryBar';
 import { TaskSummary } from '../../src/components/tasks/TaskSummary';
-import { Countdown } from '../../src/screens/focus/components/Countdown';
+import { FocusDial } from '../../src/screens/focus/components/FocusDial';
 import { ListsScreen } from '../../src/screens/lists/ListsScreen';
 import { StatsScreen } from '../../src/screens/stats/StatsScreen';
 import {
@@ -93,7 +93,7 @@ test('a tick does not render the hidden tabs', async () => {
   ).toBe(false);
 });
 
-test('a timer second renders only the countdown', async () => {
+test('a timer second renders only the dial', async () => {
   await renderApp({ data });
   await openTab('Focus');
   await pressButton('Start');
@@ -101,7 +101,7 @@ test('a timer second renders only the countdown', async () => {
 
   const nodes = await listUpdatedNodes(() => advanceTime(1000));
 
-  expect(new Set(nodes.map(node => isInside(node, Countdown)))).toEqual(
+  expect(new Set(nodes.map(node => isInside(node, FocusDial)))).toEqual(
     new Set([true]),
   );
 });

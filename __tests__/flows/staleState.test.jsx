@@ -74,14 +74,14 @@ test('a new default length replaces the one chosen on Focus', async () => {
 test('the task of a session from the editor stays linked for the next', async () => {
   await completeSessionFromEditor();
 
-  await pressButton('Skip break');
+  await pressButton('Finish');
 
   expect(
     screen.getByRole('button', { name: 'Linked task: Report' }),
   ).toBeOnTheScreen();
 });
 
-test('the completion view ends with its day', async () => {
+test('the completion view has ended by the next day', async () => {
   await completeSessionFromEditor();
 
   suspendApp(24 * HOUR_MS);

@@ -70,7 +70,7 @@ test.each([
 
     await openTab('Focus');
 
-    expect(screen.getByTestId('focus-total')).toHaveStyle({
+    expect(screen.getByTestId('linked-task')).toHaveStyle({
       backgroundColor,
       borderRadius: 22,
     });

@@ -37,7 +37,6 @@ function createInitialState({ data, unreadableKeys }, services) {
     ...deriveTimeState(settings, services.clock.getNow()),
     locale,
     unreadableKeys,
-    completedSessionId: null,
     // Imports and erasures since launch.
     replacementCount: 0,
     notificationPermission: 'undetermined',

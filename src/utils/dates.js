@@ -166,6 +166,14 @@ export function createPreciseTimestamp(instant) {
   return formatTimestamp(Number(instant), 'YYYY-MM-DDTHH:mm:ss.SSS'.length);
 }
 
+/** The result keeps the UTC offset of `timestamp`, and has no milliseconds. */
+export function addSeconds(timestamp, secondCount) {
+  return moment
+    .parseZone(timestamp)
+    .add(secondCount, 'seconds')
+    .format('YYYY-MM-DDTHH:mm:ssZ');
+}
+
 /** The date on the wall clock when `timestamp` was recorded. */
 export function getTimestampDate(timestamp) {
   return timestamp.slice(0, 10);

@@ -1,6 +1,7 @@
 import {
   addDays,
   addMonths,
+  addSeconds,
   countDaysBetween,
   createPreciseTimestamp,
   createTimestamp,
@@ -86,3 +87,12 @@ test('reads the day and hour from the timestamp, so travel moves no history', ()
   expect(getTimestampTime(timestamp)).toBe('01:30');
   expect(getTimestampHour(timestamp)).toBe(1);
 });
+
+test.each(['+09:00', '+00:00', '-03:30'])(
+  'adding seconds keeps the offset %s',
+  offset => {
+    expect(addSeconds(`2027-01-11T00:10:00${offset}`, -3600)).toBe(
+      `2027-01-10T23:10:00${offset}`,
+    );
+  },
+);

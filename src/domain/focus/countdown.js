@@ -1,5 +1,7 @@
 import { createPreciseTimestamp } from '../../utils/dates';
 
+// A countdown is a running session or a break: an object with `endsAt`.
+
 export function createEndTimestamp(now, durationSeconds) {
   return createPreciseTimestamp(now.getTime() + durationSeconds * 1000);
 }
@@ -10,11 +12,16 @@ export function countSecondsUntil(endsAt, now) {
 }
 
 /**
- * Limits the end of `countdown` to at most `maxSeconds` from `now`, so
- * that setting the clock back cannot prolong it.
+ * Moves `endsAt` back by `clockSetbackMs`, so that the elapsed time stays. A
+ * setback while the app was closed is unknown, so `maxSeconds` bounds the rest.
  */
-export function limitCountdown(countdown, maxSeconds, now) {
-  return countSecondsUntil(countdown.endsAt, now) > maxSeconds
-    ? { ...countdown, endsAt: createEndTimestamp(now, maxSeconds) }
-    : countdown;
+export function correctCountdown(countdown, maxSeconds, now, clockSetbackMs) {
+  const endMs = Date.parse(countdown.endsAt);
+  const correctedEndMs = Math.min(
+    endMs - clockSetbackMs,
+    now.getTime() + maxSeconds * 1000,
+  );
+  return correctedEndMs === endMs
+    ? countdown
+    : { ...countdown, endsAt: createPreciseTimestamp(correctedEndMs) };
 }

@@ -1,8 +1,8 @@
 import { BREAK_MINUTES } from '../../constants/limits';
 import {
+  correctCountdown,
   countSecondsUntil,
   createEndTimestamp,
-  limitCountdown,
 } from './countdown';
 
 export const BREAK_SECONDS = BREAK_MINUTES * 60;
@@ -12,9 +12,12 @@ export function createBreak(now) {
 }
 
 /** @returns the break as of `now`, or null once it is over */
-export function advanceBreak(focusBreak, now) {
-  if (focusBreak === null || countSecondsUntil(focusBreak.endsAt, now) === 0) {
-    return null;
-  }
-  return limitCountdown(focusBreak, BREAK_SECONDS, now);
+export function advanceBreak(focusBreak, now, clockSetbackMs = 0) {
+  const corrected = correctCountdown(
+    focusBreak,
+    BREAK_SECONDS,
+    now,
+    clockSetbackMs,
+  );
+  return countSecondsUntil(corrected.endsAt, now) > 0 ? corrected : null;
 }

@@ -4,15 +4,16 @@ import {
   MIN_SAVED_FOCUS_SECONDS,
 } from '../../constants/limits';
 import { memoizeByIdentity } from '../../utils/collections';
-import { createTimestamp } from '../../utils/dates';
+import { addSeconds, createTimestamp } from '../../utils/dates';
 import {
+  correctCountdown,
   countSecondsUntil,
   createEndTimestamp,
-  limitCountdown,
 } from './countdown';
 
-// Only a running session has `endsAt`. Its `activeSeconds` is the total at the
-// last pause, so nothing is written while it runs.
+// Only a running session has `endsAt`, and only a paused one has `pausedAt`.
+// While it runs, `activeSeconds` is the total at the last pause, so a passing
+// second writes nothing.
 
 export function isLiveSession({ state }) {
   return state === 'running' || state === 'paused';
@@ -45,9 +46,16 @@ export function getRemainingSeconds(session, now) {
     : unspentSeconds;
 }
 
+function changeState(session, fields) {
+  const nextSession = { ...session };
+  delete nextSession.endsAt;
+  delete nextSession.pausedAt;
+  return { ...nextSession, ...fields };
+}
+
 export function resumeSession(session, now) {
   const endsAt = createEndTimestamp(now, getUnspentSeconds(session));
-  return { ...session, state: 'running', endsAt };
+  return changeState(session, { state: 'running', endsAt });
 }
 
 export function createSession({ id, taskId, plannedMinutes }, now) {
@@ -59,32 +67,79 @@ export function createSession({ id, taskId, plannedMinutes }, now) {
 }
 
 export function pauseSession(session, now) {
-  const activeSeconds =
-    session.plannedMinutes * 60 - getRemainingSeconds(session, now);
-  const pausedSession = { ...session, state: 'paused', activeSeconds };
-  delete pausedSession.endsAt;
-  return pausedSession;
+  return changeState(session, {
+    state: 'paused',
+    activeSeconds:
+      session.plannedMinutes * 60 - getRemainingSeconds(session, now),
+    pausedAt: createTimestamp(now),
+  });
 }
 
-/** @returns the stopped session, or null when it is too short to save */
+/**
+ * The result is 'completed' exactly when `activeSeconds` is the planned length,
+ * and starts at least `activeSeconds` before `endedAt`, whatever the clock did.
+ */
+function finishSession(session, activeSeconds, endedAt) {
+  const latestStart = addSeconds(endedAt, -activeSeconds);
+  const isStartValid = Date.parse(session.startedAt) <= Date.parse(latestStart);
+  const isCompleted = activeSeconds === session.plannedMinutes * 60;
+  return changeState(session, {
+    state: isCompleted ? 'completed' : 'stopped',
+    startedAt: isStartValid ? session.startedAt : latestStart,
+    endedAt,
+    activeSeconds,
+  });
+}
+
+/** @returns the session, ended at its pause or at `now`; null when too short to save */
 export function stopSession(session, now) {
-  const pausedSession = pauseSession(session, now);
-  return pausedSession.activeSeconds < MIN_SAVED_FOCUS_SECONDS
+  const {
+    startedAt,
+    activeSeconds,
+    // Format version 1 has no `pausedAt`; this is its earliest possible value.
+    pausedAt = addSeconds(startedAt, activeSeconds),
+  } = session.state === 'paused' ? session : pauseSession(session, now);
+  return activeSeconds < MIN_SAVED_FOCUS_SECONDS
     ? null
-    : { ...pausedSession, state: 'stopped', endedAt: createTimestamp(now) };
+    : finishSession(session, activeSeconds, pausedAt);
 }
 
-/** @returns the live `session` as of `now`: completed once its end has passed */
-export function advanceSession(session, now) {
-  if (session.state !== 'running') {
-    return session;
+/** @returns the running `session` as of `now`: completed once its end has passed */
+export function advanceSession(session, now, clockSetbackMs = 0) {
+  const corrected = correctCountdown(
+    session,
+    getUnspentSeconds(session),
+    now,
+    clockSetbackMs,
+  );
+  if (getRemainingSeconds(corrected, now) > 0) {
+    return corrected;
   }
-  if (getRemainingSeconds(session, now) > 0) {
-    return limitCountdown(session, getUnspentSeconds(session), now);
-  }
+  const endedAt = createTimestamp(Date.parse(corrected.endsAt));
   return {
-    ...pauseSession(session, now),
-    state: 'completed',
-    endedAt: createTimestamp(Date.parse(session.endsAt)),
+    ...finishSession(session, session.plannedMinutes * 60, endedAt),
+    showsCompletion: true,
   };
+}
+
+/** Gives a finished `session` the length `minutes`. Its end stays and its start moves. */
+export function resizeSession(session, minutes) {
+  const { endedAt } = session;
+  const activeSeconds = minutes * 60;
+  const plannedMinutes = Math.max(session.plannedMinutes, minutes);
+  const startedAt = addSeconds(endedAt, -activeSeconds);
+  return finishSession(
+    { ...session, plannedMinutes, startedAt },
+    activeSeconds,
+    endedAt,
+  );
+}
+
+/** A completed session that the timer did not record. */
+export function createPastSession({ id, taskId, minutes, endInstant }) {
+  const endedAt = createTimestamp(endInstant);
+  return resizeSession(
+    { id, taskId, plannedMinutes: minutes, endedAt },
+    minutes,
+  );
 }

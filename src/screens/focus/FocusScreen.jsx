@@ -1,88 +1,75 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TabHeader } from '../../components/TabHeader';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { useScreenData } from '../../context/useScreenData';
-import { findLiveSession } from '../../domain/focus/session';
-import { findById } from '../../utils/collections';
-import { getLocalTime, getTimestampDate } from '../../utils/dates';
+import { findCompletedSession } from '../../domain/focus/completion';
+import { findTimer, getTimerMode } from '../../domain/focus/timer';
+import { getLocalTime } from '../../utils/dates';
 import { formatTime } from '../../utils/formatting';
-import { BreakView } from './components/BreakView';
-import { CompletionView } from './components/CompletionView';
-import { FocusTotalCard } from './components/FocusTotalCard';
-import { SessionView } from './components/SessionView';
-import { SetupView } from './components/SetupView';
+import { CompletionControls } from './components/CompletionControls';
+import { DayTotalRow } from './components/DayTotalRow';
+import { FocusDial } from './components/FocusDial';
+import { SetupControls } from './components/SetupControls';
+import { BreakControls, SessionControls } from './components/TimerControls';
 import { useFocusSetup } from './useFocusSetup';
 
-function findCompletedToday(focusSessions, sessionId, today) {
-  const session = findById(focusSessions, sessionId);
-  return session && getTimestampDate(session.endedAt) === today
-    ? session
-    : null;
+function getMode(timer, completedSession) {
+  if (timer) {
+    return getTimerMode(timer);
+  }
+  return completedSession ? 'completed' : 'idle';
 }
 
-function useCaption({ liveSession, focusBreak, completedSession }) {
+function useCaption(mode, endsAt) {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-  const endsAt = (liveSession ?? focusBreak)?.endsAt;
-  if (endsAt) {
-    const time = formatTime(getLocalTime(new Date(endsAt)), formatOptions);
-    return t('focus.endsAt', { time });
-  }
-  if (liveSession) {
-    return t('focus.pausedCaption');
-  }
-  return t(completedSession ? 'focus.completedCaption' : 'focus.idleCaption');
+  const time =
+    endsAt && formatTime(getLocalTime(new Date(endsAt)), formatOptions);
+  return t(`focus.captions.${mode}`, { time });
 }
 
 export const FocusScreen = () => {
   const { t } = useTranslation();
-  const { focusSessions, focusBreak, completedSessionId, tasks, today } =
-    useScreenData(
-      'focusSessions',
-      'focusBreak',
-      'completedSessionId',
-      'tasks',
-      'today',
-    );
-  const liveSession = findLiveSession(focusSessions);
-  const completedSession = findCompletedToday(
-    focusSessions,
-    completedSessionId,
-    today,
-  );
-  const setup = useFocusSetup(liveSession);
-  const task = findById(
-    tasks,
-    (liveSession ?? completedSession ?? setup).taskId,
-  );
-  const caption = useCaption({ liveSession, focusBreak, completedSession });
+  const data = useScreenData('focusSessions', 'focusBreak', 'tasks', 'today');
+  const { focusSessions, today } = data;
+  const timer = findTimer(data);
+  const completedSession = findCompletedSession(focusSessions);
+  const mode = getMode(timer, completedSession);
+  const setup = useFocusSetup(data);
+  const caption = useCaption(mode, timer?.endsAt);
 
-  function renderTimer() {
-    if (liveSession) {
-      return <SessionView session={liveSession} task={task} />;
+  function renderControls() {
+    switch (mode) {
+      case 'idle':
+        return <SetupControls setup={setup} />;
+      case 'completed':
+        return (
+          <CompletionControls
+            session={completedSession}
+            task={setup.task}
+            onStartNext={setup.startSession}
+          />
+        );
+      case 'break':
+        return <BreakControls />;
+      default:
+        return <SessionControls session={timer} task={setup.task} />;
     }
-    if (focusBreak) {
-      return <BreakView focusBreak={focusBreak} />;
-    }
-    if (completedSession) {
-      return <CompletionView session={completedSession} task={task} />;
-    }
-    return (
-      <SetupView
-        minutes={setup.minutes}
-        task={task?.status === 'open' ? task : undefined}
-        onMinutesChange={setup.setMinutes}
-        onTaskChange={setup.setTaskId}
-      />
-    );
   }
 
   return (
     <ScrollScreen>
       <TabHeader caption={caption} title={t('focus.title')} />
-      {renderTimer()}
-      <FocusTotalCard focusSessions={focusSessions} today={today} />
+      <FocusDial
+        mode={mode}
+        timer={timer}
+        minutes={setup.minutes}
+        completedSession={completedSession}
+      />
+      <View className="mt-4 min-h-44">{renderControls()}</View>
+      <DayTotalRow focusSessions={focusSessions} today={today} />
     </ScrollScreen>
   );
 };

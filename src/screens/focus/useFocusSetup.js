@@ -1,26 +1,39 @@
 import { useState } from 'react';
-import { useAppState } from '../../context/StoreContext';
+import { useActions, useAppState } from '../../context/StoreContext';
+import { findCurrentSession } from '../../domain/focus/timer';
+import { findById } from '../../utils/collections';
 
 /**
- * The length and the task of the next session. The task follows `liveSession`,
- * and a chosen length lasts until the default length changes.
+ * The length and the task of the current session, which the next one keeps
+ * until the user chooses others or changes the default length.
  */
-export function useFocusSetup(liveSession) {
+export function useFocusSetup({ focusSessions, focusBreak, tasks }) {
+  const { startFocus } = useActions();
   const defaultMinutes = useAppState(state => state.settings.defaultFocusMin);
-  const [choice, setChoice] = useState(null);
-  const [taskId, setTaskId] = useState(null);
+  const [setup, setSetup] = useState({
+    minutes: defaultMinutes,
+    taskId: null,
+    defaultMinutes,
+  });
+  const session = findCurrentSession({ focusSessions, focusBreak });
 
-  if (liveSession && liveSession.taskId !== taskId) {
-    setTaskId(liveSession.taskId);
-  }
-  if (choice && choice.defaultMinutes !== defaultMinutes) {
-    setChoice(null);
+  if (session && session !== setup.session) {
+    const { plannedMinutes: minutes, taskId } = session;
+    setSetup({ ...setup, session, minutes, taskId });
+  } else if (!session && defaultMinutes !== setup.defaultMinutes) {
+    setSetup({ ...setup, defaultMinutes, minutes: defaultMinutes });
   }
 
+  const task = findById(tasks, setup.taskId);
+  // The next session is not linked to a task that has been completed since.
+  const openTask = task?.status === 'open' ? task : undefined;
   return {
-    minutes: choice?.minutes ?? defaultMinutes,
-    taskId,
-    setMinutes: minutes => setChoice({ minutes, defaultMinutes }),
-    setTaskId,
+    minutes: setup.minutes,
+    task,
+    openTask,
+    startSession: () =>
+      startFocus({ plannedMinutes: setup.minutes, taskId: openTask?.id }),
+    setMinutes: minutes => setSetup(current => ({ ...current, minutes })),
+    setTaskId: taskId => setSetup(current => ({ ...current, taskId })),
   };
 }

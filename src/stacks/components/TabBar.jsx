@@ -1,13 +1,13 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EdgeFade } from '../../components/EdgeFade';
 import { useKeyboardInset } from '../../components/hooks/useKeyboardInset';
 import { useTabBarLayout } from '../../components/hooks/useTabBarLayout';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { TAB_BAR } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
-import { BottomFade } from './BottomFade';
 import { TabButton } from './TabButton';
 
 // The add button sits in a gap before this tab.
@@ -44,9 +44,9 @@ export const TabBar = ({ state, navigation }) => {
 
   return (
     <>
-      <BottomFade height={clearance} />
+      <EdgeFade edge="bottom" height={clearance} opaqueShare={0.45} />
       <View
-        className="absolute bottom-0 w-full max-w-[480px] self-center pt-3.5"
+        className="absolute bottom-0 w-full max-w-md self-center pt-3.5"
         style={[
           styles.frame,
           {
@@ -65,7 +65,7 @@ export const TabBar = ({ state, navigation }) => {
               key={route.key}
               routeName={route.name}
               isSelected={route === selectedRoute}
-              className={index === CENTER_GAP_INDEX ? 'ml-[68px]' : ''}
+              className={index === CENTER_GAP_INDEX ? 'ml-16' : ''}
               onPress={() => selectTab(route)}
             />
           ))}

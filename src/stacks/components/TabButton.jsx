@@ -5,6 +5,7 @@ import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useTabCountdown } from '../../components/focus/useTabCountdown';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 
@@ -17,19 +18,27 @@ const ICON_BY_ROUTE = {
 
 export const TabButton = ({ routeName, isSelected, className, onPress }) => {
   const { t } = useTranslation();
-  const tone = isSelected ? 'primary' : 'foreground-muted';
+  const name = t(`tabs.${routeName}`);
+  const countdown = useTabCountdown(routeName === 'Focus' && !isSelected);
+  const tone = countdown?.tone ?? (isSelected ? 'primary' : 'foreground-muted');
   return (
     <Touchable
       // iOS has no tab trait, so VoiceOver would not announce a control.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-label={name}
+      accessibilityHint={countdown?.hint}
       aria-selected={isSelected}
       testID={`tab-${routeName}`}
       className={`flex-1 items-center justify-center gap-1 ${className}`}
       onPress={onPress}
     >
-      <Icon icon={ICON_BY_ROUTE[routeName]} size={20} tone={tone} />
+      <Icon
+        icon={countdown?.icon ?? ICON_BY_ROUTE[routeName]}
+        size={20}
+        tone={tone}
+      />
       <AppText variant="tag" tone={tone} maxFontSizeMultiplier={1.3}>
-        {t(`tabs.${routeName}`)}
+        {countdown?.time ?? name}
       </AppText>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { v4 as createId } from 'uuid';
-import { advanceBreak, createBreak } from '../../domain/focus/focusBreak';
+import { clearCompletion } from '../../domain/focus/completion';
+import { createBreak } from '../../domain/focus/focusBreak';
 import {
-  advanceSession,
   createSession,
   findLiveSession,
   isValidFocusLength,
@@ -9,98 +9,101 @@ import {
   resumeSession,
   stopSession,
 } from '../../domain/focus/session';
-import { findById, removeById, replaceRecord } from '../../utils/collections';
+import { advanceTimerState, findTimer } from '../../domain/focus/timer';
+import { removeById, replaceRecord } from '../../utils/collections';
+import { createClockMonitor } from '../createClockMonitor';
+import { createSessionActions, resolveTaskId } from './sessionActions';
 
-const NO_COMPLETION = { transientState: { completedSessionId: null } };
+export function createFocusActions(context) {
+  const { getCurrentState, commitChanges } = context;
+  const clockMonitor = createClockMonitor();
 
-export function createFocusActions({
-  getCurrentState,
-  setState,
-  commitChanges,
-}) {
-  /** Completes a session, or ends a break, whose end time has passed. */
+  /** Writes only when something has ended or the clock was set back. */
   function advanceTimer() {
-    const { focusSessions, focusBreak, now } = getCurrentState();
-    const advancedBreak = advanceBreak(focusBreak, now);
-    if (advancedBreak !== focusBreak) {
-      commitChanges({ focusBreak: advancedBreak });
-    }
-    const session = findLiveSession(focusSessions);
-    const advancedSession = session && advanceSession(session, now);
-    if (advancedSession === session) {
-      return {};
-    }
-    const isCompleted = advancedSession.state === 'completed';
-    return commitChanges(
-      { focusSessions: replaceRecord(focusSessions, advancedSession) },
-      {
-        transientState: { completedSessionId: isCompleted ? session.id : null },
-      },
-    );
+    const state = getCurrentState();
+    const setbackMs = findTimer(state)?.endsAt
+      ? clockMonitor.consumeSetbackMs(state.now)
+      : 0;
+    const changes = advanceTimerState(state, state.now, setbackMs);
+    const isUnchanged =
+      changes.focusSessions === state.focusSessions &&
+      changes.focusBreak === state.focusBreak;
+    return isUnchanged ? {} : commitChanges(changes);
+  }
+
+  /** Turns `(state, liveSession, options)` into an action on the advanced timer. */
+  function createTimerAction(runAction) {
+    return options => {
+      const { error } = advanceTimer();
+      if (error) {
+        return { error };
+      }
+      const state = getCurrentState();
+      // The action may start a countdown, whose setbacks count from here.
+      clockMonitor.setReference(state.now);
+      return runAction(state, findLiveSession(state.focusSessions), options);
+    };
   }
 
   /** @param changeSession returns the next session, or null to discard it */
-  function changeLiveSession(allowedStates, changeSession) {
-    const { error } = advanceTimer();
-    const { focusSessions, now } = getCurrentState();
-    const session = findLiveSession(focusSessions);
-    if (error || !allowedStates.includes(session?.state)) {
-      return { error: error ?? 'sessionMissing' };
-    }
-    const nextSession = changeSession(session, now);
-    return commitChanges(
-      {
-        focusSessions: nextSession
-          ? replaceRecord(focusSessions, nextSession)
-          : removeById(focusSessions, session.id),
-      },
-      { result: { session: nextSession } },
-    );
+  function createLiveSessionAction(allowedStates, changeSession) {
+    return createTimerAction(({ focusSessions, now }, session) => {
+      if (!allowedStates.includes(session?.state)) {
+        return { error: 'sessionMissing' };
+      }
+      const nextSession = changeSession(session, now);
+      return commitChanges(
+        {
+          focusSessions: nextSession
+            ? replaceRecord(focusSessions, nextSession)
+            : removeById(focusSessions, session.id),
+        },
+        { result: { session: nextSession } },
+      );
+    });
   }
 
-  function findStartError() {
-    const { error } = advanceTimer();
-    const isLive = findLiveSession(getCurrentState().focusSessions) !== null;
-    return error ?? (isLive ? 'sessionLive' : null);
-  }
-
-  function startFocus({ plannedMinutes, taskId = null }) {
-    const error = findStartError();
-    if (error) {
-      return { error };
+  const startFocus = createTimerAction((state, liveSession, options) => {
+    const { plannedMinutes } = options;
+    if (liveSession) {
+      return { error: 'sessionLive' };
     }
     if (!isValidFocusLength(plannedMinutes)) {
       return { error: 'focusLengthInvalid' };
     }
-    const { focusSessions, tasks, now } = getCurrentState();
-    const linkedTaskId = findById(tasks, taskId)?.id ?? null;
+    const taskId = resolveTaskId(state, options.taskId);
     const session = createSession(
-      { id: createId(), taskId: linkedTaskId, plannedMinutes },
-      now,
+      { id: createId(), taskId, plannedMinutes },
+      state.now,
     );
-    return commitChanges(
-      { focusSessions: focusSessions.concat(session), focusBreak: null },
-      NO_COMPLETION,
-    );
-  }
+    return commitChanges({
+      focusSessions: clearCompletion(state.focusSessions).concat(session),
+      focusBreak: null,
+    });
+  });
 
-  function startBreak() {
-    const error = findStartError();
-    const { now } = getCurrentState();
-    return error
-      ? { error }
-      : commitChanges({ focusBreak: createBreak(now) }, NO_COMPLETION);
-  }
+  const startBreak = createTimerAction(({ focusSessions, now }, liveSession) =>
+    liveSession
+      ? { error: 'sessionLive' }
+      : commitChanges({
+          focusSessions: clearCompletion(focusSessions),
+          focusBreak: createBreak(now),
+        }),
+  );
 
   return {
+    ...createSessionActions(context),
     advanceTimer,
     startFocus,
-    pauseFocus: () => changeLiveSession(['running'], pauseSession),
-    resumeFocus: () => changeLiveSession(['paused'], resumeSession),
+    pauseFocus: createLiveSessionAction(['running'], pauseSession),
+    resumeFocus: createLiveSessionAction(['paused'], resumeSession),
     /** The result's `session` is null when it was too short to save. */
-    stopFocus: () => changeLiveSession(['running', 'paused'], stopSession),
+    stopFocus: createLiveSessionAction(['running', 'paused'], stopSession),
     startBreak,
     endBreak: () => commitChanges({ focusBreak: null }),
-    dismissCompletion: () => setState({ completedSessionId: null }),
+    dismissCompletion: () =>
+      commitChanges({
+        focusSessions: clearCompletion(getCurrentState().focusSessions),
+      }),
   };
 }

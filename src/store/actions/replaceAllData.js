@@ -19,7 +19,6 @@ export function replaceAllData({ getCurrentState, storeChanges }, data) {
     },
     {
       transientState: {
-        completedSessionId: null,
         replacementCount: state.replacementCount + 1,
       },
     },

@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { getCompletionExpiryMs } from '../../domain/focus/completion';
 import { deriveTimerAlert } from '../../domain/reminders/deriveNotifications';
 import { addDays, toLocalInstant } from '../../utils/dates';
 import { createNotificationSync } from './notificationSync';
@@ -11,11 +12,12 @@ const WATCHED_KEYS = [
   'settings',
 ];
 
-/** The first of midnight, the timer's end and the subscription's expiry. */
+/** The first of midnight, the timer's end, and the expiry of its completion view or of the subscription. */
 function findNextDeadline(state, afterMs) {
   const deadlines = [
     toLocalInstant(addDays(state.today, 1), '00:00').getTime(),
     deriveTimerAlert(state)?.at,
+    getCompletionExpiryMs(state.focusSessions),
     Date.parse(state.settings.premiumExpiresAt),
   ];
   return Math.min(...deadlines.filter(deadline => deadline > afterMs));

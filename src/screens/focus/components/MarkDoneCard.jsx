@@ -3,19 +3,33 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { CheckCircle } from '../../../components/tasks/CheckCircle';
 import { useTaskCommands } from '../../../components/tasks/useTaskCommands';
+import { useFormatOptions } from '../../../context/useFormatOptions';
 import { useScreenData } from '../../../context/useScreenData';
-import { canToggleTask, isTaskChecked } from '../../../domain/tasks/filters';
+import { canSetHabitDay } from '../../../domain/habits/days';
+import { isHabit } from '../../../domain/habits/schedule';
+import { isTaskChecked } from '../../../domain/tasks/filters';
+import { formatInlineDate } from '../../../utils/formatting';
 
-/** Ticks the linked task. A habit that is not scheduled today has no card. */
-export const MarkDoneCard = ({ task }) => {
+/** Completes a one-off `task`, or checks a habit on `date` if that day can be set. */
+export const MarkDoneCard = ({ task, date }) => {
   const { t } = useTranslation();
-  const { toggleTask } = useTaskCommands();
+  const { toggleTask, setHabitDay } = useTaskCommands();
+  const formatOptions = useFormatOptions();
   const { habitChecks, today } = useScreenData('habitChecks', 'today');
-  if (!canToggleTask(task, habitChecks, today)) {
+  if (isHabit(task) && !canSetHabitDay(task, date, today)) {
     return null;
   }
 
-  const isChecked = isTaskChecked(task, habitChecks, today);
+  const isChecked = isTaskChecked(task, habitChecks, date);
+  const caption = t(isChecked ? 'focus.markedDone' : 'focus.markDone', {
+    context: isHabit(task) && date !== today ? 'earlier' : undefined,
+    date: formatInlineDate(date, formatOptions),
+  });
+  const toggleDone = () =>
+    isHabit(task)
+      ? setHabitDay(task, date, isChecked ? 'none' : 'done')
+      : toggleTask(task);
+
   return (
     <Card>
       <ListRow
@@ -23,9 +37,9 @@ export const MarkDoneCard = ({ task }) => {
         aria-checked={isChecked}
         leading={<CheckCircle isChecked={isChecked} />}
         label={task.title}
-        caption={t(isChecked ? 'focus.markedDone' : 'focus.markDone')}
+        caption={caption}
         hasChevron={false}
-        onPress={() => toggleTask(task)}
+        onPress={toggleDone}
       />
     </Card>
   );

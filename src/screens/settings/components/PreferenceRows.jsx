@@ -5,7 +5,7 @@ import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import { useTranslation } from 'react-i18next';
-import { FocusLengthSheet } from '../../../components/FocusLengthSheet';
+import { FocusLengthSheet } from '../../../components/focus/FocusLengthSheet';
 import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/overlays/OptionSheet';
 import { RowGroup } from '../../../components/RowGroup';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FOCUS_PRESET_MINUTES } from '../constants/limits';
-import { useTheme } from '../context/ThemeContext';
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { FOCUS_PRESET_MINUTES } from '../../constants/limits';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
 
 const PresetChip = ({ label, isSelected, ...touchableProps }) => {
   const { shadows } = useTheme();
@@ -11,14 +11,11 @@ const PresetChip = ({ label, isSelected, ...touchableProps }) => {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      className={`min-h-touch min-w-touch grow items-center justify-center rounded-full px-2 ${isSelected ? 'bg-focus' : 'bg-card'}`}
+      className={`min-h-touch min-w-touch grow items-center justify-center rounded-full border px-1.5 ${isSelected ? 'border-focus bg-focus-surface' : 'border-card bg-card'}`}
       style={shadows.card}
       {...touchableProps}
     >
-      <AppText
-        variant="section"
-        tone={isSelected ? 'on-primary' : 'foreground'}
-      >
+      <AppText variant="section" tone={isSelected ? 'focus' : 'foreground'}>
         {label}
       </AppText>
     </Touchable>
@@ -32,7 +29,7 @@ export const FocusPresets = ({ minutes, onChange, onCustomPress }) => {
     <View
       role="radiogroup"
       aria-label={t('focus.length')}
-      className="flex-row flex-wrap gap-1.5"
+      className="flex-row flex-wrap gap-2"
     >
       {FOCUS_PRESET_MINUTES.map(preset => (
         <PresetChip

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isValidFocusLength } from '../domain/focus/session';
-import { Button } from './Button';
+import { isValidFocusLength } from '../../domain/focus/session';
+import { Button } from '../Button';
+import { useTextField } from '../hooks/useTextField';
+import { Sheet } from '../overlays/Sheet';
 import { FocusPresets } from './FocusPresets';
-import { useTextField } from './hooks/useTextField';
-import { Sheet } from './overlays/Sheet';
-import { TextField } from './TextField';
+import { MinutesField } from './MinutesField';
 
 /** Closes with the chosen number of minutes. */
 export const FocusLengthSheet = ({
@@ -30,13 +30,9 @@ export const FocusLengthSheet = ({
     <Sheet title={title} onDismiss={onClose}>
       <View className="gap-4">
         {hasPresets && <FocusPresets minutes={minutes} onChange={onClose} />}
-        <TextField
-          label={t('focus.customLabel')}
+        <MinutesField
           {...fieldProps}
-          inputMode="numeric"
           autoFocus={!hasPresets}
-          selectTextOnFocus
-          submitBehavior="submit"
           onSubmitEditing={submitLength}
         />
         <Button

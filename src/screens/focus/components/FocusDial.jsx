@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../../components/AppText';
+import { useTimerSeconds } from '../../../components/focus/useTimerSeconds';
+import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import { BREAK_MINUTES } from '../../../constants/limits';
+import { TYPE_SCALE } from '../../../constants/tokens';
+import { useTheme } from '../../../context/ThemeContext';
+import { formatCountdown } from '../../../utils/formatting';
+import { Dial, DIAL_SIZE } from './Dial';
+
+const MIN_SIZE = 176;
+// The header, the controls, the day's total and the tab bar.
+const RESERVED_HEIGHT = 420;
+
+const FOCUS_TONES = { tone: 'focus', trackTone: 'focus-surface' };
+const REST_TONES = { tone: 'primary', trackTone: 'primary-surface' };
+const TONES_BY_MODE = {
+  idle: FOCUS_TONES,
+  running: FOCUS_TONES,
+  paused: { tone: 'outline', trackTone: 'border' },
+  completed: REST_TONES,
+  break: REST_TONES,
+};
+
+function useDialSize() {
+  const { top, bottom } = useSafeAreaInsets();
+  const freeHeight =
+    useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
+  return Math.min(DIAL_SIZE, Math.max(MIN_SIZE, freeHeight));
+}
+
+/** Text that scales with the dial, which has no room for the system's text size. */
+const DialFigure = ({ variant, scale, ...textProps }) => {
+  const [fontSize, lineHeight] = TYPE_SCALE[variant].map(size => size * scale);
+  return (
+    <AppText
+      variant={variant}
+      maxFontSizeMultiplier={1}
+      style={{ fontSize, lineHeight }}
+      {...textProps}
+    />
+  );
+};
+
+const CompletedFigure = ({ text, scale }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  useAnnouncement(t('focus.captions.completed'));
+  return (
+    <>
+      <Svg width={48 * scale} height={52 * scale} viewBox="0 0 48 52">
+        <Path
+          d="M5 26L19 40L43 7"
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={5.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <DialFigure variant="title" scale={0.85 * scale}>
+        {text}
+      </DialFigure>
+    </>
+  );
+};
+
+/**
+ * The one dial of every `mode`, and the only part of the screen that renders
+ * each second. `minutes` is the length of the current or next session.
+ */
+export const FocusDial = ({ mode, timer, minutes, completedSession }) => {
+  const { t } = useTranslation();
+  const size = useDialSize();
+  const scale = size / DIAL_SIZE;
+  const totalSeconds = (mode === 'break' ? BREAK_MINUTES : minutes) * 60;
+  const seconds = useTimerSeconds(timer, useIsFocused()) ?? totalSeconds;
+  const isCompleted = mode === 'completed';
+  const caption = t(`focus.dial.${mode}`, { minutes });
+  const text = isCompleted
+    ? t('focus.minutes', {
+        count: Math.round(completedSession.activeSeconds / 60),
+      })
+    : formatCountdown(seconds);
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${text}, ${caption}`}
+      className="self-center"
+    >
+      <Dial
+        {...TONES_BY_MODE[mode]}
+        size={size}
+        progress={seconds / totalSeconds}
+        hasKnob={timer !== null}
+      >
+        {isCompleted ? (
+          <CompletedFigure text={text} scale={scale} />
+        ) : (
+          <DialFigure variant="timer" scale={scale}>
+            {text}
+          </DialFigure>
+        )}
+        <AppText tone="foreground-muted" maxFontSizeMultiplier={1.2}>
+          {caption}
+        </AppText>
+      </Dial>
+    </View>
+  );
+};

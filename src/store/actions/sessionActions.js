@@ -1,0 +1,87 @@
+import { v4 as createId } from 'uuid';
+import { omitCompletion } from '../../domain/focus/completion';
+import {
+  createPastSession,
+  isLiveSession,
+  isValidFocusLength,
+  resizeSession,
+} from '../../domain/focus/session';
+import { findById, removeById, replaceRecord } from '../../utils/collections';
+import { createUndo } from './createUndo';
+
+/** @returns `taskId`, or null when no such task exists */
+export function resolveTaskId({ tasks }, taskId) {
+  return findById(tasks, taskId)?.id ?? null;
+}
+
+/** The corrections of focus sessions. */
+export function createSessionActions({ getCurrentState, commitChanges }) {
+  /** @param {{taskId: ?string, minutes: number, endInstant: Date}} fields */
+  function addSession({ taskId, minutes, endInstant }) {
+    const state = getCurrentState();
+    if (!isValidFocusLength(minutes)) {
+      return { error: 'focusLengthInvalid' };
+    }
+    if (endInstant > state.now) {
+      return { error: 'sessionInFuture' };
+    }
+    const session = createPastSession({
+      id: createId(),
+      taskId: resolveTaskId(state, taskId),
+      minutes,
+      endInstant,
+    });
+    return commitChanges(
+      { focusSessions: state.focusSessions.concat(session) },
+      { result: { session } },
+    );
+  }
+
+  /** Links any session to `taskId`. Only a finished one takes other `minutes`. */
+  function updateSession(sessionId, { taskId, minutes }) {
+    const state = getCurrentState();
+    const session = findById(state.focusSessions, sessionId);
+    const isResized = minutes !== undefined;
+    if (!session || (isResized && isLiveSession(session))) {
+      return { error: 'sessionMissing' };
+    }
+    if (isResized && !isValidFocusLength(minutes)) {
+      return { error: 'focusLengthInvalid' };
+    }
+    return commitChanges({
+      focusSessions: replaceRecord(state.focusSessions, {
+        ...(isResized ? resizeSession(session, minutes) : session),
+        taskId: resolveTaskId(state, taskId),
+      }),
+    });
+  }
+
+  // Another session may have started since, so the completion view stays closed.
+  function restoreSession(session) {
+    const state = getCurrentState();
+    const restoredSession = {
+      ...omitCompletion(session),
+      taskId: resolveTaskId(state, session.taskId),
+    };
+    return findById(state.focusSessions, session.id)
+      ? {}
+      : commitChanges({
+          focusSessions: state.focusSessions.concat(restoredSession),
+        });
+  }
+
+  function deleteSession(sessionId) {
+    const { focusSessions } = getCurrentState();
+    const session = findById(focusSessions, sessionId);
+    if (!session || isLiveSession(session)) {
+      return { error: 'sessionMissing' };
+    }
+    const undo = createUndo(getCurrentState, () => restoreSession(session));
+    return commitChanges(
+      { focusSessions: removeById(focusSessions, sessionId) },
+      { result: { undo } },
+    );
+  }
+
+  return { addSession, updateSession, deleteSession };
+}
