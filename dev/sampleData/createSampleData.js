@@ -1,11 +1,13 @@
+import { startSeries } from '../../src/domain/tasks/task';
 import { addDays, getWeekday, WORK_DAYS } from '../../src/utils/dates';
-import { createHabitChecks } from './createHabitChecks';
+import { createHabit } from './createHabit';
 import { createRecordFactory } from './createRecordFactory';
 import { HISTORY_DAY_COUNT, interpolateByAge } from './history';
 import {
   CATEGORY_NAMES,
   HABITS,
   HISTORY_TITLES,
+  INACTIVE_HABITS,
   OPEN_TASKS,
 } from './sampleContent';
 
@@ -79,6 +81,20 @@ function createDaySessions(factory, dayTasks, ageInDays) {
     );
 }
 
+function createOpenTask(factory, categoryIds, template) {
+  const { categoryName, dueOffset, ...fields } = template;
+  const task = factory.createTask({
+    ...fields,
+    categoryId: categoryIds.get(categoryName) ?? null,
+    createdDate: factory.getRelativeDate(-2),
+    dueDate:
+      dueOffset === undefined ? null : factory.getRelativeDate(dueOffset),
+  });
+  return task.recurrence
+    ? startSeries(task, task.recurrence, factory.today)
+    : task;
+}
+
 /** @returns {{tasks, habitChecks, categories, focusSessions}} one year up to `now` */
 export function createSampleData(now) {
   const factory = createRecordFactory(now, SEED);
@@ -88,14 +104,11 @@ export function createSampleData(now) {
   const habitChecks = [];
   const focusSessions = [];
 
-  HABITS.forEach(template => {
-    const habit = factory.createTask({
-      ...template.fields,
-      categoryId: categoryIds.get(template.categoryName) ?? null,
-      createdDate: factory.getRelativeDate(-template.ageInDays),
-    });
+  [...HABITS, ...INACTIVE_HABITS].forEach(template => {
+    const categoryId = categoryIds.get(template.categoryName) ?? null;
+    const { habit, checks } = createHabit(factory, template, categoryId);
     tasks.push(habit);
-    habitChecks.push(...createHabitChecks(factory, habit, template));
+    habitChecks.push(...checks);
   });
 
   for (let age = HISTORY_DAY_COUNT; age > 0; age -= 1) {
@@ -104,14 +117,8 @@ export function createSampleData(now) {
     focusSessions.push(...createDaySessions(factory, dayTasks, age));
   }
 
-  const openTasks = OPEN_TASKS.map(({ categoryName, dueOffset, ...fields }) =>
-    factory.createTask({
-      ...fields,
-      categoryId: categoryIds.get(categoryName) ?? null,
-      createdDate: factory.getRelativeDate(-2),
-      dueDate:
-        dueOffset === undefined ? null : factory.getRelativeDate(dueOffset),
-    }),
+  const openTasks = OPEN_TASKS.map(template =>
+    createOpenTask(factory, categoryIds, template),
   );
   tasks.push(...openTasks);
   focusSessions.push(...createDaySessions(factory, openTasks.slice(0, 2), 0));

@@ -26,11 +26,15 @@ export const HISTORY_TITLES = {
   Inbox: ['Call Mom', 'Return library books', 'Pick up parcel', 'Text Sam'],
 };
 
-/** `streak` is the current streak; `hour` is the usual hour of the check. */
+/**
+ * `streak` is the current streak, `hour` is the usual hour of the check, and an
+ * offset counts days from today.
+ */
 export const HABITS = [
   {
     fields: { title: 'Read 10 pages', repeatRule: 'daily' },
     ageInDays: 364,
+    skipOffsets: [-40, -39, -4],
     streak: 12,
     hour: 21,
     isCheckedToday: false,
@@ -39,6 +43,7 @@ export const HABITS = [
     fields: { title: 'Stretch', repeatRule: 'weekdays' },
     categoryName: 'Health',
     ageInDays: 330,
+    endOffset: 79,
     streak: 24,
     hour: 7,
     isCheckedToday: true,
@@ -54,6 +59,27 @@ export const HABITS = [
     streak: 5,
     hour: 8,
     isCheckedToday: true,
+  },
+];
+
+/** One paused and one finished, with the fields of HABITS. */
+export const INACTIVE_HABITS = [
+  {
+    fields: { title: 'Cold shower', repeatRule: 'daily' },
+    categoryName: 'Health',
+    ageInDays: 105,
+    pauseOffset: -65,
+    skipOffsets: [-68],
+    streak: 9,
+    hour: 7,
+  },
+  {
+    fields: { title: 'Take antibiotics', repeatRule: 'daily' },
+    categoryName: 'Health',
+    ageInDays: 86,
+    endOffset: -80,
+    streak: 7,
+    hour: 8,
   },
 ];
 
@@ -107,6 +133,26 @@ export const OPEN_TASKS = [
     priority: 3,
   },
   { title: 'Renew passport', dueOffset: 12, priority: 1 },
+  {
+    title: 'Put out the bins',
+    categoryName: 'Home',
+    dueOffset: 2,
+    dueTime: '19:00',
+    reminderOn: true,
+    recurrence: { unit: 'week', interval: 2 },
+  },
+  {
+    title: 'Pay the mortgage',
+    categoryName: 'Bills',
+    dueOffset: 21,
+    priority: 3,
+    recurrence: { unit: 'month', interval: 1 },
+  },
+  {
+    title: "Dad's birthday",
+    dueOffset: 33,
+    recurrence: { unit: 'year', interval: 1 },
+  },
   { title: 'Fix the kitchen tap', categoryName: 'Home' },
   { title: 'Find a birthday gift for Maya', notes: 'She mentioned pottery.' },
   { title: 'Back up photos' },
