@@ -8,13 +8,22 @@ import { createTimestamp, MILLISECONDS_PER_DAY } from '../src/utils/dates';
 export const BILLING_MODES = [
   'ok',
   'slow',
-  'silent',
+  'silent', // No call settles.
   'offline',
   'refuse',
-  'expired',
+  'expired', // The store has ended the plan, even before its expiry.
+  'empty', // The store lists no plan, as StoreKit can while offline.
+  'suspended', // The plan is paused or on hold.
   'cancelled',
   'pending',
 ];
+
+const ERROR_CODE_BY_MODE = { offline: 'NETWORK_ERROR', refuse: 'STORE_ERROR' };
+const STATUS_BY_MODE = {
+  expired: { ...INACTIVE_STATUS, isRefunded: true },
+  empty: INACTIVE_STATUS,
+  suspended: { ...INACTIVE_STATUS, isSuspended: true },
+};
 
 const SLOW_RESPONSE_MS = 3000;
 const DAY_COUNT_BY_PERIOD = { week: 7, year: 365 };
@@ -40,8 +49,10 @@ export function createFakeBilling({
   }
 
   async function waitForStore() {
-    if (currentMode === 'offline' || currentMode === 'refuse') {
-      throw new Error(`Simulated store failure in mode "${currentMode}"`);
+    const code = ERROR_CODE_BY_MODE[currentMode];
+    if (code) {
+      const message = `Simulated store failure in mode "${currentMode}"`;
+      throw Object.assign(new Error(message), { code });
     }
     if (currentMode === 'slow') {
       await new Promise(resolve => setTimeout(resolve, SLOW_RESPONSE_MS));
@@ -53,9 +64,12 @@ export function createFakeBilling({
   function readStatus() {
     const { expiresAt } = subscription;
     const isExpired =
-      currentMode === 'expired' ||
-      (expiresAt !== null && Date.parse(expiresAt) <= clock.getNow().getTime());
-    return isExpired ? INACTIVE_STATUS : subscription;
+      expiresAt !== null && Date.parse(expiresAt) <= clock.getNow().getTime();
+    return {
+      ...(STATUS_BY_MODE[currentMode] ??
+        (isExpired ? INACTIVE_STATUS : subscription)),
+      pendingPlan: PERIOD_BY_PLAN_ID[pendingPlanId] ?? null,
+    };
   }
 
   async function getStatus() {
@@ -69,7 +83,7 @@ export function createFakeBilling({
     const expiresAt = createTimestamp(clock.getNow().getTime() + durationMs);
     subscription = { active: true, plan, expiresAt };
     pendingPlanId = null;
-    if (currentMode === 'expired') {
+    if (currentMode in STATUS_BY_MODE) {
       currentMode = 'ok';
     }
   }
@@ -86,18 +100,24 @@ export function createFakeBilling({
     },
 
     getStatus,
-    restore: getStatus,
+
+    async restore() {
+      const currentStatus = await getStatus();
+      return currentMode === 'cancelled' && !currentStatus.active
+        ? { ...currentStatus, outcome: 'cancelled' }
+        : currentStatus;
+    },
 
     async purchase(planId) {
       if (!PLAN_IDS.includes(planId)) {
         throw new Error(`Unknown planId "${planId}"`);
       }
       await waitForStore();
-      if (currentMode === 'cancelled') {
-        return { ...readStatus(), outcome: 'cancelled' };
+      if (currentMode === 'cancelled' || currentMode === 'suspended') {
+        return { ...readStatus(), outcome: currentMode };
       }
-      if (currentMode === 'pending') {
-        pendingPlanId = planId;
+      if (currentMode === 'pending' || pendingPlanId !== null) {
+        pendingPlanId ??= planId;
         return { ...readStatus(), outcome: 'pending' };
       }
       activatePlan(planId);
@@ -121,6 +141,11 @@ export function createFakeBilling({
         activatePlan(pendingPlanId);
         listeners.forEach(listener => listener(readStatus()));
       }
+    },
+
+    /** Like the stores, this sends no event; the next status check shows it. */
+    declinePendingPurchase() {
+      pendingPlanId = null;
     },
 
     setMode,

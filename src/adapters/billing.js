@@ -1,54 +1,19 @@
 import { Linking, Platform } from 'react-native';
 import { addPurchasesChangedListener, StoreBilling } from 'store-billing';
-import { createTimestamp } from '../utils/dates';
-import { INACTIVE_STATUS, PERIOD_BY_PLAN_ID, PLAN_IDS } from './billingPlans';
+import { BILLING_TIMEOUT_MS } from '../constants/limits';
+import { logError } from '../utils/logError';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
+import { PERIOD_BY_PLAN_ID, PLAN_IDS } from './billingPlans';
+import {
+  createStatus,
+  findPurchase,
+  finishPurchases,
+  getStatus,
+  isPastExpiry,
+} from './billingStatus';
 
 const PLAY_SUBSCRIPTIONS_URL =
   'https://play.google.com/store/account/subscriptions';
-
-function findPurchase(purchases, state) {
-  return purchases.find(
-    purchase =>
-      purchase.state === state && PLAN_IDS.includes(purchase.productId),
-  );
-}
-
-function isPastExpiry({ expiresAtMs }) {
-  return expiresAtMs !== null && expiresAtMs <= Date.now();
-}
-
-/**
- * A current purchase past its expiry is in the App Store's grace period. Like
- * every Play purchase, it lasts until the store stops listing it.
- */
-function toStatus(purchase) {
-  if (!purchase) {
-    return INACTIVE_STATUS;
-  }
-  const hasExpiry = purchase.expiresAtMs !== null && !isPastExpiry(purchase);
-  return {
-    active: true,
-    plan: PERIOD_BY_PLAN_ID[purchase.productId],
-    expiresAt: hasExpiry ? createTimestamp(purchase.expiresAtMs) : null,
-  };
-}
-
-/**
- * Play refunds a purchase that stays unacknowledged for three days. This never
- * rejects: the user has paid, and each status check tries again.
- */
-async function finishPurchases() {
-  try {
-    const purchases = await StoreBilling.getUnfinishedPurchases();
-    await Promise.all(
-      purchases
-        .filter(({ state }) => state === 'purchased')
-        .map(({ token }) => StoreBilling.finishPurchase(token)),
-    );
-  } catch (error) {
-    console.warn('finishPurchases failed', error);
-  }
-}
 
 async function getPlans() {
   const products = await StoreBilling.getProducts(PLAN_IDS);
@@ -67,44 +32,54 @@ async function getPlans() {
   return plans;
 }
 
-async function getStatus() {
-  const purchases = await StoreBilling.getCurrentPurchases();
-  finishPurchases();
-  return toStatus(findPurchase(purchases, 'purchased'));
-}
-
 async function restorePurchases() {
   const status = await getStatus();
   // Play's list is already complete, and the App Store's sync prompts for a password.
   if (status.active || Platform.OS === 'android') {
     return status;
   }
-  await StoreBilling.syncPurchases();
-  return getStatus();
+  const { result } = await StoreBilling.syncPurchases();
+  return result === 'cancelled'
+    ? { ...status, outcome: 'cancelled' }
+    : getStatus();
 }
 
-/** Opens the store's sheet. `activePurchase` is replaced, so one plan is billed. */
-async function requestPurchase(planId, activePurchase) {
+/** The outcome of a purchase that `status` makes redundant or a second charge. */
+function findBlockingOutcome(planId, status) {
+  if (status.plan === PERIOD_BY_PLAN_ID[planId]) {
+    return 'purchased';
+  }
+  if (status.isSuspended) {
+    return 'suspended';
+  }
+  return status.pendingPlan ? 'pending' : null;
+}
+
+/** Opens the store's sheet. The active one of `purchases` is replaced, so one plan is billed. */
+async function requestPurchase(planId, purchases) {
   const { result, purchase } = await StoreBilling.purchaseProduct({
     productId: planId,
-    replacedPurchase: activePurchase ?? null,
+    replacedPurchase: findPurchase(purchases, 'purchased') ?? null,
   });
   if (result === 'cancelled') {
-    return { ...toStatus(activePurchase), outcome: 'cancelled' };
+    return { ...createStatus(purchases), outcome: 'cancelled' };
   }
   if (result === 'pending' || purchase?.state === 'pending') {
-    return { ...toStatus(activePurchase), outcome: 'pending' };
+    const pendingPlan = PERIOD_BY_PLAN_ID[planId];
+    return { ...createStatus(purchases), pendingPlan, outcome: 'pending' };
   }
   if (purchase?.state === 'purchased' && !isPastExpiry(purchase)) {
     finishPurchases();
-    return { ...toStatus(purchase), outcome: 'purchased' };
+    return { ...createStatus([purchase]), outcome: 'purchased' };
   }
-  // Already owned, unverified or stale: only the store's own list can grant it.
+  // The product is already owned, or its transaction is unverified or expired,
+  // so the outcome follows from the store's current list.
   const status = await getStatus();
-  if (!status.active) {
+  const outcome = findBlockingOutcome(planId, status);
+  if (!outcome) {
     throw new Error(`planId "${planId}" is inactive after result "${result}"`);
   }
-  return { ...status, outcome: 'purchased' };
+  return { ...status, outcome };
 }
 
 async function purchasePlan(planId) {
@@ -112,17 +87,14 @@ async function purchasePlan(planId) {
     throw new Error(`Unknown planId "${planId}"`);
   }
   // StoreKit can answer a purchase with an earlier, unfinished transaction.
-  await finishPurchases();
-  const purchases = await StoreBilling.getCurrentPurchases();
-  const activePurchase = findPurchase(purchases, 'purchased');
-  if (activePurchase?.productId === planId) {
-    return { ...toStatus(activePurchase), outcome: 'purchased' };
-  }
-  // A second purchase would also be billed once the pending payment clears.
-  if (findPurchase(purchases, 'pending')) {
-    return { ...toStatus(activePurchase), outcome: 'pending' };
-  }
-  return requestPurchase(planId, activePurchase);
+  // A timeout is safe here, because nothing can be charged yet.
+  const purchases = await rejectAfterTimeout(
+    finishPurchases().then(() => StoreBilling.getCurrentPurchases()),
+    BILLING_TIMEOUT_MS,
+  );
+  const status = createStatus(purchases);
+  const outcome = findBlockingOutcome(planId, status);
+  return outcome ? { ...status, outcome } : requestPurchase(planId, purchases);
 }
 
 async function openManagement() {
@@ -131,6 +103,7 @@ async function openManagement() {
     : StoreBilling.showManagement());
 }
 
+/** A method rejects with `code` 'NETWORK_ERROR' when the store cannot be reached. */
 export function createBilling() {
   const listeners = new Set();
 
@@ -138,7 +111,7 @@ export function createBilling() {
   addPurchasesChangedListener(() =>
     getStatus().then(
       status => listeners.forEach(listener => listener(status)),
-      error => console.warn('getStatus failed after a purchase change', error),
+      cause => logError('getStatus', cause),
     ),
   );
 

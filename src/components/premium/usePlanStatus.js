@@ -9,11 +9,13 @@ export function usePlanStatus() {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
   const isPremium = useAppState(state => state.isPremium);
+  const isPlanSuspended = useAppState(state => state.isPlanSuspended);
   const { premiumPlan, premiumExpiresAt } = useAppState(
     state => state.settings,
   );
   if (!isPremium) {
-    return { planName: t('premium.free'), expiryText: null };
+    const key = isPlanSuspended ? 'premium.suspended' : 'premium.free';
+    return { planName: t(key), expiryText: null };
   }
   const formatExpiry = () =>
     formatDate(

@@ -1,6 +1,8 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { useRestorePurchases } from '../../components/premium/useRestorePurchases';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAppState } from '../../context/StoreContext';
@@ -8,10 +10,8 @@ import { BenefitList } from './components/BenefitList';
 import { Headline } from './components/Headline';
 import { LegalLinks } from './components/LegalLinks';
 import { OfferSection } from './components/OfferSection';
-import { PaywallHeader } from './components/PaywallHeader';
-import { SubscribedSection } from './components/SubscribedSection';
 import { useClosePaywall } from './useClosePaywall';
-import { useOffer } from './useOffer';
+import { usePlans } from './usePlans';
 
 // A shorter window drops the logo, to keep the price and the terms in view.
 const MIN_REGULAR_HEIGHT = 740;
@@ -23,27 +23,29 @@ export const PaywallScreen = ({ route }) => {
   const { t } = useTranslation();
   const feature = route.params?.feature;
   const isPremium = useAppState(state => state.isPremium);
+  const isPurchasing = useAppState(state => state.isPurchasing);
   const { height } = useWindowDimensions();
   const isCompact = height < MIN_REGULAR_HEIGHT;
   // Centring the content itself would move it whenever the offer's state changes.
   const paddingTop = Math.max(0, (height - MAX_PAGE_HEIGHT) / 2);
-  const offer = useOffer();
+  const catalog = usePlans();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const closePaywall = useClosePaywall(isPremium && feature !== undefined);
 
   const header = (
-    <PaywallHeader onClose={closePaywall}>
+    <View className="w-full max-w-content flex-row items-center justify-between self-center pb-1 pl-gutter pr-1 pt-4">
+<IconButton icon={faXmark} label={t('common.close')} onPress={closePaywall} />
       {!isPremium && (
         <Button
           label={t('paywall.restore')}
           variant="plain"
           size="small"
           isBusy={isRestoring}
-          disabled={['loading', 'purchasing'].includes(offer.status)}
+          disabled={catalog.isLoading || isPurchasing}
           onPress={restorePurchases}
         />
       )}
-    </PaywallHeader>
+    </View>
   );
 
   return (
@@ -54,15 +56,11 @@ export const PaywallScreen = ({ route }) => {
           isCompact={isCompact}
         />
         <BenefitList isCompact={isCompact} />
-        {isPremium ? (
-          <SubscribedSection onClose={closePaywall} />
-        ) : (
           <OfferSection
-            offer={offer}
+            catalog={catalog}
             isRestoring={isRestoring}
             onClose={closePaywall}
           />
-        )}
       </View>
       <LegalLinks />
     </ScrollScreen>

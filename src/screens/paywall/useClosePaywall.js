@@ -13,7 +13,7 @@ export function useClosePaywall(isFeatureUnlocked) {
   const isFocused = useIsFocused();
   const showToast = useShowToast();
 
-  // A second call would close the screen underneath.
+  // goBack on an unfocused route would pop the screen below it.
   const closePaywall = useCallback(() => {
     if (navigation.isFocused()) {
       navigation.goBack();

@@ -1,102 +1,91 @@
 import { BILLING_TIMEOUT_MS } from '../../constants/limits';
+import { mergeBillingStatus } from '../../domain/premium/billingStatus';
+import { logError } from '../../utils/logError';
+import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 
-function rejectAfterTimeout(promise) {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () =>
-        reject(new Error(`Billing timed out after ${BILLING_TIMEOUT_MS} ms`)),
-      BILLING_TIMEOUT_MS,
-    );
-    promise.then(resolve, reject).finally(() => clearTimeout(timeoutId));
-  });
+/** Turns a rejection of `runAction` into `{ error, isNetworkError }`. */
+function catchBillingError(runAction) {
+  return async (...parameters) => {
+    try {
+      return await runAction(...parameters);
+    } catch (cause) {
+      logError('billing', cause);
+      return {
+        error: 'billingUnavailable',
+        isNetworkError: cause.code === 'NETWORK_ERROR',
+      };
+    }
+  };
 }
 
-async function catchUnavailable(promise) {
-  try {
-    return await promise;
-  } catch {
-    return { error: 'storeUnavailable' };
-  }
-}
-
-export function createPremiumActions({
-  services,
-  getCurrentState,
-  commitChanges,
-}) {
+export function createPremiumActions(context) {
+  const { services, getCurrentState, setState, commitChanges } = context;
   const { billing } = services;
-  let appliedStatusCount = 0;
+  let statusRevision = 0;
 
-  function applyPremiumStatus({ active, plan, expiresAt }) {
-    appliedStatusCount += 1;
-    const { settings } = getCurrentState();
-    const fields = {
-      premiumActive: active,
-      premiumPlan: plan,
-      premiumExpiresAt: expiresAt,
-    };
-    const isUnchanged = Object.keys(fields).every(
-      name => settings[name] === fields[name],
-    );
-    return isUnchanged
+  function applyPremiumStatus(status) {
+    statusRevision += 1;
+    const { settings, now } = getCurrentState();
+    const mergedSettings = mergeBillingStatus(settings, status, now);
+    setState({ isPlanSuspended: Boolean(status.isSuspended) });
+    return mergedSettings === settings
       ? {}
-      : commitChanges({ settings: { ...settings, ...fields } });
+      : commitChanges({ settings: mergedSettings });
   }
 
-  /** Resolves to `{ plans }`. */
-  function loadPlans() {
-    return catchUnavailable(
-      rejectAfterTimeout(billing.getPlans()).then(plans => ({ plans })),
-    );
+  async function loadPlans() {
+    return {
+      plans: await rejectAfterTimeout(billing.getPlans(), BILLING_TIMEOUT_MS),
+    };
   }
 
-  /** Drops an answer that a later one, such as a purchase, has overtaken. */
-  function refreshPremium() {
-    const countAtRequest = appliedStatusCount;
-    return catchUnavailable(
-      billing
-        .getStatus()
-        .then(status =>
-          appliedStatusCount === countAtRequest
-            ? applyPremiumStatus(status)
-            : {},
-        ),
-    );
+  /** A response is stale, and ignored, if `statusRevision` changed since its request. */
+  async function refreshPremium() {
+    const requestRevision = statusRevision;
+    const status = await billing.getStatus();
+    return statusRevision === requestRevision ? applyPremiumStatus(status) : {};
   }
 
   /**
-   * Resolves to `{ outcome: 'purchased' | 'cancelled' | 'pending' }`. It has no
-   * timeout, since the user may stay in the store's payment sheet for minutes.
+   * Resolves to `{ outcome: 'purchased' | 'cancelled' | 'pending' | 'suspended' }`.
+   * It has no timeout: the payment sheet may stay open for minutes, and a second
+   * purchase must not start while the first can still be charged.
    */
-  function purchasePlan(planId) {
-    return catchUnavailable(
-      billing.purchase(planId).then(({ outcome, ...status }) => ({
+  async function purchasePlan(planId) {
+    if (getCurrentState().isPurchasing) {
+      return { error: 'purchaseInProgress' };
+    }
+    setState({ isPurchasing: true });
+    try {
+      const { outcome, ...status } = await billing.purchase(planId);
+      return {
         outcome,
-        ...(outcome === 'purchased' && applyPremiumStatus(status)),
-      })),
-    );
+        ...(outcome !== 'cancelled' && applyPremiumStatus(status)),
+      };
+    } finally {
+      setState({ isPurchasing: false });
+    }
   }
 
   /**
-   * Resolves to `{ active }`. Only the status check before it has a timeout,
-   * since a restore can wait for the user's store password.
+   * Resolves to `{ active }` or `{ outcome: 'cancelled' }`. Only the preceding
+   * status check has a timeout, since `restore` can wait for a password.
    */
-  function restorePurchases() {
-    return catchUnavailable(
-      rejectAfterTimeout(billing.getStatus())
-        .then(() => billing.restore())
-        .then(status => ({
-          active: status.active,
-          ...applyPremiumStatus(status),
-        })),
-    );
+  async function restorePurchases() {
+    await rejectAfterTimeout(billing.getStatus(), BILLING_TIMEOUT_MS);
+    const { outcome, ...status } = await billing.restore();
+    if (outcome === 'cancelled') {
+      return { outcome };
+    }
+    const result = applyPremiumStatus(status);
+    return { active: getCurrentState().isPremium, ...result };
   }
 
   return {
     applyPremiumStatus,
-    loadPlans,
-    refreshPremium,
-    purchasePlan,
-    restorePurchases,
+    loadPlans: catchBillingError(loadPlans),
+    refreshPremium: catchBillingError(refreshPremium),
+    purchasePlan: catchBillingError(purchasePlan),
+    restorePurchases: catchBillingError(restorePurchases),
   };
 }

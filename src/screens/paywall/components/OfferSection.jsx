@@ -1,73 +1,129 @@
+import { faCirclePause } from '@fortawesome/free-solid-svg-icons/faCirclePause';
 import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faStoreSlash } from '@fortawesome/free-solid-svg-icons/faStoreSlash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { useTheme } from '../../../context/ThemeContext';
-import { OFFER_HEIGHT_CLASS } from './PlanCard';
+import { useManageSubscription } from '../../../components/premium/useManageSubscription';
+import { useAppState } from '../../../context/StoreContext';
+import { usePurchase } from '../usePurchase';
 import { PlanOffer } from './PlanOffer';
 import { StatusCard } from './StatusCard';
+import { SubscribedSection } from './SubscribedSection';
 
-const LoadingOffer = () => {
+const WaitingStatus = ({ message }) => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const isPremium = useAppState(state => state.isPremium);
   return (
     <>
-      <Card
-        className={`${OFFER_HEIGHT_CLASS} items-center justify-center gap-3 p-4`}
-      >
-        <ActivityIndicator aria-hidden color={colors.primary} />
-        <AppText tone="foreground-muted" className="text-center">
-          {t('paywall.loading')}
-        </AppText>
-      </Card>
-      <Button label={t('paywall.subscribe')} disabled />
+      <StatusCard title={t('paywall.waiting')} message={message} />
+      <Button
+        label={t(isPremium ? 'paywall.switchPlan' : 'paywall.subscribe')}
+        disabled
+      />
     </>
   );
 };
 
-const UnavailableOffer = ({ onRetry }) => {
+const UnavailableStatus = ({ message, onRetry }) => {
   const { t } = useTranslation();
   return (
     <>
       <StatusCard
         icon={faStoreSlash}
         tone="streak"
-        title={t('paywall.unavailableTitle')}
-        message={t('paywall.unavailableMessage')}
+        title={t('premium.unavailable')}
+        message={message}
       />
       <Button label={t('paywall.retry')} onPress={onRetry} />
     </>
   );
 };
 
-const PendingOffer = ({ onClose }) => {
+const PendingStatus = ({ period, onClose }) => {
   const { t } = useTranslation();
+  const plan = t(`premium.plans.${period}`);
   return (
     <>
       <StatusCard
         icon={faHourglassHalf}
         tone="focus"
-        title={t('paywall.pendingTitle')}
-        message={t('paywall.pendingMessage')}
+        title={t('premium.pending')}
+        message={t('paywall.pendingMessage', { plan })}
       />
       <Button label={t('paywall.done')} onPress={onClose} />
     </>
   );
 };
 
-/** @param offer a result of useOffer */
-export const OfferSection = ({ offer, isRestoring, onClose }) => {
-  switch (offer.status) {
-    case 'loading':
-      return <LoadingOffer />;
-    case 'unavailable':
-      return <UnavailableOffer onRetry={offer.loadPlans} />;
-    case 'pending':
-      return <PendingOffer onClose={onClose} />;
-    default:
-      return <PlanOffer offer={offer} isDisabled={isRestoring} />;
+const SuspendedStatus = () => {
+  const { t } = useTranslation();
+  const manageSubscription = useManageSubscription();
+  return (
+    <>
+      <StatusCard
+        icon={faCirclePause}
+        tone="streak"
+        title={t('premium.suspended')}
+        message={t('paywall.suspendedMessage')}
+      />
+      <Button label={t('premium.manage')} onPress={manageSubscription} />
+    </>
+  );
+};
+
+/**
+ * The states that rule out a purchase come first, so no button can start a second one.
+ * @param catalog a result of usePlans
+ */
+export const OfferSection = ({ catalog, isRestoring, onClose }) => {
+  const { t } = useTranslation();
+  const isPremium = useAppState(state => state.isPremium);
+  const isPurchasing = useAppState(state => state.isPurchasing);
+  const isPlanSuspended = useAppState(state => state.isPlanSuspended);
+  const pendingPeriod = useAppState(
+    state => state.settings.premiumPendingPurchase?.plan,
+  );
+  const { purchasePlan, failureMessage, clearFailure } = usePurchase();
+  // Held here, so that a cancelled or failed purchase returns to the same plan.
+  const [selectedPlanId, setSelectedPlanId] = useState(null);
+
+  if (isPurchasing) {
+    return <WaitingStatus message={t('paywall.purchasing')} />;
   }
+  if (pendingPeriod) {
+    return <PendingStatus period={pendingPeriod} onClose={onClose} />;
+  }
+  if (isPlanSuspended && !isPremium) {
+    return <SuspendedStatus />;
+  }
+  if (failureMessage) {
+    return <UnavailableStatus message={failureMessage} onRetry={clearFailure} />;
+  }
+  if (isPremium) {
+    return (
+      <SubscribedSection catalog={catalog} onSwitch={purchasePlan} onClose={onClose} />
+    );
+  }
+  if (catalog.isLoading) {
+    return <WaitingStatus message={t('paywall.loading')} />;
+  }
+  if (catalog.plans.length === 0) {
+    const context = catalog.isNetworkError ? 'network' : undefined;
+    return (
+      <UnavailableStatus
+        message={t('paywall.loadFailed', { context })}
+        onRetry={catalog.loadPlans}
+      />
+    );
+  }
+  return (
+    <PlanOffer
+      plans={catalog.plans}
+      selectedPlanId={selectedPlanId}
+      isDisabled={isRestoring}
+      onSelect={setSelectedPlanId}
+      onSubscribe={purchasePlan}
+    />
+  );
 };

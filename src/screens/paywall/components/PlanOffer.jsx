@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { findById } from '../../../utils/collections';
 import { PlanCard } from './PlanCard';
 
 /** The plans, the Subscribe button and the selected plan's renewal terms. */
-export const PlanOffer = ({ offer, isDisabled }) => {
+export const PlanOffer = ({ plans, selectedPlanId, isDisabled, onSelect, onSubscribe }) => {
   const { t } = useTranslation();
-  const { plans, selectedPlan, selectPlan, purchasePlan } = offer;
-  const isPurchasing = offer.status === 'purchasing';
+  const selectedPlan = findById(plans, selectedPlanId) ?? plans[0];
   return (
     <>
       <View
@@ -21,16 +21,15 @@ export const PlanOffer = ({ offer, isDisabled }) => {
             key={plan.id}
             plan={plan}
             isSelected={plan === selectedPlan}
-            disabled={isDisabled || isPurchasing}
-            onPress={() => selectPlan(plan.id)}
+            disabled={isDisabled}
+            onPress={() => onSelect(plan.id)}
           />
         ))}
       </View>
       <Button
         label={t('paywall.subscribe')}
-        isBusy={isPurchasing}
         disabled={isDisabled}
-        onPress={purchasePlan}
+        onPress={() => onSubscribe(selectedPlan)}
       />
       <AppText
         variant="caption"

@@ -1,11 +1,44 @@
 import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
+import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
 import { useManageSubscription } from '../../../components/premium/useManageSubscription';
 import { usePlanStatus } from '../../../components/premium/usePlanStatus';
+import { useAppState } from '../../../context/StoreContext';
 import { StatusCard } from './StatusCard';
 
-export const SubscribedSection = ({ onClose }) => {
+/** Offers the other plan. The store's own sheet confirms the switch and its date. */
+const SwitchPlanRow = ({ catalog, onSwitch }) => {
+  const { t } = useTranslation();
+  const currentPeriod = useAppState(state => state.settings.premiumPlan);
+  const plan = catalog.plans.find(({ period }) => period !== currentPeriod);
+  if (!plan) {
+    return (
+      <ListRow
+        icon={faRightLeft}
+        label={t('paywall.switchPlan')}
+        caption={t(catalog.isLoading ? 'paywall.waiting' : 'premium.unavailable')}
+        disabled={catalog.isLoading}
+        onPress={catalog.loadPlans}
+      />
+    );
+  }
+  const { name, unit } = t(`paywall.periods.${plan.period}`, {
+    returnObjects: true,
+  });
+  return (
+    <ListRow
+      icon={faRightLeft}
+      label={t('paywall.switchTo', { period: name })}
+      caption={t('paywall.price', { price: plan.priceText, unit })}
+      onPress={() => onSwitch(plan)}
+    />
+  );
+};
+
+export const SubscribedSection = ({ catalog, onSwitch, onClose }) => {
   const { t } = useTranslation();
   const { planName, expiryText } = usePlanStatus();
   const manageSubscription = useManageSubscription();
@@ -18,6 +51,9 @@ export const SubscribedSection = ({ onClose }) => {
         title={planName}
         message={expiryText ? `${expiryText}. ${message}` : message}
       />
+      <Card>
+        <SwitchPlanRow catalog={catalog} onSwitch={onSwitch} />
+      </Card>
       <Button label={t('paywall.done')} onPress={onClose} />
       <Button
         label={t('premium.manage')}

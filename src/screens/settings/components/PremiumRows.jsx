@@ -11,12 +11,15 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useAppState } from '../../../context/StoreContext';
 import { ActionRow } from './ActionRow';
 
 export const PremiumRows = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { planName, expiryText } = usePlanStatus();
+  const isPending = useAppState(state => Boolean(state.settings.premiumPendingPurchase));
+  const isPremium = useAppState(state => state.isPremium);
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const manageSubscription = useManageSubscription();
 
@@ -28,7 +31,8 @@ export const PremiumRows = () => {
           icon={faCrown}
           iconTone="streak"
           label={t('premium.plan')}
-          value={planName}
+          value={isPending && !isPremium ? t('premium.pending') : planName}
+          caption={isPending && isPremium ? t('premium.switchPending') : undefined}
           onPress={() => navigation.navigate('Paywall')}
         />
         <ActionRow
@@ -38,7 +42,7 @@ export const PremiumRows = () => {
           isBusy={isRestoring}
           onPress={restorePurchases}
         />
-        {/* Also on the free plan: a subscription on hold is fixed or cancelled there. */}
+        {/* Also on the free plan: a subscription whose payment failed is cancelled there. */}
         <ListRow
           icon={faCreditCard}
           label={t('premium.manage')}
