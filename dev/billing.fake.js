@@ -25,7 +25,7 @@ const STATUS_BY_MODE = {
   suspended: { ...INACTIVE_STATUS, isSuspended: true },
 };
 
-const SLOW_RESPONSE_MS = 3000;
+export const SLOW_RESPONSE_MS = 3000;
 const DAY_COUNT_BY_PERIOD = { week: 7, year: 365 };
 const PRICE_TEXT_BY_PERIOD = { week: '$1.99', year: '$29.99' };
 

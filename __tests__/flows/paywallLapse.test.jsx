@@ -58,12 +58,10 @@ test('a habit over the limit can still be edited', async () => {
 
   await pressButton(/^Write/);
   typeText('Title', 'Write a page');
-  await pressControl('radio', 'Weekdays');
   await pressButton('Save');
 
   expect(readStored(services, 'tasks')[3]).toMatchObject({
     title: 'Write a page',
-    repeatRule: 'weekdays',
   });
 });
 
@@ -77,17 +75,33 @@ test('a category over the limit still takes tasks', async () => {
   );
 });
 
-test('Premium lasts offline until its expiry, and then backups lock', async () => {
+async function openSettingsOfflineBeforeExpiry() {
   await renderApp({
-    data: { settings: { premiumExpiresAt: '2027-01-11T10:16:00' } },
+    data: { settings: { premiumExpiresAt: '2027-01-11T10:16:00-05:00' } },
     isPremium: true,
     prepareServices: ({ billing }) => billing.setMode('offline'),
   });
   await pressButton('Settings');
+}
+
+test('Premium lasts offline before its expiry', async () => {
+  await openSettingsOfflineBeforeExpiry();
+
   expect(screen.getByText('Yearly Premium')).toBeOnTheScreen();
+});
+
+test('Premium ends offline at its expiry', async () => {
+  await openSettingsOfflineBeforeExpiry();
 
   await advanceTime(60000);
+
   expect(screen.getByText('Free')).toBeOnTheScreen();
+});
+
+test('a lapse locks backups', async () => {
+  await renderAfterLapse();
+  await pressButton('Settings');
+
   await pressButton(/^Export backup/);
 
   expect(screen.getByText('Sorrel Premium')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PLAN_IDS } from '../../src/adapters/billingPlans';
 import { BILLING_TIMEOUT_MS } from '../../src/constants/limits';
 import { pressButton } from '../support/interactions';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, returnToForeground } from '../support/renderApp';
 
 async function openSettings(options) {
   const services = await renderApp(options);
@@ -39,6 +39,37 @@ test('a restore that gets no answer ends, and keeps the last known plan', async 
 
   expect(screen.getByText(/^Store unavailable/)).toBeOnTheScreen();
   expect(screen.getByText('Yearly Premium')).toBeOnTheScreen();
+});
+
+test('a cancelled restore shows no message', async () => {
+  const { billing } = await openSettings();
+  billing.setMode('cancelled');
+
+  await pressButton('Restore purchases');
+
+  expect(screen.queryByText(/Store unavailable|No active/)).toBeNull();
+});
+
+test.each([
+  ['offline', 'Store unavailable. Check your connection and try again.'],
+  ['refuse', 'Store unavailable. Try again later.'],
+  ['suspended', /^Your plan is paused or on hold/],
+])('a restore in mode %s says "%s"', async (mode, message) => {
+  const { billing } = await openSettings();
+  billing.setMode(mode);
+
+  await pressButton('Restore purchases');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('shows a suspended plan', async () => {
+  const { billing } = await openSettings({ isPremium: true });
+
+  billing.setMode('suspended');
+  await returnToForeground();
+
+  expect(screen.getByText('Paused or on hold')).toBeOnTheScreen();
 });
 
 test("Manage subscription opens the store's page", async () => {
