@@ -2,7 +2,7 @@ import './global.css';
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
-import { name as appName } from './app.json';
+import { name as appName, releaseSettings } from './app.json';
 import { createBackupFiles } from './src/adapters/backupFiles';
 import { createBilling } from './src/adapters/billing';
 import { createClock } from './src/adapters/clock';
@@ -28,6 +28,7 @@ const services = {
   haptics: createHaptics(),
   splash: createSplash(),
   DateTimePicker,
+  releaseSettings,
 };
 
 // Created outside React: a notification event can start the process with no

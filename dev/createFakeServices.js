@@ -1,3 +1,4 @@
+import { releaseSettings } from '../app.json';
 import { createFakeBackupFiles } from './backupFiles.fake';
 import { createFakeBilling } from './billing.fake';
 import { createFakeClock } from './clock.fake';
@@ -19,6 +20,7 @@ export function createFakeServices(overrides = {}) {
     deviceLocale: createFakeDeviceLocale(),
     haptics: createFakeHaptics(),
     splash: createFakeSplash(),
+    releaseSettings: { ...releaseSettings, developerEmail: 'help@example.com' },
     ...overrides,
     clock,
   };

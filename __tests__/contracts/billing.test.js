@@ -83,7 +83,11 @@ describe.each([
       await billing.purchase(WEEKLY_ID);
       store.setMode(outcome);
 
-      expect(await billing.purchase(YEARLY_ID)).toMatchObject({ active: true, plan: 'week', outcome });
+      expect(await billing.purchase(YEARLY_ID)).toMatchObject({
+        active: true,
+        plan: 'week',
+        outcome,
+      });
     },
   );
 

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { PLAN_IDS } from '../../src/adapters/billingPlans';
 import { BILLING_TIMEOUT_MS } from '../../src/constants/limits';
 import { pressButton } from '../support/interactions';
-import { advanceTime, renderApp, returnToForeground } from '../support/renderApp';
+import {
+  advanceTime,
+  renderApp,
+  returnToForeground,
+} from '../support/renderApp';
 
 async function openSettings(options) {
   const services = await renderApp(options);

@@ -27,7 +27,8 @@ async function launchApp(os) {
     getState: () => store.getState(),
     purchasePlan: planId => store.actions.purchasePlan(planId),
     restorePurchases: () => store.actions.restorePurchases(),
-    listBilledIds: () => native.store.purchases.map(({ productId }) => productId),
+    listBilledIds: () =>
+      native.store.purchases.map(({ productId }) => productId),
     async relaunch() {
       store.sync.stop();
       store = await launchStore(services);

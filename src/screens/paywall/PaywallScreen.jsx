@@ -34,7 +34,11 @@ export const PaywallScreen = ({ route }) => {
 
   const header = (
     <View className="w-full max-w-content flex-row items-center justify-between self-center pb-1 pl-gutter pr-1 pt-4">
-<IconButton icon={faXmark} label={t('common.close')} onPress={closePaywall} />
+      <IconButton
+        icon={faXmark}
+        label={t('common.close')}
+        onPress={closePaywall}
+      />
       {!isPremium && (
         <Button
           label={t('paywall.restore')}
@@ -56,11 +60,11 @@ export const PaywallScreen = ({ route }) => {
           isCompact={isCompact}
         />
         <BenefitList isCompact={isCompact} />
-          <OfferSection
-            catalog={catalog}
-            isRestoring={isRestoring}
-            onClose={closePaywall}
-          />
+        <OfferSection
+          catalog={catalog}
+          isRestoring={isRestoring}
+          onClose={closePaywall}
+        />
       </View>
       <LegalLinks />
     </ScrollScreen>

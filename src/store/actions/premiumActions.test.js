@@ -91,7 +91,9 @@ describe.each(['offline', 'refuse'])('in the mode %s', mode => {
     const { actions, getState } = openStoreInMode(mode);
     actions.applyPremiumStatus(PREMIUM_STATUS);
 
-    expect(await actions[actionName](WEEKLY_PLAN_ID)).toMatchObject(BILLING_ERROR);
+    expect(await actions[actionName](WEEKLY_PLAN_ID)).toMatchObject(
+      BILLING_ERROR,
+    );
     expect(getState().isPremium).toBe(true);
   });
 });

@@ -98,11 +98,17 @@ export const OfferSection = ({ catalog, isRestoring, onClose }) => {
     return <SuspendedStatus />;
   }
   if (failureMessage) {
-    return <UnavailableStatus message={failureMessage} onRetry={clearFailure} />;
+    return (
+      <UnavailableStatus message={failureMessage} onRetry={clearFailure} />
+    );
   }
   if (isPremium) {
     return (
-      <SubscribedSection catalog={catalog} onSwitch={purchasePlan} onClose={onClose} />
+      <SubscribedSection
+        catalog={catalog}
+        onSwitch={purchasePlan}
+        onClose={onClose}
+      />
     );
   }
   if (catalog.isLoading) {

@@ -6,7 +6,13 @@ import { findById } from '../../../utils/collections';
 import { PlanCard } from './PlanCard';
 
 /** The plans, the Subscribe button and the selected plan's renewal terms. */
-export const PlanOffer = ({ plans, selectedPlanId, isDisabled, onSelect, onSubscribe }) => {
+export const PlanOffer = ({
+  plans,
+  selectedPlanId,
+  isDisabled,
+  onSelect,
+  onSubscribe,
+}) => {
   const { t } = useTranslation();
   const selectedPlan = findById(plans, selectedPlanId) ?? plans[0];
   return (

@@ -19,7 +19,9 @@ const SwitchPlanRow = ({ catalog, onSwitch }) => {
       <ListRow
         icon={faRightLeft}
         label={t('paywall.switchPlan')}
-        caption={t(catalog.isLoading ? 'paywall.waiting' : 'premium.unavailable')}
+        caption={t(
+          catalog.isLoading ? 'paywall.waiting' : 'premium.unavailable',
+        )}
         disabled={catalog.isLoading}
         onPress={catalog.loadPlans}
       />

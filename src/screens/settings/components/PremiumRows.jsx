@@ -18,7 +18,9 @@ export const PremiumRows = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { planName, expiryText } = usePlanStatus();
-  const isPending = useAppState(state => Boolean(state.settings.premiumPendingPurchase));
+  const isPending = useAppState(state =>
+    Boolean(state.settings.premiumPendingPurchase),
+  );
   const isPremium = useAppState(state => state.isPremium);
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const manageSubscription = useManageSubscription();
@@ -32,7 +34,9 @@ export const PremiumRows = () => {
           iconTone="streak"
           label={t('premium.plan')}
           value={isPending && !isPremium ? t('premium.pending') : planName}
-          caption={isPending && isPremium ? t('premium.switchPending') : undefined}
+          caption={
+            isPending && isPremium ? t('premium.switchPending') : undefined
+          }
           onPress={() => navigation.navigate('Paywall')}
         />
         <ActionRow
