@@ -7,7 +7,7 @@ import {
   resizeSession,
 } from '../../domain/focus/session';
 import { findById, removeById, replaceRecord } from '../../utils/collections';
-import { createUndo } from './createUndo';
+import { createTaskActionHelpers } from './createTaskActionHelpers';
 
 /** @returns `taskId`, or null when no such task exists */
 export function resolveTaskId({ tasks }, taskId) {
@@ -15,7 +15,10 @@ export function resolveTaskId({ tasks }, taskId) {
 }
 
 /** The corrections of focus sessions. */
-export function createSessionActions({ getCurrentState, commitChanges }) {
+export function createSessionActions(context) {
+  const { getCurrentState, commitChanges } = context;
+  const { createUndo } = createTaskActionHelpers(context);
+
   /** @param {{taskId: ?string, minutes: number, endInstant: Date}} fields */
   function addSession({ taskId, minutes, endInstant }) {
     const state = getCurrentState();
@@ -37,7 +40,7 @@ export function createSessionActions({ getCurrentState, commitChanges }) {
     );
   }
 
-  /** Links any session to `taskId`. Only a finished one takes other `minutes`. */
+  /** An absent field stays. Only a finished session takes other `minutes`. */
   function updateSession(sessionId, { taskId, minutes }) {
     const state = getCurrentState();
     const session = findById(state.focusSessions, sessionId);
@@ -51,14 +54,14 @@ export function createSessionActions({ getCurrentState, commitChanges }) {
     return commitChanges({
       focusSessions: replaceRecord(state.focusSessions, {
         ...(isResized ? resizeSession(session, minutes) : session),
-        taskId: resolveTaskId(state, taskId),
+        taskId:
+          taskId === undefined ? session.taskId : resolveTaskId(state, taskId),
       }),
     });
   }
 
   // Another session may have started since, so the completion view stays closed.
-  function restoreSession(session) {
-    const state = getCurrentState();
+  function restoreSession(session, state) {
     const restoredSession = {
       ...omitCompletion(session),
       taskId: resolveTaskId(state, session.taskId),
@@ -71,12 +74,15 @@ export function createSessionActions({ getCurrentState, commitChanges }) {
   }
 
   function deleteSession(sessionId) {
-    const { focusSessions } = getCurrentState();
+    const state = getCurrentState();
+    const { focusSessions } = state;
     const session = findById(focusSessions, sessionId);
     if (!session || isLiveSession(session)) {
       return { error: 'sessionMissing' };
     }
-    const undo = createUndo(getCurrentState, () => restoreSession(session));
+    const undo = createUndo(state, laterState =>
+      restoreSession(session, laterState),
+    );
     return commitChanges(
       { focusSessions: removeById(focusSessions, sessionId) },
       { result: { undo } },
