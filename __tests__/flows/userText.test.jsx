@@ -33,7 +33,9 @@ describe.each([
     await swipeRow(habit, 'left');
 
     expect(
-      screen.getByText(`1 check-in will be deleted along with “${text}”.`),
+      screen.getByText(
+        `“${text}” will be removed. Its 1 check-in will leave your statistics.`,
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -4,13 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../context/StoreContext';
 import { useShowToast } from '../context/ToastContext';
 import { getLeastUsedColor } from '../domain/categories/category';
+import { isHabit } from '../domain/habits/schedule';
+import { isOpenOneOff } from '../domain/tasks/filters';
+import { formatCount } from '../utils/formatting';
 import { Button } from './Button';
 import { ColorPicker } from './ColorPicker';
 import { useConfirm } from './hooks/useConfirm';
-import { useConfirmDiscard } from './hooks/useConfirmDiscard';
 import { useTextField } from './hooks/useTextField';
 import { Sheet } from './overlays/Sheet';
 import { TextField } from './TextField';
+
+/** Only open one-off tasks reach Inbox, so each kind of item has its own sentence. */
+function describeDeletion(category, tasks, t) {
+  const items = tasks.filter(task => task.categoryId === category.id);
+  const counts = {
+    tasks: items.filter(isOpenOneOff).length,
+    habits: items.filter(isHabit).length,
+    completed: items.filter(task => task.status === 'done').length,
+  };
+  const sentences = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) =>
+      t(`category.deletion.${kind}`, { count, total: formatCount(count) }),
+    );
+  return sentences.join(' ') || t('category.deletion.empty');
+}
 
 /** Edits `category`, or creates one and closes with `{ category }`. */
 export const CategorySheet = ({ category, onClose }) => {
@@ -18,12 +36,12 @@ export const CategorySheet = ({ category, onClose }) => {
   const { actions, getState } = useAppStore();
   const showToast = useShowToast();
   const askConfirmation = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const initialName = category?.name ?? '';
   const { text: name, setError, fieldProps } = useTextField(initialName);
-  const [color, setColor] = useState(
+  const [initialColor] = useState(
     () => category?.color ?? getLeastUsedColor(getState().categories),
   );
+  const [color, setColor] = useState(initialColor);
 
   const saveCategory = () => {
     const result = category
@@ -42,19 +60,11 @@ export const CategorySheet = ({ category, onClose }) => {
       icon: faTrash,
       tone: 'danger',
       title: t('category.deleteTitle', { name: category.name }),
-      message: t('category.deleteMessage'),
+      message: describeDeletion(category, getState().tasks, t),
       confirmLabel: t('common.delete'),
     });
     if (isConfirmed && !actions.deleteCategory(category.id).error) {
       showToast({ message: t('category.deleted') });
-      onClose();
-    }
-  };
-
-  const dismissSheet = async () => {
-    const isDirty =
-      name !== initialName || (category && color !== category.color);
-    if (!isDirty || (await confirmDiscard())) {
       onClose();
     }
   };
@@ -65,7 +75,8 @@ export const CategorySheet = ({ category, onClose }) => {
       action={
         <Button label={t('common.save')} size="small" onPress={saveCategory} />
       }
-      onDismiss={dismissSheet}
+      isDirty={name !== initialName || color !== initialColor}
+      onDismiss={onClose}
     >
       <TextField
         label={t('category.name')}

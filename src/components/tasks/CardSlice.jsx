@@ -12,7 +12,7 @@ export const CardSlice = ({ isFirst, isLast, children }) => {
     >
       {children}
       {!isFirst && (
-        <View className="absolute left-[54px] right-0 top-0 h-px bg-border" />
+        <View className="absolute left-indent right-0 top-0 h-px bg-border" />
       )}
     </View>
   );

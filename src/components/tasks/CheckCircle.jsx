@@ -20,7 +20,7 @@ export const CheckCircle = ({ isChecked, priority = 0 }) => {
   }));
 
   return (
-    <View className="h-[26px] w-[26px]">
+    <View className="h-icon w-icon">
       <View
         className="flex-1 rounded-full border-2"
         style={{

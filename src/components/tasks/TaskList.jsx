@@ -5,29 +5,46 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/tokens';
 import { useScreenData } from '../../context/useScreenData';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
+import { listRecentHabitDays } from '../../domain/habits/days';
 import { isHabit } from '../../domain/habits/schedule';
 import { computeCurrentStreak } from '../../domain/habits/streaks';
-import { canToggleTask, isTaskChecked } from '../../domain/tasks/filters';
+import { canReminderFire } from '../../domain/reminders/canReminderFire';
+import {
+  canToggleTask,
+  getRowStatus,
+  isLate,
+} from '../../domain/tasks/filters';
 import { findById } from '../../utils/collections';
 import { useScrollProps } from '../hooks/useScrollProps';
 import { TaskRow } from './TaskRow';
 import { TaskSectionHeader } from './TaskSectionHeader';
+import { useCurrentMinute } from './useCurrentMinute';
 import { useListItems } from './useListItems';
 import { useTaskCommands } from './useTaskCommands';
 
 const ROW_TRANSITION = LinearTransition.duration(DURATIONS_MS.sheet);
 
-function getCheckState({ task, isToggled = false }, habitChecks, today) {
+function getRowState(task, data, now) {
+  const { habitChecks, today } = data;
   return {
-    isChecked: isTaskChecked(task, habitChecks, today) !== isToggled,
+    status: getRowStatus(task, habitChecks, today),
     canCheck: canToggleTask(task, habitChecks, today),
-    streak: isHabit(task)
-      ? computeCurrentStreak(task, getCheckedDates(habitChecks, task.id), today)
-      : 0,
+    isLate: isLate(task, habitChecks, now),
+    isReminded: canReminderFire(task, data, now),
   };
 }
 
-function useRowCommands(rowRouteName, holdToggledRow) {
+function getHabitState(habit, { habitChecks, today }, showsWeek) {
+  const checkedDates = getCheckedDates(habitChecks, habit.id);
+  return {
+    streak: computeCurrentStreak(habit, checkedDates, today),
+    dayStatuses: showsWeek
+      ? listRecentHabitDays(habit, checkedDates, today).map(day => day.status)
+      : undefined,
+  };
+}
+
+function useRowCommands(today, freezeWithToggledTask) {
   const navigation = useNavigation();
   const commands = useTaskCommands();
   return useMemo(
@@ -35,53 +52,66 @@ function useRowCommands(rowRouteName, holdToggledRow) {
       ...commands,
       openTask(task) {
         Keyboard.dismiss();
-        navigation.navigate(rowRouteName, { taskId: task.id });
+        navigation.navigate('TaskEditor', { taskId: task.id });
       },
       toggleTask(task) {
         if (commands.toggleTask(task) && !isHabit(task)) {
-          holdToggledRow(task.id);
+          freezeWithToggledTask(task.id);
         }
       },
+      setHabitToday: (habit, status) =>
+        commands.setHabitDay(habit, today, status),
     }),
-    [commands, holdToggledRow, navigation, rowRouteName],
+    [commands, freezeWithToggledTask, navigation, today],
   );
 }
 
-/** The virtualised list behind Today and every list. A row opens `rowRouteName`. */
+/**
+ * The virtualised list behind Today, the lists and search. A section may carry
+ * its own `header` and `footer` elements. The words of `query` are highlighted.
+ */
 export const TaskList = ({
   ref,
   sections,
   header,
   emptyState,
+  query,
   showsDate = false,
   showsCategory = true,
-  rowRouteName = 'TaskEditor',
+  showsWeek = false,
 }) => {
-  const { habitChecks, categories, today } = useScreenData(
+  const data = useScreenData(
     'habitChecks',
     'categories',
+    'settings',
+    'notificationPermission',
     'today',
   );
-  const { items, holdToggledRow } = useListItems(sections);
-  const commands = useRowCommands(rowRouteName, holdToggledRow);
+  const now = useCurrentMinute();
+  const { items, freezeWithToggledTask } = useListItems(sections);
+  const commands = useRowCommands(data.today, freezeWithToggledTask);
   const scrollProps = useScrollProps();
 
-  const renderItem = ({ item }) =>
-    item.section ? (
-      <TaskSectionHeader section={item.section} habitChecks={habitChecks} />
-    ) : (
+  const renderItem = ({ item }) => {
+    const { element, section, task } = item;
+    if (!task) {
+      return element ?? <TaskSectionHeader section={section} />;
+    }
+    return (
       <TaskRow
-        task={item.task}
-        category={
-          showsCategory ? findById(categories, item.task.categoryId) : undefined
-        }
+        task={task}
+        category={showsCategory && findById(data.categories, task.categoryId)}
         isFirst={item.isFirst}
         isLast={item.isLast}
+        query={query}
         showsDate={showsDate}
         commands={commands}
-        {...getCheckState(item, habitChecks, today)}
+        {...getRowState(task, data, now)}
+        {...(isHabit(task) && getHabitState(task, data, showsWeek))}
+        {...(item.status && { status: item.status })}
       />
     );
+  };
 
   return (
     <Animated.FlatList

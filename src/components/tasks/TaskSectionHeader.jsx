@@ -1,36 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatOptions } from '../../context/useFormatOptions';
-import { isTaskChecked } from '../../domain/tasks/filters';
+import { useScreenData } from '../../context/useScreenData';
+import { countHabitProgress } from '../../domain/tasks/countTasks';
 import { formatCount, formatRelativeDate } from '../../utils/formatting';
 import { SectionHeader } from '../SectionHeader';
 
-export const TaskSectionHeader = ({
-  section: { kind, date, tasks },
-  habitChecks,
-}) => {
+/** "3 left" for today's tasks, "1 of 3" for the habits planned today, or else the row count. */
+export function useSectionCount({ kind, tasks }) {
+  const { t } = useTranslation();
+  const { habitChecks, today } = useScreenData('habitChecks', 'today');
+  if (kind === 'today') {
+    return t('sections.left', { count: tasks.length });
+  }
+  const progress =
+    kind === 'habits' ? countHabitProgress(tasks, habitChecks, today) : null;
+  return progress?.plannedCount > 0
+    ? t('sections.checkedOf', progress)
+    : formatCount(tasks.length);
+}
+
+export const TaskSectionHeader = ({ section }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-
-  function getDetail() {
-    if (kind === 'today') {
-      return t('sections.left', { count: tasks.length });
-    }
-    if (kind === 'habits' || kind === 'habitsToday') {
-      const checked = tasks.filter(task =>
-        isTaskChecked(task, habitChecks, formatOptions.today),
-      ).length;
-      return t('sections.checkedOf', { checked, total: tasks.length });
-    }
-    return formatCount(tasks.length);
-  }
-
+  const { kind, date } = section;
   return (
     <SectionHeader
       title={
         date ? formatRelativeDate(date, formatOptions) : t(`sections.${kind}`)
       }
       tone={kind === 'overdue' ? 'danger' : undefined}
-      detail={getDetail()}
+      detail={useSectionCount(section)}
     />
   );
 };

@@ -2,17 +2,43 @@ import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PRIORITY_TONES } from '../../constants/tokens';
-import { useAppState } from '../../context/StoreContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
-import { hasReminder } from '../../domain/tasks/filters';
+import { isHabit } from '../../domain/habits/schedule';
+import { splitByMatches } from '../../domain/tasks/searchTasks';
 import { AppText } from '../AppText';
 import { ColorDot } from '../ColorDot';
+import { HabitDay } from '../HabitDay';
 import { Icon } from '../Icon';
 import { StreakPill } from '../StreakPill';
 import { Touchable } from '../Touchable';
 import { describeTask } from './describeTask';
 
-const Detail = ({ icon, color, text, tone = 'foreground-muted' }) => (
+const DOT_SIZE = 10;
+
+function highlightMatches(text, query, matchVariant) {
+  if (!query) {
+    return text;
+  }
+  return splitByMatches(text, query).map((segment, index) =>
+    segment.isMatch ? (
+      <AppText key={index} variant={matchVariant} tone="primary">
+        {segment.text}
+      </AppText>
+    ) : (
+      segment.text
+    ),
+  );
+}
+
+const WeekDots = ({ dayStatuses }) => (
+  <View className="flex-row items-center gap-1 py-1">
+    {dayStatuses.map((status, index) => (
+      <HabitDay key={index} status={status} size={DOT_SIZE} />
+    ))}
+  </View>
+);
+
+const Detail = ({ icon, color, text, query, tone = 'foreground-muted' }) => (
   <View className="max-w-full flex-row items-center gap-1">
     {icon ? (
       <Icon icon={icon} size={11} tone={tone} />
@@ -20,33 +46,19 @@ const Detail = ({ icon, color, text, tone = 'foreground-muted' }) => (
       <ColorDot color={color} />
     )}
     <AppText variant="caption" tone={tone} className="shrink" numberOfLines={1}>
-      {text}
+      {highlightMatches(text, query, 'label')}
     </AppText>
   </View>
 );
 
 /** The tappable part of a row: title, details, priority and streak. */
-export const TaskSummary = ({
-  task,
-  category,
-  isChecked,
-  streak,
-  showsDate,
-  ...touchableProps
-}) => {
+export const TaskSummary = ({ row, ...touchableProps }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-  const isReminded = useAppState(
-    state => state.settings.remindersOn && hasReminder(task),
-  );
-  const details = describeTask(task, {
-    category,
-    isReminded,
-    showsDate,
-    formatOptions,
-    t,
-  });
+  const { task, status, streak, isReminded, query } = row;
+  const details = describeTask(task, { ...row, formatOptions, t });
   const { title, priority } = task;
+  const isMuted = status === 'done' || status === 'skipped';
   const label = [
     title,
     ...details.map(detail => detail.text),
@@ -64,16 +76,20 @@ export const TaskSummary = ({
       <View className="flex-1">
         <AppText
           variant="row"
-          tone={isChecked ? 'foreground-muted' : 'foreground'}
-          className={isChecked ? 'line-through' : ''}
+          tone={isMuted ? 'foreground-muted' : 'foreground'}
+          className={isMuted && !isHabit(task) ? 'line-through' : ''}
           numberOfLines={2}
         >
-          {title}
+          {highlightMatches(title, query, 'button')}
         </AppText>
         <View className="flex-row flex-wrap gap-x-2.5">
-          {details.map((detail, index) => (
-            <Detail key={index} {...detail} />
-          ))}
+          {details.map((detail, index) =>
+            detail.dayStatuses ? (
+              <WeekDots key={index} dayStatuses={detail.dayStatuses} />
+            ) : (
+              <Detail key={index} {...detail} />
+            ),
+          )}
         </View>
       </View>
       {priority > 0 && (

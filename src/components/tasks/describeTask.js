@@ -1,60 +1,101 @@
 import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
+import { faForward } from '@fortawesome/free-solid-svg-icons/faForward';
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
-import { isHabit } from '../../domain/habits/schedule';
-import { isOverdue } from '../../domain/tasks/filters';
 import {
+  isFinishedHabit,
+  isHabit,
+  isPausedHabit,
+} from '../../domain/habits/schedule';
+import { isOverdue } from '../../domain/tasks/filters';
+import { findNoteExcerpt } from '../../domain/tasks/searchTasks';
+import { getTimestampDate } from '../../utils/dates';
+import {
+  formatDate,
   formatInlineDate,
   formatRelativeDate,
   formatRepeat,
   formatTime,
 } from '../../utils/formatting';
 
-function describeDate(task, { showsDate, formatOptions, t }) {
-  const { dueDate } = task;
+/**
+ * One item of the line under a row's title. `text` is also its spoken label.
+ * @typedef {{text: string, icon?, color?, tone?, dayStatuses?, query?}} Detail
+ */
+
+/** @returns {?Detail} null for a habit that has started and is active */
+export function describeHabitState(habit, { formatOptions, t }) {
   const { today } = formatOptions;
-  if (dueDate === null) {
-    return null;
+  if (isFinishedHabit(habit, today)) {
+    return { icon: faFlagCheckered, text: t('task.finished') };
   }
-  if (isHabit(task)) {
-    return dueDate > today
-      ? {
-          icon: faCalendarDay,
-          text: t('task.starts', {
-            date: formatInlineDate(dueDate, formatOptions),
-          }),
-        }
-      : null;
+  if (isPausedHabit(habit)) {
+    return { icon: faPause, text: t('task.paused') };
   }
-  const tone = isOverdue(task, today) ? 'danger' : undefined;
-  return showsDate || tone
-    ? {
-        icon: faCalendarDay,
-        text: formatRelativeDate(dueDate, formatOptions),
-        tone,
-      }
-    : null;
+  if (habit.dueDate > today) {
+    const date = formatInlineDate(habit.dueDate, formatOptions);
+    return { icon: faCalendarDay, text: t('task.starts', { date }) };
+  }
+  return null;
 }
 
-/**
- * @returns {{text: string, icon?, color?, tone?}[]} the
- * details under the title of a task's row
- */
+function describeDate(task, options) {
+  const { showsDate, formatOptions } = options;
+  if (isHabit(task)) {
+    return describeHabitState(task, options);
+  }
+  if (task.status === 'done' && showsDate) {
+    const date = getTimestampDate(task.completedAt);
+    return { icon: faCheck, text: formatDate(date, 'short', formatOptions) };
+  }
+  const tone = isOverdue(task, formatOptions.today) ? 'danger' : undefined;
+  return (
+    task.dueDate &&
+    (showsDate || tone) && {
+      icon: faCalendarDay,
+      text: formatRelativeDate(task.dueDate, formatOptions),
+      tone,
+    }
+  );
+}
+
+function describeTime(task, { isLate, isReminded, formatOptions, t }) {
+  const time = formatTime(task.dueTime, formatOptions);
+  return isLate
+    ? { icon: faClock, text: t('task.late', { time }), tone: 'danger' }
+    : { icon: isReminded ? faBell : faClock, text: time };
+}
+
+function describeWeek(dayStatuses, { t }) {
+  const count = dayStatuses.filter(status => status === 'done').length;
+  return { dayStatuses, text: t('task.week', { count }) };
+}
+
+function describeNotes(notes, { query, t }) {
+  const excerpt = query && findNoteExcerpt(notes, query);
+  return excerpt
+    ? { icon: faAlignLeft, text: excerpt, query }
+    : { icon: faAlignLeft, text: t('task.note') };
+}
+
+/** @returns {Detail[]} `options.dayStatuses` replaces a habit's repeat rule */
 export function describeTask(task, options) {
-  const { category, isReminded, formatOptions, t } = options;
+  const { status, dayStatuses, category, formatOptions, t } = options;
+  const showsRepeat = !dayStatuses && (isHabit(task) || task.recurrence);
+  const showsTime =
+    task.dueTime && task.status === 'open' && status !== 'skipped';
   return [
-    isHabit(task) && {
-      icon: faRepeat,
-      text: formatRepeat(task, formatOptions),
-    },
+    dayStatuses && describeWeek(dayStatuses, options),
     describeDate(task, options),
-    task.dueTime && {
-      icon: isReminded ? faBell : faClock,
-      text: formatTime(task.dueTime, formatOptions),
-    },
+    status === 'skipped' && { icon: faForward, text: t('task.skipped') },
+    showsTime && describeTime(task, options),
+    showsRepeat && { icon: faRepeat, text: formatRepeat(task, formatOptions) },
     category && { color: category.color, text: category.name },
-    task.notes && { icon: faAlignLeft, text: t('task.note') },
+    task.notes && describeNotes(task.notes, options),
   ].filter(Boolean);
 }

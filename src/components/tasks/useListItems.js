@@ -4,52 +4,63 @@ import { DURATIONS_MS } from '../../constants/tokens';
 function flattenSections(sections) {
   const items = [];
   sections.forEach(section => {
-    items.push({ key: `section:${section.date ?? section.kind}`, section });
-    section.tasks.forEach((task, index) =>
+    const { tasks, header, footer } = section;
+    const sectionKey = section.date ?? section.kind;
+    items.push({ key: `header:${sectionKey}`, element: header, section });
+    tasks.forEach((task, index) =>
       items.push({
         key: task.id,
         task,
         isFirst: index === 0,
-        isLast: index === section.tasks.length - 1,
+        isLast: index === tasks.length - 1 && !footer,
       }),
     );
+    if (footer) {
+      items.push({ key: `footer:${sectionKey}`, element: footer });
+    }
   });
   return items;
 }
 
-function toggleItem(items, taskId) {
-  return items.map(item =>
-    item.key === taskId ? { ...item, isToggled: !item.isToggled } : item,
-  );
+/** `item.status` overrides that of `item.task`, which is stale while the list is frozen. */
+function toggleStatus(item) {
+  const isDone = (item.status ?? item.task.status) === 'done';
+  return { ...item, status: isDone ? 'pending' : 'done' };
 }
 
 /**
- * The headers and rows of `sections` as one list. `holdToggledRow` freezes the
- * list briefly after a task was ticked and stored, so that its circle fills
- * before it leaves, and rows do not move under a series of taps.
+ * The headers, rows and footers of `sections` as one list. After a one-off task
+ * is toggled, `freezeWithToggledTask(taskId)` keeps the rendered items for
+ * DURATIONS_MS.hold, so that its circle fills before the row leaves and no row
+ * moves between consecutive taps.
  */
 export function useListItems(sections) {
   const currentItems = useMemo(() => flattenSections(sections), [sections]);
-  const [heldItems, setHeldItems] = useState(null);
-  const items = heldItems ?? currentItems;
-  const shownItems = useRef(items);
+  const [frozenItems, setFrozenItems] = useState(null);
+  const items = frozenItems ?? currentItems;
+  const renderedItems = useRef(items);
 
   useEffect(() => {
-    shownItems.current = items;
+    renderedItems.current = items;
   }, [items]);
 
   useEffect(() => {
-    if (heldItems === null) {
+    if (frozenItems === null) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setHeldItems(null), DURATIONS_MS.hold);
+    const timeoutId = setTimeout(() => setFrozenItems(null), DURATIONS_MS.hold);
     return () => clearTimeout(timeoutId);
-  }, [heldItems]);
+  }, [frozenItems]);
 
-  const holdToggledRow = useCallback(
-    taskId => setHeldItems(toggleItem(shownItems.current, taskId)),
+  const freezeWithToggledTask = useCallback(
+    taskId =>
+      setFrozenItems(
+        renderedItems.current.map(item =>
+          item.key === taskId ? toggleStatus(item) : item,
+        ),
+      ),
     [],
   );
 
-  return { items, holdToggledRow };
+  return { items, freezeWithToggledTask };
 }

@@ -9,12 +9,19 @@ import { useShowToast } from '../../context/ToastContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
-import { isFeatureAllowed } from '../../domain/premium/limits';
-import { removeById } from '../../utils/collections';
+import { needsPremiumToResume } from '../../domain/premium/limits';
 import { formatInlineDate } from '../../utils/formatting';
 import { useConfirm } from '../hooks/useConfirm';
 import { useFeatureGate } from '../premium/useFeatureGate';
 import { DeleteTaskDialog } from './DeleteTaskDialog';
+
+// AppNotices reports a failed or invalid write.
+const USER_ERRORS = [
+  'taskMissing',
+  'notScheduled',
+  'dayNotEditable',
+  'dateOutOfRange',
+];
 
 /**
  * The store's task actions with their haptics, questions and toasts. Each command
@@ -33,20 +40,31 @@ export function useTaskCommands() {
   return useMemo(() => {
     const formatDay = date => formatInlineDate(date, formatOptions);
 
+    function runUndo(undo) {
+      const result = undo();
+      if (result.isPaused) {
+        showToast({
+          message: t('task.restoredPaused', { limit: FREE_HABIT_LIMIT }),
+        });
+      }
+      return result;
+    }
+
     /** Shows no toast when `getMessage(result)` is falsy. */
     function reportResult(result, getMessage) {
       if (result.error) {
-        // AppNotices reports a failed or invalid write, which has no text here.
-        const message = t(`task.errors.${result.error}`, { defaultValue: '' });
-        if (message) {
-          showToast({ message, isError: true });
+        if (USER_ERRORS.includes(result.error)) {
+          showToast({ message: t(`errors.${result.error}`), isError: true });
         }
         return false;
       }
       haptics.triggerTick();
       const message = getMessage(result);
       if (message) {
-        showToast({ message, undo: result.undo });
+        showToast({
+          message,
+          undo: result.undo && (() => runUndo(result.undo)),
+        });
       }
       return true;
     }
@@ -79,10 +97,8 @@ export function useTaskCommands() {
     }
 
     async function pauseHabit(habit) {
-      const state = getState();
-      const tasks = removeById(state.tasks, habit.id);
       const isConfirmed =
-        isFeatureAllowed('habits', { ...state, tasks }) ||
+        !needsPremiumToResume(habit, getState()) ||
         (await askConfirmation({
           icon: faPause,
           tone: 'streak',
@@ -121,8 +137,8 @@ export function useTaskCommands() {
             t('task.skippedDay', { date: formatDay(date) }),
         ),
       moveOverdueToToday: () =>
-        reportResult(actions.moveOverdueToToday(), ({ movedCount }) =>
-          t('task.movedToToday', { count: movedCount }),
+        reportResult(actions.moveOverdueToToday(), ({ count }) =>
+          t('task.movedToToday', { count }),
         ),
     };
   }, [

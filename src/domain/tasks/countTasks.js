@@ -1,5 +1,5 @@
-import { isHabit } from '../habits/schedule';
-import { isInInbox, isOpenItem, isUpcoming } from './filters';
+import { isHabit, isPlannedStatus } from '../habits/schedule';
+import { getRowStatus, isInInbox, isOpenItem, isUpcoming } from './filters';
 
 /** The count of each fixed list and category. Paused and finished habits are in none. */
 export function countTasks({ tasks, categories }, today) {
@@ -17,5 +17,14 @@ export function countTasks({ tasks, categories }, today) {
         countOpenTasks(task => task.categoryId === id),
       ]),
     ),
+  };
+}
+
+/** A habit that is skipped or unscheduled on `today` is in neither count. */
+export function countHabitProgress(habits, habitChecks, today) {
+  const statuses = habits.map(habit => getRowStatus(habit, habitChecks, today));
+  return {
+    checkedCount: statuses.filter(status => status === 'done').length,
+    plannedCount: statuses.filter(isPlannedStatus).length,
   };
 }

@@ -1,11 +1,12 @@
 import {
   createCategory,
+  createCheck,
   createDoneTask,
   createHabit,
   createTask,
   TODAY,
 } from '../../../__tests__/support/records';
-import { countTasks } from './countTasks';
+import { countHabitProgress, countTasks } from './countTasks';
 
 test('counts the rows of each list and the open items of each category', () => {
   const categories = [
@@ -31,4 +32,27 @@ test('counts the rows of each list and the open items of each category', () => {
       ['home', 0],
     ]),
   });
+});
+
+test('counts a paused habit in no list', () => {
+  const tasks = [createHabit({ pausedOn: TODAY })];
+
+  expect(countTasks({ tasks, categories: [] }, TODAY)).toMatchObject({
+    open: 0,
+    habits: 0,
+    completed: 0,
+  });
+});
+
+test("counts only the habits that are planned today in the day's progress", () => {
+  const habits = [
+    createHabit(),
+    createHabit(),
+    createHabit({ skippedDates: [TODAY] }),
+    createHabit({ repeatRule: 'weekly', repeatDays: [2] }),
+  ];
+
+  expect(
+    countHabitProgress(habits, [createCheck(habits[0], TODAY)], TODAY),
+  ).toEqual({ checkedCount: 1, plannedCount: 2 });
 });

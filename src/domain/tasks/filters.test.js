@@ -4,9 +4,10 @@ import {
   createDoneTask,
   createHabit,
   createTask,
+  NOW,
   TODAY,
 } from '../../../__tests__/support/records';
-import { isInInbox, isListedToday, isOverdue } from './filters';
+import { isInInbox, isLate, isListedToday, isOverdue } from './filters';
 
 test.each([
   ['a task due yesterday', createTask({ dueDate: '2027-01-10' }), true],
@@ -41,4 +42,29 @@ test.each([
   ['a habit', createHabit(), false],
 ])('isInInbox of %s', (_, task, expected) => {
   expect(isInInbox(task, [createCategory({ id: 'work' })])).toBe(expected);
+});
+
+describe('isLate at 10:15', () => {
+  const dueTime = '10:14';
+
+  test.each([
+    ['a task due at 10:14', createTask({ dueDate: TODAY, dueTime }), true],
+    [
+      'a task due at 10:15',
+      createTask({ dueDate: TODAY, dueTime: '10:15' }),
+      false,
+    ],
+    ['an untimed task', createTask({ dueDate: TODAY }), false],
+    ["tomorrow's task", createTask({ dueDate: '2027-01-12', dueTime }), false],
+    ['a done task', createDoneTask({ dueDate: TODAY, dueTime }), false],
+    ['an unchecked habit', createHabit({ dueTime }), true],
+    ['a skipped habit', createHabit({ dueTime, skippedDates: [TODAY] }), false],
+    [
+      'a habit added today',
+      createHabit({ dueTime, createdAt: `${TODAY}T10:15:00-05:00` }),
+      false,
+    ],
+  ])('of %s', (_, task, expected) => {
+    expect(isLate(task, [], NOW)).toBe(expected);
+  });
 });

@@ -2,6 +2,9 @@ import { memoizeByIdentity } from '../../utils/collections';
 import { normalizeWhitespace } from '../../utils/text';
 import { compareByDueDate, sortByNewestCompletion } from './order';
 
+const EXCERPT_WORDS_BEFORE = 2;
+const EXCERPT_WORDS_AFTER = 12;
+
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 // The characters that NFD does not reduce to the letter that a keyboard offers.
@@ -87,4 +90,21 @@ export function splitByMatches(text, query) {
     }
   });
   return segments;
+}
+
+/** @returns {?string} the words of `notes` around the first match of `query` */
+export function findNoteExcerpt(notes, query) {
+  const queryWords = listQueryWords(query);
+  const words = normalizeWhitespace(notes).split(' ');
+  const matchIndex = words.findIndex(word =>
+    queryWords.some(queryWord => foldText(word).includes(queryWord)),
+  );
+  if (matchIndex < 0) {
+    return null;
+  }
+  const startIndex = Math.max(0, matchIndex - EXCERPT_WORDS_BEFORE);
+  const excerpt = words
+    .slice(startIndex, matchIndex + 1 + EXCERPT_WORDS_AFTER)
+    .join(' ');
+  return startIndex > 0 ? `… ${excerpt}` : excerpt;
 }

@@ -3,7 +3,7 @@ import {
   createHabit,
   createTask,
 } from '../../../__tests__/support/records';
-import { searchTasks, splitByMatches } from './searchTasks';
+import { findNoteExcerpt, searchTasks, splitByMatches } from './searchTasks';
 
 describe('searchTasks', () => {
   test.each([
@@ -78,4 +78,12 @@ test.each([
     .join('');
 
   expect(markedText).toBe(expected);
+});
+
+test.each([
+  ['Ring first.\nAsk about the BOILER noise', '… about the BOILER noise'],
+  ['The boiler leaks', 'The boiler leaks'],
+  ['Ring first', null],
+])('findNoteExcerpt of %j is %j', (notes, expected) => {
+  expect(findNoteExcerpt(notes, 'call boiler')).toBe(expected);
 });

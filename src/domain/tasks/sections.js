@@ -1,12 +1,13 @@
 import { groupBy } from '../../utils/collections';
 import { addDays, getTimestampDate } from '../../utils/dates';
-import { isHabit } from '../habits/schedule';
+import { isActiveHabit, isHabit } from '../habits/schedule';
 import { isListedToday, isOverdue, isUpcoming } from './filters';
 import {
   compareByDueDate,
   compareWithinDay,
   sortByNewestCompletion,
 } from './order';
+import { searchTasks } from './searchTasks';
 
 /**
  * Each builder returns only its non-empty sections.
@@ -14,6 +15,8 @@ import {
  */
 
 const PRIORITY_KINDS = ['noPriority', 'low', 'medium', 'high'];
+const MAX_UNFOLDED_COUNT = 5;
+const FOLDED_VISIBLE_COUNT = 3;
 
 function buildKindSections(tasks, kinds, getKind) {
   const tasksByKind = groupBy(tasks, getKind);
@@ -52,6 +55,12 @@ export function buildTodaySections({ tasks, habitChecks }, today) {
   );
 }
 
+/** @returns {number} how many of the last `overdueTasks` Today hides at first */
+export function countFoldedTasks(overdueTasks) {
+  const { length } = overdueTasks;
+  return length > MAX_UNFOLDED_COUNT ? length - FOLDED_VISIBLE_COUNT : 0;
+}
+
 export function buildUpcomingSections(tasks, today) {
   return buildDaySections(
     tasks.filter(task => isUpcoming(task, today)),
@@ -68,15 +77,20 @@ export function buildCompletedSections(tasks) {
   ).reverse();
 }
 
-export function buildHabitSections({ tasks, habitChecks }, today) {
+export function buildHabitSections({ tasks }, today) {
   return buildKindSections(
     tasks.filter(isHabit),
-    ['habitsToday', 'habitsOtherDays'],
-    habit =>
-      isListedToday(habit, habitChecks, today)
-        ? 'habitsToday'
-        : 'habitsOtherDays',
+    ['activeHabits', 'inactiveHabits'],
+    habit => (isActiveHabit(habit, today) ? 'activeHabits' : 'inactiveHabits'),
   );
+}
+
+export function buildSearchSections(tasks, query) {
+  const tasksByStatus = groupBy(searchTasks(tasks, query), task => task.status);
+  return Array.from(tasksByStatus, ([kind, matches]) => ({
+    kind,
+    tasks: matches,
+  }));
 }
 
 function getDueKind(task, today, laterDate) {

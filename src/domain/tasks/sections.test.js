@@ -8,9 +8,11 @@ import {
 import {
   buildCompletedSections,
   buildHabitSections,
+  buildSearchSections,
   buildSortedSections,
   buildTodaySections,
   buildUpcomingSections,
+  countFoldedTasks,
 } from './sections';
 
 const overdue = createTask({ dueDate: '2027-01-10' });
@@ -36,6 +38,28 @@ test("Today lists overdue tasks, today's tasks and today's habits", () => {
     { kind: 'today', tasks: [dueToday] },
     { kind: 'habits', tasks: [daily] },
   ]);
+});
+
+test('Today ends with the undated tasks that were added today', () => {
+  const added = createTask({ createdAt: `${TODAY}T00:00:00-05:00` });
+
+  expect(
+    buildTodaySections(
+      { tasks: [added, undated, daily], habitChecks: [] },
+      TODAY,
+    ),
+  ).toEqual([
+    { kind: 'habits', tasks: [daily] },
+    { kind: 'addedToday', tasks: [added] },
+  ]);
+});
+
+test.each([
+  [5, 0],
+  [6, 3],
+  [19, 16],
+])('of %i overdue tasks, %i are folded', (taskCount, expected) => {
+  expect(countFoldedTasks(Array(taskCount).fill(overdue))).toBe(expected);
 });
 
 test('Today keeps a checked habit', () => {
@@ -86,10 +110,22 @@ test('Completed stays newest first in the hour that daylight saving repeats', ()
   ]);
 });
 
-test("Habits separates today's habits from the others", () => {
-  expect(buildHabitSections({ tasks, habitChecks: [] }, TODAY)).toEqual([
-    { kind: 'habitsToday', tasks: [daily] },
-    { kind: 'habitsOtherDays', tasks: [onTuesdays] },
+test('Habits separates the active habits from the paused and finished ones', () => {
+  const paused = createHabit({ pausedOn: TODAY });
+  const finished = createHabit({ endDate: '2027-01-10' });
+
+  expect(
+    buildHabitSections({ tasks: [paused, finished, ...tasks] }, TODAY),
+  ).toEqual([
+    { kind: 'activeHabits', tasks: [daily, onTuesdays] },
+    { kind: 'inactiveHabits', tasks: [paused, finished] },
+  ]);
+});
+
+test('a search has a section for open matches and one for completed ones', () => {
+  expect(buildSearchSections([done, daily, undated], 'task')).toEqual([
+    { kind: 'open', tasks: [undated] },
+    { kind: 'done', tasks: [done] },
   ]);
 });
 

@@ -1,38 +1,25 @@
 import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CategorySheet } from '../../components/CategorySheet';
 import { EmptyState } from '../../components/EmptyState';
 import { QuickEntryBar } from '../../components/entry/QuickEntryBar';
-import { useEntryFocus } from '../../components/entry/useEntryFocus';
 import { useGoBackWhen } from '../../components/hooks/useGoBackWhen';
 import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { TaskList } from '../../components/tasks/TaskList';
 import { usePresentOverlay } from '../../context/OverlayContext';
 import { useScreenData } from '../../context/useScreenData';
 import { isOpenInCategory } from '../../domain/tasks/filters';
 import { buildSortedSections } from '../../domain/tasks/sections';
 import { findById } from '../../utils/collections';
-import { SortControl } from './components/SortControl';
+import { useListEntry } from './useListEntry';
 
-/** Takes over the tab bar's add button while the screen is visible. */
-function useAddButton(navigation, onPress) {
-  useFocusEffect(
-    useCallback(
-      () =>
-        navigation.getParent().addListener('addPress', event => {
-          event.preventDefault();
-          onPress();
-        }),
-      [navigation, onPress],
-    ),
-  );
-}
+const SORT_ORDERS = ['dueDate', 'priority'];
 
 export const CategoryListScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -54,26 +41,28 @@ export const CategoryListScreen = ({ navigation, route }) => {
       ),
     [categoryId, sortOrder, tasks, today],
   );
-  const { listRef, entryRef, focusEntry } = useEntryFocus();
-  useAddButton(navigation, focusEntry);
+  const { listRef, entryRef } = useListEntry();
   useGoBackWhen(!category);
 
   if (!category) {
     return <Screen />;
   }
+  const header = (
+    <PageHeader
+      title={category.name}
+      accessory={
+        <IconButton
+          icon={faPen}
+          label={t('category.edit')}
+          onPress={() => presentOverlay(CategorySheet, { category })}
+        />
+      }
+    />
+  );
   return (
-    <Screen>
-      <PageHeader
-        title={category.name}
-        accessory={
-          <IconButton
-            icon={faPen}
-            label={t('category.edit')}
-            onPress={() => presentOverlay(CategorySheet, { category })}
-          />
-        }
-      />
+    <Screen header={header}>
       <TaskList
+        key={categoryId}
         ref={listRef}
         sections={sections}
         showsDate
@@ -88,7 +77,17 @@ export const CategoryListScreen = ({ navigation, route }) => {
               })}
             />
             {sections.length > 0 && (
-              <SortControl sortOrder={sortOrder} onChange={setSortOrder} />
+              <SegmentedControl
+                label={t('lists.sortBy')}
+                variant="quiet"
+                trackTone="border"
+                options={SORT_ORDERS.map(value => ({
+                  value,
+                  label: t(`lists.sortOrders.${value}`),
+                }))}
+                value={sortOrder}
+                onChange={setSortOrder}
+              />
             )}
           </View>
         }

@@ -1,24 +1,40 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { QuickEntryBar } from '../../components/entry/QuickEntryBar';
 import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
 import { TaskList } from '../../components/tasks/TaskList';
 import { useScreenData } from '../../context/useScreenData';
+import { HabitList } from './components/HabitList';
 import { FIXED_LISTS } from './fixedLists';
+import { useListEntry } from './useListEntry';
 
 export const FixedListScreen = ({ route }) => {
   const { t } = useTranslation();
   const { listName } = route.params;
-  const { icon, tone, listProps, buildSections } = FIXED_LISTS[listName];
-  const data = useScreenData('tasks', 'habitChecks', 'categories', 'today');
+  const { icon, tone, showsDate, entryDefaults, buildSections } =
+    FIXED_LISTS[listName];
+  const data = useScreenData('tasks', 'categories', 'today');
   const sections = useMemo(() => buildSections(data), [buildSections, data]);
+  const { listRef, entryRef } = useListEntry();
+  const List = listName === 'habits' ? HabitList : TaskList;
   return (
-    <Screen>
-      <PageHeader title={t(`lists.${listName}`)} />
-      <TaskList
+    <Screen header={<PageHeader title={t(`lists.${listName}`)} />}>
+      <List
         key={listName}
+        ref={listRef}
         sections={sections}
+        showsDate={showsDate}
+        header={
+          entryDefaults && (
+            <QuickEntryBar
+              ref={entryRef}
+              placeholder={t(`lists.placeholders.${listName}`)}
+              {...entryDefaults}
+            />
+          )
+        }
         emptyState={
           <EmptyState
             icon={icon}
@@ -27,7 +43,6 @@ export const FixedListScreen = ({ route }) => {
             message={t(`lists.empty.${listName}.message`)}
           />
         }
-        {...listProps}
       />
     </Screen>
   );

@@ -1,6 +1,8 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { TabHeader } from '../../components/TabHeader';
 import { useScreenData } from '../../context/useScreenData';
@@ -10,7 +12,7 @@ import { CategoryRows } from './components/CategoryRows';
 import { FixedListTile } from './components/FixedListTile';
 import { FIXED_LISTS } from './fixedLists';
 
-export const ListsScreen = () => {
+export const ListsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const data = useScreenData('tasks', 'categories', 'today');
   const counts = useMemo(() => countTasks(data, data.today), [data]);
@@ -19,6 +21,13 @@ export const ListsScreen = () => {
       <TabHeader
         caption={t('lists.openCount', { total: formatCount(counts.open) })}
         title={t('lists.title')}
+        accessory={
+          <IconButton
+            icon={faMagnifyingGlass}
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        }
       />
       <View className="flex-row flex-wrap gap-3">
         {Object.keys(FIXED_LISTS).map(listName => (

@@ -10,12 +10,13 @@ import {
   buildUpcomingSections,
 } from '../../domain/tasks/sections';
 
-/** `listProps` go to the TaskList. */
+/** A list with `entryDefaults` has an entry bar, which takes them as props. */
 export const FIXED_LISTS = {
   inbox: {
     icon: faInbox,
     tone: 'focus',
-    listProps: { showsDate: true },
+    showsDate: true,
+    entryDefaults: {},
     buildSections: ({ tasks, categories, today }) =>
       buildSortedSections(
         tasks.filter(task => isInInbox(task, categories)),
@@ -26,12 +27,13 @@ export const FIXED_LISTS = {
   upcoming: {
     icon: faCalendarDays,
     tone: 'danger',
+    entryDefaults: { dueDayOffset: 1 },
     buildSections: ({ tasks, today }) => buildUpcomingSections(tasks, today),
   },
   habits: {
     icon: faRepeat,
     tone: 'streak',
-    listProps: { rowRouteName: 'HabitHistory' },
+    entryDefaults: { repeatRule: 'daily' },
     buildSections: data => buildHabitSections(data, data.today),
   },
   completed: {

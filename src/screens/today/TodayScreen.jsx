@@ -1,24 +1,41 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { QuickEntryBar } from '../../components/entry/QuickEntryBar';
 import { useEntryFocus } from '../../components/entry/useEntryFocus';
+import { ProgressRing } from '../../components/ProgressRing';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { TaskList } from '../../components/tasks/TaskList';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { useScreenData } from '../../context/useScreenData';
 import { computeTodayProgress } from '../../domain/tasks/computeTodayProgress';
-import { buildTodaySections } from '../../domain/tasks/sections';
 import { formatDate } from '../../utils/formatting';
-import { DayProgressRing } from './components/DayProgressRing';
 import { TodayEmptyState } from './components/TodayEmptyState';
+import { useTodaySections } from './useTodaySections';
+
+const DayProgressRing = ({ completedCount, totalCount }) => {
+  const { t } = useTranslation();
+  return (
+    <ProgressRing
+      progress={completedCount / totalCount}
+      size={46}
+      strokeWidth={4.5}
+      label={t('today.progress', { completedCount, totalCount })}
+    >
+      <AppText variant="tag" maxFontSizeMultiplier={1}>
+        {completedCount}/{totalCount}
+      </AppText>
+    </ProgressRing>
+  );
+};
 
 export const TodayScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
   const data = useScreenData('tasks', 'habitChecks', 'today');
-  const sections = useMemo(() => buildTodaySections(data, data.today), [data]);
+  const sections = useTodaySections(data);
   const progress = useMemo(
     () => computeTodayProgress(data, data.today),
     [data],
@@ -39,12 +56,15 @@ export const TodayScreen = ({ navigation, route }) => {
       <TaskList
         ref={listRef}
         sections={sections}
+        showsWeek
         header={
           <>
             <TabHeader
               caption={formatDate(data.today, 'long', formatOptions)}
               title={t('today.title')}
-              accessory={<DayProgressRing {...progress} />}
+              accessory={
+                progress.totalCount > 0 && <DayProgressRing {...progress} />
+              }
             />
             <QuickEntryBar
               ref={entryRef}

@@ -30,7 +30,7 @@ export const CategoryRows = ({ categories, countsById }) => {
             : null
         }
       />
-      <RowGroup dividerClassName="ml-[60px]">
+      <RowGroup dividerClassName="ml-indent">
         {sortCategories(categories).map(({ id, name, color }) => (
           <ListRow
             key={id}

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import {
+  listRowTitles,
+  openTab,
+  pressButton,
+  submitEntry,
+} from '../support/interactions';
+import { createCategory } from '../support/records';
+import { renderApp } from '../support/renderApp';
+
+async function submitInList(listName, text) {
+  await renderApp({ data: { categories: [createCategory({ name: 'Work' })] } });
+  if (listName !== 'Today') {
+    await openTab('Lists');
+    await pressButton(new RegExp(`^${listName}`));
+  }
+  await submitEntry(text);
+}
+
+describe.each([
+  ['Today', 'Budget friday', 'Added for Fri, Jan 15'],
+  ['Inbox', 'Budget friday #work', 'Added to Work'],
+  ['Upcoming', 'Budget today', 'Added to Today'],
+])('in %s, the line "%s"', (listName, text, message) => {
+  test(`shows "${message}"`, async () => {
+    await submitInList(listName, text);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('is reached with View', async () => {
+    await submitInList(listName, text);
+
+    await pressButton('View');
+
+    expect(listRowTitles()).toEqual(['Budget']);
+  });
+});
+
+test.each(['Today', 'Inbox', 'Upcoming', 'Habits', 'Work'])(
+  'a line that %s shows gets no toast',
+  async listName => {
+    await submitInList(listName, 'Budget');
+
+    expect(screen.queryByText('View')).toBeNull();
+  },
+);
