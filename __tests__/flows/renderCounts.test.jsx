@@ -67,7 +67,7 @@ test.each(['B', 'X'])('ticking %s renders no other row', async title => {
   const nodes = await listNodesTickedBy(title);
 
   const rows = nodes.filter(node => node.type === TaskSummary);
-  expect(rows.map(row => row.props.task.title)).toEqual([title]);
+  expect(rows.map(row => row.props.row.task.title)).toEqual([title]);
 });
 
 test('a tick does not render the entry bar', async () => {

@@ -53,6 +53,8 @@ test('a category name in another script stays as typed in a toast', async () => 
   await renderApp({
     data: { categories: [createCategory({ name: 'مشاريع' })] },
   });
+  await openTab('Lists');
+  await pressButton(/^Inbox/);
 
   await submitEntry('plan #مشاريع');
 

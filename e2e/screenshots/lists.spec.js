@@ -10,6 +10,17 @@ async function openList(app, scenario, ...buttonNames) {
   }
 }
 
+async function searchFor(app, query) {
+  await openList(app, 'sample', 'Search');
+  await app.getControl('textbox', 'Search tasks').fill(query);
+}
+
+async function swipeRow(app, name, distance) {
+  await app.waitForAnimations();
+  await app.dragElement(app.getControl('button', name), distance);
+  await app.page.mouse.up();
+}
+
 FIXED_LISTS.forEach(name =>
   captureStates({
     [`list-${name.toLowerCase()}`]: app => openList(app, 'sample', name),
@@ -18,6 +29,25 @@ FIXED_LISTS.forEach(name =>
 );
 
 captureStates({
+  'today-overdue': app => app.openScenario('idleWeek'),
+  'today-late-and-undated': async app => {
+    await app.openScenario('sample');
+    await app.submitEntry('Call the plumber');
+    await app.advanceClock(90);
+  },
+  'today-skipped': async app => {
+    await app.openScenario('sample');
+    await swipeRow(app, /^Read 10 pages/, 140);
+  },
+  'delete-series': async app => {
+    await openList(app, 'sample', 'Bills');
+    await swipeRow(app, /^Pay the mortgage/, -140);
+  },
+  search: app => searchFor(app, 'morning'),
+  'search-many': app => searchFor(app, 'groc'),
+  'search-blank': app => searchFor(app, ''),
+  'search-no-match': app => searchFor(app, 'kettle'),
+  'list-habits-crowded': app => openList(app, 'crowded', 'Habits'),
   lists: app => openList(app, 'sample&free'),
   'lists-empty': app => openList(app, 'empty'),
   'list-category': app => openList(app, 'sample', 'Work'),
