@@ -8,26 +8,30 @@ import { AppNotices } from './src/components/AppNotices';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { OverlayHost } from './src/components/overlays/OverlayHost';
 import { ToastHost } from './src/components/overlays/ToastHost';
+import { UpdateRequiredScreen } from './src/components/UpdateRequiredScreen';
 import { DoubleTapProvider } from './src/context/DoubleTapContext';
 import { OverlayProvider } from './src/context/OverlayContext';
 import { ServicesContext } from './src/context/ServicesContext';
-import { StoreProvider } from './src/context/StoreContext';
+import { StoreProvider, useAppState } from './src/context/StoreContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { i18n } from './src/localization/i18n';
 import { RootStack } from './src/stacks/RootStack';
 
-const AppContent = () => (
-  <ToastProvider>
-    <OverlayProvider>
-      <OverlayHost>
-        <RootStack />
-      </OverlayHost>
-      <ToastHost />
-      <AppNotices />
-    </OverlayProvider>
-  </ToastProvider>
-);
+const AppContent = () =>
+  useAppState(state => state.isUpdateRequired) ? (
+    <UpdateRequiredScreen />
+  ) : (
+    <ToastProvider>
+      <OverlayProvider>
+        <OverlayHost>
+          <RootStack />
+        </OverlayHost>
+        <ToastHost />
+        <AppNotices />
+      </OverlayProvider>
+    </ToastProvider>
+  );
 
 /** Without `store`, the app opens its own on `services`. */
 export const App = ({ services, store }) => (

@@ -114,6 +114,40 @@ describe.each(['ios', 'android'])('backupFiles adapter on %s', os => {
     expect(await backupFiles.shareFile(FILE)).toBe(false);
   });
 
+  // Two offsets put every chunk boundary inside a surrogate pair once.
+  test.each(['', 'x'])(
+    'writes and reads several chunks after %j',
+    async prefix => {
+      const context = setUpAdapter(os);
+      const text = prefix + '🌱'.repeat(2500000);
+      await context.backupFiles.shareFile({ ...FILE, text });
+      context.setNextPickedFile(context.getSharedFiles()[0]);
+      const file = await context.backupFiles.pickFile();
+
+      expect((await file.readText()) === text).toBe(true);
+    },
+  );
+
+  test('rejects a file that is not UTF-8', async () => {
+    const { backupFiles, setNextPickedFile } = setUpAdapter(os);
+    setNextPickedFile({ text: Buffer.from('["Café"]', 'latin1') });
+
+    await expect((await backupFiles.pickFile()).readText()).rejects.toThrow(
+      URIError,
+    );
+  });
+
+  test("leaves the file's name out of a read error", async () => {
+    const { backupFiles, fileSystem, setNextPickedFile } = setUpAdapter(os);
+    setNextPickedFile(FILE);
+    const file = await backupFiles.pickFile();
+    fileSystem.bytesByPath.clear();
+
+    const error = await file.readText().catch(cause => cause);
+
+    expect(error.message).not.toContain('backup.json');
+  });
+
   test('measures a file of unknown size without loading it', async () => {
     const context = setUpAdapter(os);
     context.setNextPickedFile({ text: FILE.text, size: null });

@@ -20,7 +20,7 @@ const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 30);
 
 function expectStorageToEqualState(store) {
   const reopenedStore = openStore(store.services);
-  expect(reopenedStore.getState().unreadableKeys).toEqual([]);
+  expect(reopenedStore.getState().recoveryNotice).toEqual({});
   expect(getStoredState(reopenedStore)).toEqual(getStoredState(store));
 }
 

@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '../../src/constants/app';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
 import { computeStatistics } from '../../src/domain/statistics/computeStatistics';
 import backup from '../fixtures/version1.backup.json';
@@ -7,6 +8,7 @@ import {
   createServicesWith,
   installFakeTimers,
   launchStore,
+  openStore,
   openStoreWith,
   PREMIUM_STATUS,
 } from '../support/launchStore';
@@ -34,12 +36,44 @@ function importFixture() {
   return store;
 }
 
+function getMigratedValues() {
+  const values = getCollections(storedValues);
+  const settings = { ...values.settings };
+  delete settings.exactAlarmsExplained;
+  return { ...values, settings };
+}
+
 test('the version 1 store opens whole', () => {
-  expect(openStoreWith(storedValues).getState()).toMatchObject({
-    ...getCollections(storedValues),
-    unreadableKeys: [],
-    isPremium: true,
-  });
+  const state = openStoreWith(storedValues).getState();
+
+  expect(state).toMatchObject({ ...getMigratedValues(), isPremium: true });
+  expect(state.recoveryNotice).toEqual({});
+});
+
+test.each([0, 1, 2, 3, 4])(
+  'a kill at write %i of the migration leaves a store that migrates whole',
+  afterCount => {
+    const services = createServicesWith(storedValues);
+    services.storage.failWrites({ afterCount });
+    openStore(services);
+    services.storage.failWrites({ count: 0 });
+
+    openStore(services);
+
+    expect(services.storage.getEntries()).toEqual(
+      createServicesWith({
+        ...getMigratedValues(),
+        formatVersion: FORMAT_VERSION,
+      }).storage.getEntries(),
+    );
+  },
+);
+
+test('a write that version 1 left unfinished is rolled back', () => {
+  const rollback = [['tasks', JSON.stringify(storedValues.tasks)]];
+  const store = openStoreWith({ ...storedValues, tasks: [], rollback });
+
+  expect(store.getState().tasks).toEqual(storedValues.tasks);
 });
 
 test('the live session and the reminder of the version 1 store go on', async () => {

@@ -75,12 +75,20 @@ test('closing a sheet keeps the setting', async () => {
   expect(readStored(services, 'settings').theme).toBe('dark');
 });
 
-test('the reminders switch cancels and reschedules the reminders', async () => {
+test('the reminders switch cancels the reminders', async () => {
   const { notifier } = await openSettings({ data: REMINDER_DATA });
 
   await toggleSwitch('Reminders');
+
   expect(notifier.getPending()).toHaveLength(0);
+});
+
+test('the reminders switch schedules them again', async () => {
+  const data = { ...REMINDER_DATA, settings: { remindersOn: false } };
+  const { notifier } = await openSettings({ data });
+
   await toggleSwitch('Reminders');
+
   expect(notifier.getPending()).toHaveLength(1);
 });
 
@@ -94,19 +102,33 @@ test('a setting that cannot be stored stays as it was', async () => {
   expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
 });
 
-test("the denied banner opens the phone's settings, and clears on return", async () => {
-  const { notifier } = await openSettings({
-    data: REMINDER_DATA,
-    permission: 'denied',
+describe('with notifications denied', () => {
+  const options = { data: REMINDER_DATA, permission: 'denied' };
+
+  async function grantInPhoneSettings() {
+    const { notifier } = await openSettings(options);
+    notifier.setPermission('granted');
+    await returnToForeground();
+    return notifier;
+  }
+
+  test("the banner opens the phone's settings", async () => {
+    const { notifier } = await openSettings(options);
+
+    await pressButton('Open phone settings');
+
+    expect(notifier.getOpenedSettings()).toEqual(['notifications']);
   });
 
-  await pressButton('Open phone settings');
-  expect(notifier.getOpenedSettings()).toEqual(['notifications']);
-  notifier.setPermission('granted');
-  await returnToForeground();
+  test('a grant clears the banner', async () => {
+    await grantInPhoneSettings();
 
-  expect(screen.queryByText('Notifications are off')).toBeNull();
-  expect(notifier.getPending()).toHaveLength(1);
+    expect(screen.queryByText('Notifications are off')).toBeNull();
+  });
+
+  test('a grant schedules the reminders', async () => {
+    expect((await grantInPhoneSettings()).getPending()).toHaveLength(1);
+  });
 });
 
 test('no banner shows before permission was requested', async () => {
@@ -115,17 +137,29 @@ test('no banner shows before permission was requested', async () => {
   expect(screen.queryByText('Notifications are off')).toBeNull();
 });
 
-test('the exact-alarm banner opens its system page, and clears on return', async () => {
-  const { notifier } = await openSettings();
-  notifier.setCanScheduleExactly(false);
-  await returnToForeground();
+describe('without exact alarms', () => {
+  async function revokeExactAlarms() {
+    const { notifier } = await openSettings();
+    notifier.setCanScheduleExactly(false);
+    await returnToForeground();
+    return notifier;
+  }
 
-  await pressButton('Allow alarms');
-  expect(notifier.getOpenedSettings()).toEqual(['exactAlarms']);
-  notifier.setCanScheduleExactly(true);
-  await returnToForeground();
+  test('the banner opens its system page', async () => {
+    const notifier = await revokeExactAlarms();
 
-  expect(screen.queryByText('Alerts may arrive late')).toBeNull();
+    await pressButton('Allow alarms');
+
+    expect(notifier.getOpenedSettings()).toEqual(['exactAlarms']);
+  });
+
+  test('a grant clears the banner', async () => {
+    (await revokeExactAlarms()).setCanScheduleExactly(true);
+
+    await returnToForeground();
+
+    expect(screen.queryByText('Alerts may arrive late')).toBeNull();
+  });
 });
 
 test('shows the version', async () => {

@@ -28,6 +28,14 @@ async function eraseAllData() {
   await pressButton('Erase everything');
 }
 
+test('says that it resets the preferences', async () => {
+  await renderWithData();
+
+  await typeConfirmation('');
+
+  expect(screen.getByText(/your preferences reset/)).toBeOnTheScreen();
+});
+
 test('another word erases nothing, by button or by Return', async () => {
   const services = await renderWithData();
   await typeConfirmation('yes');

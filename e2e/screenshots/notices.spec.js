@@ -7,6 +7,20 @@ captureStates({
     await app.page.reload();
     await app.getControl('button', 'OK').waitFor();
   },
+  'notice-recovery-records': async app => {
+    await app.openScenario('sample');
+    await app.callService('storage', 'set', 'habitChecks', '[1,2,3]');
+    await app.callService('storage', 'set', 'categories', '[null]');
+    await app.callService('storage', 'set', 'focusSessions', '{');
+    await app.page.reload();
+    await app.getControl('button', 'OK').waitFor();
+  },
+  'update-required': async app => {
+    await app.openScenario('sample');
+    await app.callService('storage', 'set', 'formatVersion', '99');
+    await app.page.reload();
+    await app.getText('Update Sorrel').waitFor();
+  },
   'notice-failed-write': async app => {
     await app.openScenario('sample');
     await app.callService('storage', 'failWrites');

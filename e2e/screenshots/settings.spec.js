@@ -43,6 +43,25 @@ captureStates({
     await chooseFile(app, text);
     await app.getControl('button', 'Replace my data').waitFor();
   },
+  'settings-import-losses': async app => {
+    await openSettings(app);
+    const backup = JSON.parse(await exportBackup(app));
+    backup.tasks = backup.tasks.filter(task => task.repeatRule === 'none');
+    await app.openScenario('sample');
+    await app.openTab('Focus');
+    await app.pressButton('Start');
+    await app.openTab('Today');
+    await app.pressButton('Settings');
+    await chooseFile(app, JSON.stringify(backup));
+    await app.getControl('button', 'Replace my data').waitFor();
+  },
+  'settings-recovery': async app => {
+    await app.openScenario('sample&free');
+    await app.callService('storage', 'set', 'categories', '[null]');
+    await app.page.reload();
+    await app.pressButton('OK');
+    await app.pressButton('Settings');
+  },
   'settings-import-error': async app => {
     await openSettings(app);
     await chooseFile(app, '{"app":"sorrel","version":1,"tasks":[{"id');

@@ -8,6 +8,7 @@ import {
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
+import { readTextFile, writeTextFile } from './textFiles';
 
 // On Android, react-native-share can expose only files in the cache directory.
 const BACKUP_DIRECTORY = `${RNFS.CachesDirectoryPath}/backups`;
@@ -38,6 +39,13 @@ function toReadablePath(uri) {
   return uri.startsWith('file://') ? decodeURIComponent(uri) : uri;
 }
 
+/** A native message holds the user's file name, which must not be logged. */
+function rejectWithoutFileName(error) {
+  throw error instanceof URIError
+    ? error
+    : new Error(`reading the picked file failed with code ${error.code}`);
+}
+
 async function deleteIfExists(path) {
   if (await RNFS.exists(path)) {
     await RNFS.unlink(path);
@@ -62,7 +70,7 @@ export function createBackupFiles() {
     async shareFile({ fileName, text }) {
       const path = `${BACKUP_DIRECTORY}/${fileName}`;
       await RNFS.mkdir(BACKUP_DIRECTORY);
-      await RNFS.writeFile(path, text, 'utf8');
+      await writeTextFile(path, text);
       const { success } = await Share.open({
         url: `file://${path}`,
         type: 'application/json',
@@ -79,10 +87,12 @@ export function createBackupFiles() {
       }
       const path = toReadablePath(document.uri);
       return {
-        byteCount: document.size ?? (await measureByteCount(path)),
+        byteCount:
+          document.size ??
+          (await measureByteCount(path).catch(rejectWithoutFileName)),
         async readText() {
           try {
-            return await RNFS.readFile(path, 'utf8');
+            return await readTextFile(path).catch(rejectWithoutFileName);
           } finally {
             await releaseSecureAccess([document.uri]);
           }

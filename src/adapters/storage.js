@@ -1,5 +1,6 @@
 import RNFS from 'react-native-fs';
 import { createMMKV } from 'react-native-mmkv';
+import { logError } from '../utils/logError';
 
 const MMKV_DIRECTORY = `${RNFS.DocumentDirectoryPath}/mmkv`;
 const FILLER_KEY = 'purgeFiller';
@@ -13,7 +14,7 @@ export function createStorage() {
   });
 
   RNFS.mkdir(MMKV_DIRECTORY, { NSURLIsExcludedFromBackupKey: true }).catch(
-    error => console.warn('Excluding MMKV_DIRECTORY from backup failed', error),
+    error => logError('excludeFromCloudBackup', error),
   );
 
   return {

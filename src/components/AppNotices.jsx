@@ -1,11 +1,12 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePresentOverlay } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { useActions, useAppState } from '../context/StoreContext';
 import { useShowToast } from '../context/ToastContext';
 import { useConfirm } from './hooks/useConfirm';
+import { RecoveryDialog } from './RecoveryDialog';
 
 function describeFailure(t, { kind, cause }) {
   if (kind !== 'invalidValue') {
@@ -27,26 +28,19 @@ function useFailureNotice() {
 }
 
 function useRecoveryNotice() {
-  const { t } = useTranslation();
-  const askConfirmation = useConfirm();
+  const presentOverlay = usePresentOverlay();
   const { acknowledgeRecovery } = useActions();
-  const unreadableKeys = useAppState(state => state.unreadableKeys);
+  const notice = useAppState(state => state.recoveryNotice);
   useEffect(() => {
-    const names = unreadableKeys
-      .map(key => t(`recovery.keys.${key}`))
-      .join(', ');
     // Only OK closes it, so a tapped notification cannot hide it unread.
     const showNotice = () =>
-      askConfirmation({
-        icon: faTriangleExclamation,
-        tone: 'streak',
-        title: t('recovery.title'),
-        message: t('recovery.message', { names }),
-      }).then(isRead => (isRead ? acknowledgeRecovery() : showNotice()));
-    if (unreadableKeys.length > 0) {
+      presentOverlay(RecoveryDialog, { notice }).then(isRead =>
+        isRead ? acknowledgeRecovery() : showNotice(),
+      );
+    if (Object.keys(notice).length > 0) {
       showNotice();
     }
-  }, [acknowledgeRecovery, askConfirmation, t, unreadableKeys]);
+  }, [acknowledgeRecovery, notice, presentOverlay]);
 }
 
 function useExactAlarmNotice() {

@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { logError } from '../utils/logError';
 import { CrashScreen } from './CrashScreen';
 
 /** Replaces its children after a render error. Retry mounts them again. */
@@ -7,6 +8,10 @@ export class CrashBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error) {
+    logError('render', error);
   }
 
   render() {

@@ -1,7 +1,7 @@
 export const APP_VERSION = '1.0.0';
 
 /** Version of the stored data and of the backup format. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const THEMES = ['system', 'light', 'dark'];
 export const REPEAT_RULES = ['none', 'daily', 'weekdays', 'weekly'];

@@ -12,6 +12,10 @@ export const StoreProvider = ({ store: existingStore, children }) => {
   const [store] = useState(() => existingStore ?? createAppStore(services));
 
   useEffect(() => {
+    // The state of a newer store is empty, so a sync would cancel its reminders.
+    if (store.getState().isUpdateRequired) {
+      return undefined;
+    }
     const sync = startSync(store, services);
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {

@@ -65,7 +65,14 @@ export const RootStack = () => {
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}
-            options={getStackOptions('slide_from_bottom')}
+            options={({ route }) => ({
+              ...getStackOptions('slide_from_bottom'),
+              // A backup continues into the share sheet or the picker, which
+              // iOS does not present while a modal is being dismissed.
+              ...(route.params?.feature === 'backup' && {
+                presentation: 'card',
+              }),
+            })}
           />
         </Stack.Group>
       </Stack.Navigator>

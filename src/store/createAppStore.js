@@ -10,6 +10,7 @@ import { createFocusActions } from './actions/focusActions';
 import { createHabitActions } from './actions/habitActions';
 import { createOccurrenceActions } from './actions/occurrenceActions';
 import { createPremiumActions } from './actions/premiumActions';
+import { createRecoveryActions } from './actions/recoveryActions';
 import { createSettingsActions } from './actions/settingsActions';
 import { createTaskActions } from './actions/taskActions';
 import { createPersistence } from './persistence/createPersistence';
@@ -18,7 +19,8 @@ function deriveTimeState(settings, now) {
   return { today: getLocalDate(now), isPremium: hasPremium(settings, now) };
 }
 
-function createInitialState({ data, unreadableKeys }, services) {
+function createInitialState(persistence, services) {
+  const { data, recoveryNotice, isUpdateRequired } = persistence.loadData();
   const locale = services.deviceLocale.getPreferences();
   const settings = {
     ...createDefaultSettings(locale.weekStart),
@@ -36,7 +38,13 @@ function createInitialState({ data, unreadableKeys }, services) {
     // The rest is not stored.
     ...deriveTimeState(settings, services.clock.getNow()),
     locale,
-    unreadableKeys,
+    // True for a store of a newer format, which no action writes to.
+    isUpdateRequired,
+    // The `damage` of readStoredData, until the user has read about it.
+    recoveryNotice,
+    hasRecoveryCopies: persistence.hasRecoveryCopies(),
+    isPurchasing: false,
+    isPlanSuspended: false,
     // Imports and erasures since launch.
     replacementCount: 0,
     notificationPermission: 'undetermined',
@@ -53,9 +61,7 @@ function createInitialState({ data, unreadableKeys }, services) {
  */
 export function createAppStore(services) {
   const persistence = createPersistence(services);
-  const store = createStore(() =>
-    createInitialState(persistence.loadData(), services),
-  );
+  const store = createStore(() => createInitialState(persistence, services));
   const { getState, setState } = store;
 
   /** The state with `today` and `isPremium` as of this instant. */
@@ -72,16 +78,16 @@ export function createAppStore(services) {
     return { ...getState(), now };
   }
 
-  /** Stores the keys of `changes` that differ, and only then shows them. */
-  function storeChanges(changes, { result = {}, transientState } = {}) {
+  /** Shows `changes` only after `writeData(changes, state)` has stored them. */
+  function storeChanges(changes, { writeData, result = {}, transientState }) {
     const state = getState();
-    const changedEntries = Object.entries(changes).filter(
-      ([key, value]) => value !== state[key],
-    );
+    if (state.isUpdateRequired) {
+      return { error: 'updateRequired' };
+    }
     try {
-      persistence.saveData(Object.fromEntries(changedEntries));
+      writeData(changes, state);
     } catch (cause) {
-      logError('saveData', cause);
+      logError('storeChanges', cause);
       setState({ failure: { kind: 'storage', cause } });
       return { error: 'storage' };
     }
@@ -94,11 +100,12 @@ export function createAppStore(services) {
     return result;
   }
 
-  /** Like storeChanges, but refuses a value that an import would not read back. */
+  /** Stores an edit. It refuses a value that an import would not read back. */
   function commitChanges(changes, options) {
     const cause = findInvalidChange(changes, getState());
     if (cause === null) {
-      return storeChanges(changes, options);
+      const writeData = persistence.saveChanges;
+      return storeChanges(changes, { ...options, writeData });
     }
     logError('validateChanges', cause);
     setState({ failure: { kind: 'invalidValue', cause } });
@@ -122,6 +129,7 @@ export function createAppStore(services) {
     ...createSettingsActions(context),
     ...createPremiumActions(context),
     ...createBackupActions(context),
+    ...createRecoveryActions(context),
   };
   return { ...store, actions };
 }

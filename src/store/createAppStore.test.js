@@ -9,6 +9,7 @@ import {
   createHabit,
   TODAY,
 } from '../../__tests__/support/records';
+import { FORMAT_VERSION } from '../constants/app';
 
 installFakeTimers();
 
@@ -20,17 +21,16 @@ test("starts empty, with the week start of the device's region", () => {
     tasks: [],
     today: TODAY,
     isPremium: false,
-    unreadableKeys: [],
     settings: { weekStart: 0 },
   });
 });
 
-test('stores the format version with the first write', () => {
+test('stores the format version beside the first task', () => {
   const { actions, services } = openStoreWith();
   const { task } = actions.addTask(createEntry());
 
   expect(services.storage.getEntries()).toEqual({
-    formatVersion: '1',
+    formatVersion: String(FORMAT_VERSION),
     tasks: JSON.stringify([task]),
   });
 });
@@ -38,7 +38,6 @@ test('stores the format version with the first write', () => {
 test('writes only the collections that an action changed', () => {
   const habit = createHabit();
   const { actions, services } = openStoreWith({
-    formatVersion: 1,
     tasks: [habit],
   });
   const setText = jest.spyOn(services.storage, 'set');
@@ -62,13 +61,16 @@ test('reports each failed write and shows no change', () => {
   expect(getState().failure).not.toBe(firstFailure);
 });
 
-test('refuses settings that the next launch would reject', () => {
-  const { actions, services } = openStoreWith();
+test('refuses an invalid value, and names its field', () => {
+  const { actions, getState } = openStoreWith();
 
   expect(actions.updateSettings({ theme: 'sepia' })).toEqual({
     error: 'settingsInvalid',
   });
-  expect(openStore(services).getState().unreadableKeys).toEqual([]);
+  expect(getState()).toMatchObject({
+    settings: { theme: 'system' },
+    failure: { kind: 'invalidValue', cause: { fieldName: 'theme' } },
+  });
 });
 
 test('applies the free limits from the instant that premium expires', () => {

@@ -36,6 +36,11 @@ export function createNativeFileSystem() {
     copyFile: async (source, target) => setBytes(target, getBytes(source)),
     writeFile: async (path, base64) =>
       setBytes(path, Buffer.from(base64, 'base64')),
+    appendFile: async (path, base64) =>
+      setBytes(
+        path,
+        Buffer.concat([getBytes(path), Buffer.from(base64, 'base64')]),
+      ),
 
     async readFile(path) {
       readPaths.push(path);

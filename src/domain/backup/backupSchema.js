@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { FORMAT_VERSION } from '../../constants/app';
 import { isLiveSession } from '../focus/session';
 import { isHabit } from '../habits/schedule';
 import { categoryRecord } from '../records/category';
@@ -25,7 +24,6 @@ const sessionSchema = v.lazy(session =>
 
 /** Unknown fields, and with them the premium settings, are left out. */
 export const backupSchema = v.object({
-  version: v.literal(FORMAT_VERSION),
   exportedAt: timestampSchema,
   tasks: v.array(v.pipe(taskRecord.schema, v.transform(reopenHabit))),
   habitChecks: v.array(habitCheckRecord.schema),

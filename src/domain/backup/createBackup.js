@@ -25,3 +25,14 @@ export function createBackup(data, now) {
     }),
   };
 }
+
+/**
+ * A file for repair by hand, which import refuses.
+ * @param {object} copies the raw text of each recovery key
+ */
+export function createRecoveryFile(copies, now) {
+  return {
+    fileName: `${BACKUP_APP_ID}-damaged-data-${getLocalDate(now)}.json`,
+    text: JSON.stringify(copies, null, 2),
+  };
+}

@@ -47,6 +47,7 @@ test('parses back to identical records', () => {
   expect(parseBackup(createBackup(data, NOW).text)).toStrictEqual({
     ...data,
     exportedAt: expect.stringMatching(/^2027-01-11T10:15:00[+-]/),
+    orphanedCheckCount: 0,
     settings: getPreferences(data.settings),
   });
 });

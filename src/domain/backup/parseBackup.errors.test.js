@@ -1,5 +1,10 @@
+import { FORMAT_VERSION } from '../../constants/app';
 import { BackupError } from './BackupError';
-import { assertBackupSize, parseBackup } from './parseBackup';
+import {
+  assertBackupSize,
+  exceedsBackupSize,
+  parseBackup,
+} from './parseBackup';
 import { createBackupText } from './testSupport/createBackupValue';
 
 function catchError(text) {
@@ -25,7 +30,7 @@ test.each([
   ['otherApp', 'null'],
   ['otherApp', '[]'],
   ['otherApp', '{"app":"other","version":7}'],
-  ['newerVersion', '{"app":"sorrel","version":2}'],
+  ['newerVersion', createBackupText(['version', FORMAT_VERSION + 1])],
 ])('reports %s for %j', (code, text) => {
   expect(catchError(text).code).toBe(code);
 });
@@ -33,6 +38,13 @@ test.each([
 test('refuses more than 50 MB', () => {
   expect(() => assertBackupSize(50000000)).not.toThrow();
   expect(catchError(' '.repeat(50000001)).code).toBe('tooLarge');
+});
+
+test.each([
+  [false, 'x', 50000000],
+  [true, '語', 16666667],
+])('measures the size in bytes: %s for %s × %i', (expected, text, count) => {
+  expect(exceedsBackupSize(text.repeat(count))).toBe(expected);
 });
 
 test('names the field in the message', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { NOW, TODAY } from '../../../__tests__/support/records';
-import { SHAPE_CHECKS } from '../../store/persistence/shapes';
+import { FORMAT_VERSION } from '../../constants/app';
+import { readStoredData } from '../../store/persistence/readStoredData';
 import { isHabit } from '../habits/schedule';
 import { deriveNotifications } from '../reminders/deriveNotifications';
 import { computeHabitHistory } from '../statistics/computeHabitHistory';
@@ -83,13 +84,13 @@ function expectRejectedOrUsable(text) {
     expect(error).toBeInstanceOf(BackupError);
     return;
   }
-  expect(STORED_KEYS.filter(key => !SHAPE_CHECKS[key](backup[key]))).toEqual(
-    [],
-  );
+  const entries = STORED_KEYS.map(key => [key, JSON.stringify(backup[key])]);
+  expect(readStoredData(entries, FORMAT_VERSION).damage).toEqual({});
   expect(findNonFiniteNumbers(runReaders(backup))).toEqual([]);
   expect(parseBackup(createBackup(backup, NOW).text)).toStrictEqual({
     ...backup,
     exportedAt: expect.any(String),
+    orphanedCheckCount: 0,
   });
 }
 

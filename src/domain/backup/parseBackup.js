@@ -1,12 +1,18 @@
+/* global TextEncoder */
 import * as v from 'valibot';
 import { FORMAT_VERSION } from '../../constants/app';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
 import { getCategoryNameKey } from '../categories/category';
 import { listFinishedSessions } from '../focus/session';
+import { FIRST_FORMAT_VERSION, migrateData } from '../migrations/migrateData';
 import { BackupError } from './BackupError';
 import { BACKUP_APP_ID, backupSchema } from './backupSchema';
 
 const MAX_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1000 * 1000;
+
+const versionSchema = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(FIRST_FORMAT_VERSION)),
+});
 
 const getId = record => record.id;
 
@@ -30,6 +36,15 @@ export function assertBackupSize(byteCount) {
   }
 }
 
+/** Whether `text`, as a UTF-8 file, is too large to import. */
+export function exceedsBackupSize(text) {
+  // A code unit takes at most three bytes, so few texts need to be encoded.
+  return (
+    text.length * 3 > MAX_BYTE_COUNT &&
+    new TextEncoder().encode(text).length > MAX_BYTE_COUNT
+  );
+}
+
 function parseJson(text) {
   // trim() also removes a byte-order mark.
   const json = text.trim();
@@ -39,7 +54,8 @@ function parseJson(text) {
   try {
     return JSON.parse(json);
   } catch (error) {
-    throw new BackupError('notJson', `text is not JSON: ${error.message}`);
+    // error.message quotes the text, and a BackupError is logged.
+    throw new BackupError('notJson', `JSON.parse threw a ${error.name}`);
   }
 }
 
@@ -56,18 +72,21 @@ function assertSupportedOrigin(value) {
   }
 }
 
-function parseFields(value) {
-  const { output, issues } = v.safeParse(backupSchema, value, {
-    abortEarly: true,
-  });
+function parseFields(schema, value) {
+  const { output, issues } = v.safeParse(schema, value, { abortEarly: true });
   if (!issues) {
     return output;
   }
-  const [{ input, message, path }] = issues;
+  const [{ input, expected, message, path }] = issues;
   const keys = path.map(item => item.key);
-  throw input === undefined
-    ? new BackupError('missingField', 'required field is missing', keys)
-    : new BackupError('invalidField', message, keys);
+  if (input === undefined) {
+    throw new BackupError('missingField', 'required field is missing', keys);
+  }
+  // valibot's own messages end with the received value.
+  const reason = message.startsWith('Invalid')
+    ? `expected ${expected ?? 'another value'}`
+    : message;
+  throw new BackupError('invalidField', reason, keys);
 }
 
 function assertUniqueKeys(backup) {
@@ -79,7 +98,7 @@ function assertUniqueKeys(backup) {
       if (isDuplicate) {
         throw new BackupError(
           'duplicateField',
-          `"${record[fieldName]}" duplicates an earlier record`,
+          'duplicates an earlier record',
           [collectionName, index, fieldName],
         );
       }
@@ -96,27 +115,31 @@ function clearDanglingLinks(records, fieldName, ids) {
 }
 
 /**
- * Validates the whole of `text`. Dangling links become null; orphaned checks
+ * Migrates and validates all of `text`. Dangling links become null; orphaned checks
  * and live sessions are dropped; `settings` holds only the preferences.
  * @returns {{exportedAt: string, tasks: object[], habitChecks: object[],
- *   categories: object[], focusSessions: object[], settings: object}}
+ *   orphanedCheckCount: number, categories: object[], focusSessions: object[],
+ *   settings: object}}
  * @throws {BackupError} for the first fault
  */
 export function parseBackup(text) {
   assertBackupSize(text.length);
   const value = parseJson(text);
   assertSupportedOrigin(value);
-  const backup = parseFields(value);
+  const { version } = parseFields(versionSchema, value);
+  const backup = parseFields(backupSchema, migrateData(value, version));
   assertUniqueKeys(backup);
 
   const { exportedAt, tasks, habitChecks, categories, settings } = backup;
   const taskIds = new Set(tasks.map(getId));
   const categoryIds = new Set(categories.map(getId));
   const finishedSessions = listFinishedSessions(backup.focusSessions);
+  const linkedChecks = habitChecks.filter(check => taskIds.has(check.taskId));
   return {
     exportedAt,
     tasks: clearDanglingLinks(tasks, 'categoryId', categoryIds),
-    habitChecks: habitChecks.filter(check => taskIds.has(check.taskId)),
+    habitChecks: linkedChecks,
+    orphanedCheckCount: habitChecks.length - linkedChecks.length,
     categories,
     focusSessions: clearDanglingLinks(finishedSessions, 'taskId', taskIds),
     settings,

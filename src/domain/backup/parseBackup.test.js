@@ -18,6 +18,7 @@ test('returns the date, the records and the preferences', () => {
     ...createBackupValue(),
     app: undefined,
     version: undefined,
+    orphanedCheckCount: 0,
   });
 });
 
@@ -111,6 +112,12 @@ test('drops a check whose task is missing', () => {
   const { habitChecks } = parseEdited(['habitChecks.0.taskId', 'deleted']);
 
   expect(habitChecks).toMatchObject([{ id: 'second' }]);
+});
+
+test('counts the checks that it drops', () => {
+  const backup = parseEdited(['habitChecks.0.taskId', 'deleted']);
+
+  expect(backup.orphanedCheckCount).toBe(1);
 });
 
 test('keeps checks of two tasks on one date', () => {

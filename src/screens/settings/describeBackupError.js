@@ -1,11 +1,15 @@
 import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
 import { formatCount } from '../../utils/formatting';
 
+function describeField(fieldName, t) {
+  return t([`backup.fields.${fieldName}`, 'backup.fields.other']);
+}
+
 /** ['tasks', 3, 'dueDate'] becomes "due date of task 4". */
 function describePath(path, t) {
   const [collectionName, index, fieldName] = path;
   if (typeof index !== 'number') {
-    return t(`backup.fields.${path[path.length - 1]}`);
+    return describeField(path[path.length - 1], t);
   }
   const record = t(`backup.records.${collectionName}`, {
     position: formatCount(index + 1),
@@ -13,7 +17,7 @@ function describePath(path, t) {
   return fieldName === undefined
     ? t('backup.recordSubject', { record })
     : t('backup.fieldSubject', {
-        field: t(`backup.fields.${fieldName}`),
+        field: describeField(fieldName, t),
         record,
       });
 }

@@ -2,20 +2,13 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/hooks/useConfirm';
-import { useFeatureGate } from '../../components/hooks/useFeatureGate';
+import { useFeatureGate } from '../../components/premium/useFeatureGate';
+import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
 import { usePresentOverlay } from '../../context/OverlayContext';
-import { useAppStore } from '../../context/StoreContext';
+import { useActions } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
-import { isFeatureAllowed } from '../../domain/premium/limits';
 import { ImportDialog } from './components/ImportDialog';
 import { describeBackupError } from './describeBackupError';
-
-// iOS presents no share sheet or picker while the paywall is still sliding out.
-const PAYWALL_DISMISSAL_MS = 600;
-
-function waitForDuration(durationMs) {
-  return new Promise(resolve => setTimeout(resolve, durationMs));
-}
 
 /** The first callback runs before the pending render is painted, the second after. */
 function waitForPaint() {
@@ -27,17 +20,17 @@ function waitForPaint() {
 /** `busyCommand` is 'export', 'import' or null. */
 export function useBackupCommands() {
   const { t } = useTranslation();
-  const { actions, getState } = useAppStore();
+  const actions = useActions();
   const requestFeature = useFeatureGate();
   const presentOverlay = usePresentOverlay();
   const askConfirmation = useConfirm();
   const showToast = useShowToast();
   const [busyCommand, setBusyCommand] = useState(null);
 
-  /** `runAction` can block the thread for a second, so the spinner goes first. */
-  async function runWhileBusy(command, runAction, waitForUi = waitForPaint) {
+  /** `runAction` blocks the thread on a large backup, so the spinner goes first. */
+  async function runWhileBusy(command, runAction) {
     setBusyCommand(command);
-    await waitForUi();
+    await waitForPaint();
     const result = await runAction();
     setBusyCommand(null);
     return result;
@@ -45,13 +38,8 @@ export function useBackupCommands() {
 
   /** Resolves to an empty result when the user leaves the paywall without Premium. */
   async function runWhenAllowed(command, runAction) {
-    if (isFeatureAllowed('backup', getState())) {
-      return runWhileBusy(command, runAction);
-    }
     return (await requestFeature('backup'))
-      ? runWhileBusy(command, runAction, () =>
-          waitForDuration(PAYWALL_DISMISSAL_MS),
-        )
+      ? runWhileBusy(command, runAction)
       : {};
   }
 
@@ -72,6 +60,11 @@ export function useBackupCommands() {
     const result = await runWhenAllowed('export', actions.exportBackup);
     if (result.error) {
       showError(t('backup.exportErrorTitle'), describeBackupError(result, t));
+    } else if (result.isTooLarge) {
+      showError(
+        t('backup.tooLargeTitle'),
+        t('backup.tooLargeMessage', { megabytes: MAX_BACKUP_MEGABYTES }),
+      );
     } else if (result.isShared) {
       showToast({ message: t('backup.exported') });
     }

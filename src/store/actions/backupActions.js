@@ -1,16 +1,24 @@
 import { BackupError } from '../../domain/backup/BackupError';
 import { createBackup } from '../../domain/backup/createBackup';
-import { assertBackupSize, parseBackup } from '../../domain/backup/parseBackup';
+import {
+  assertBackupSize,
+  exceedsBackupSize,
+  parseBackup,
+} from '../../domain/backup/parseBackup';
 import { isFeatureAllowed } from '../../domain/premium/limits';
+import { logError } from '../../utils/logError';
 import { replaceAllData } from './replaceAllData';
 
 const LOCKED_RESULT = { error: 'backupLocked' };
 
 export function createBackupActions(context) {
-  const { services, getCurrentState } = context;
+  const { services, persistence, getCurrentState } = context;
   const isLocked = () => !isFeatureAllowed('backup', getCurrentState());
 
-  /** Resolves to `{ isShared }`, which is false when the sheet was dismissed. */
+  /**
+   * Resolves to `{ isShared, isTooLarge }`. `isShared` is false when the sheet
+   * was dismissed; `isTooLarge` is true when import would refuse the file.
+   */
   async function exportBackup() {
     if (isLocked()) {
       return LOCKED_RESULT;
@@ -18,8 +26,11 @@ export function createBackupActions(context) {
     const state = getCurrentState();
     try {
       const file = createBackup(state, state.now);
-      return { isShared: await services.backupFiles.shareFile(file) };
-    } catch {
+      const isTooLarge = exceedsBackupSize(file.text);
+      const isShared = await services.backupFiles.shareFile(file);
+      return { isShared, isTooLarge };
+    } catch (error) {
+      logError('exportBackup', error);
       return { error: 'exportFailed' };
     }
   }
@@ -40,15 +51,20 @@ export function createBackupActions(context) {
       assertBackupSize(file.byteCount);
       return { backup: parseBackup(await file.readText()) };
     } catch (error) {
-      return error instanceof BackupError
-        ? { error: error.code, path: error.path }
-        : { error: 'unreadable', path: [] };
+      logError('pickBackup', error);
+      if (error instanceof BackupError) {
+        return { error: error.code, path: error.path };
+      }
+      const isMisencoded = error instanceof URIError;
+      return { error: isMisencoded ? 'notUtf8' : 'unreadable', path: [] };
     }
   }
 
   /** @param backup a result of parseBackup */
   function importBackup(backup) {
-    return isLocked() ? LOCKED_RESULT : replaceAllData(context, backup);
+    return isLocked()
+      ? LOCKED_RESULT
+      : replaceAllData(context, backup, persistence.replaceData);
   }
 
   return { exportBackup, pickBackup, importBackup };

@@ -3,8 +3,13 @@ import { getPreferences } from '../../domain/settings';
 /**
  * Replaces every record and preference, or none. The premium fields stay.
  * @param data already validated, so it is not checked again
+ * @param writeData the function of the persistence that stores it
  */
-export function replaceAllData({ getCurrentState, storeChanges }, data) {
+export function replaceAllData(
+  { getCurrentState, storeChanges },
+  data,
+  writeData,
+) {
   const { tasks, habitChecks, categories, focusSessions } = data;
   const state = getCurrentState();
   const settings = { ...state.settings, ...getPreferences(data.settings) };
@@ -18,6 +23,7 @@ export function replaceAllData({ getCurrentState, storeChanges }, data) {
       settings,
     },
     {
+      writeData,
       transientState: {
         replacementCount: state.replacementCount + 1,
       },

@@ -1,5 +1,6 @@
 import { isValidFocusLength } from '../../domain/focus/session';
 import { createDefaultSettings } from '../../domain/settings';
+import { logError } from '../../utils/logError';
 import { replaceAllData } from './replaceAllData';
 
 export function createSettingsActions(context) {
@@ -16,17 +17,19 @@ export function createSettingsActions(context) {
   /** Asynchronous, so that a failure rejects like that of the other erase steps. */
   async function purgeStorage() {
     persistence.purgeOldData();
+    setState({ recoveryNotice: {}, hasRecoveryCopies: false });
   }
 
   /** 'eraseIncomplete' means that the records are gone, but a copy may remain. */
   async function eraseAllData() {
-    const result = replaceAllData(context, {
+    const emptyData = {
       tasks: [],
       habitChecks: [],
       categories: [],
       focusSessions: [],
       settings: createDefaultSettings(getCurrentState().locale.weekStart),
-    });
+    };
+    const result = replaceAllData(context, emptyData, persistence.eraseData);
     if (result.error) {
       return result;
     }
@@ -36,16 +39,10 @@ export function createSettingsActions(context) {
       services.backupFiles.deleteCachedFiles(),
       services.notifier.clearDelivered(),
     ]);
-    return outcomes.some(({ status }) => status === 'rejected')
-      ? { error: 'eraseIncomplete' }
-      : {};
+    const failures = outcomes.filter(({ status }) => status === 'rejected');
+    failures.forEach(({ reason }) => logError('eraseAllData', reason));
+    return failures.length > 0 ? { error: 'eraseIncomplete' } : {};
   }
 
-  /** Moves the unreadable text to its recovery key, so the notice shows once. */
-  function acknowledgeRecovery() {
-    commitChanges({});
-    setState({ unreadableKeys: [] });
-  }
-
-  return { updateSettings, eraseAllData, acknowledgeRecovery };
+  return { updateSettings, eraseAllData };
 }

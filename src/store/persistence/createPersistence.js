@@ -1,84 +1,151 @@
 import { FORMAT_VERSION } from '../../constants/app';
+import { FIRST_FORMAT_VERSION } from '../../domain/migrations/migrateData';
+import { LIST_RECORDS, SINGLE_RECORDS } from '../../domain/records';
+import { logError } from '../../utils/logError';
 import { createAtomicStorage } from './atomicStorage';
+import { createListPatch } from './listPatch';
 import { createListSerializer } from './listSerializer';
-import { SHAPE_CHECKS } from './shapes';
+import { readStoredData } from './readStoredData';
+import { createRecoveryStorage } from './recoveryStorage';
 
+const DATA_KEYS = Object.keys({ ...LIST_RECORDS, ...SINGLE_RECORDS });
 const VERSION_KEY = 'formatVersion';
-const RECOVERY_KEY_PREFIX = 'recovery.';
+const VERSION_ENTRY = [VERSION_KEY, String(FORMAT_VERSION)];
 
-/** @returns the value, or undefined when `text` is not a valid value of `key` */
-function parseValue(key, text) {
-  try {
-    const value = JSON.parse(text);
-    return SHAPE_CHECKS[key](value) ? value : undefined;
-  } catch {
-    return undefined;
-  }
+function parseVersion(text) {
+  return Math.max(Number.parseInt(text, 10) || 0, FIRST_FORMAT_VERSION);
+}
+
+function countListRecords(keys, data) {
+  return keys
+    .filter(key => key in LIST_RECORDS)
+    .reduce((count, key) => count + data[key].length, 0);
 }
 
 /** Reads and writes the stored part of the state. A failed write throws. */
-export function createPersistence({ storage, clock }) {
-  const { readTexts, writeTexts } = createAtomicStorage(storage);
-  const listSerializers = {
+export function createPersistence(services) {
+  const { storage } = services;
+  const atomicStorage = createAtomicStorage(storage);
+  const recovery = createRecoveryStorage(services);
+  const serializerByKey = {
     tasks: createListSerializer(),
     habitChecks: createListSerializer(),
     focusSessions: createListSerializer(),
   };
-  let unreadableEntries = [];
+  // The copies, the migration and the repairs that loadData found necessary.
+  // They precede every other write, so that none replaces text without a copy.
+  let launchWrites = [];
 
-  function serializeEntry([key, value]) {
-    if (value === null) {
-      return [key, null];
-    }
-    if (listSerializers[key]) {
-      return [key, listSerializers[key](value)];
-    }
-    return [key, JSON.stringify(value)];
-  }
-
-  /** @returns {{data: object, unreadableKeys: string[]}} absent keys are omitted */
-  function loadData() {
-    const data = {};
-    unreadableEntries = [];
-    readTexts(Object.keys(SHAPE_CHECKS))
-      .filter(([, text]) => text !== null)
-      .forEach(([key, text]) => {
-        const value = parseValue(key, text);
-        if (value === undefined) {
-          unreadableEntries.push([key, text]);
-        } else {
-          data[key] = value;
-        }
-      });
-    return { data, unreadableKeys: unreadableEntries.map(([key]) => key) };
-  }
-
-  /** Runs before every write, so that no write replaces text that has no copy. */
-  function moveUnreadableTexts() {
-    const suffix = clock.getNow().getTime();
-    unreadableEntries.forEach(([key, text]) => {
-      writeTexts([[`${RECOVERY_KEY_PREFIX}${key}.${suffix}`, text]]);
-      writeTexts([[key, null]]);
+  function createEntries(keys, data) {
+    return keys.map(key => {
+      const serializeValue = serializerByKey[key] ?? JSON.stringify;
+      return [key, data[key] ? serializeValue(data[key]) : null];
     });
-    unreadableEntries = [];
   }
 
-  function saveData(changes) {
-    moveUnreadableTexts();
-    if (storage.get(VERSION_KEY) === undefined) {
-      storage.set(VERSION_KEY, String(FORMAT_VERSION));
+  function createJournalEntries(keys, sourceData, targetData) {
+    return keys.map(key =>
+      key in LIST_RECORDS
+        ? [key, createListPatch(sourceData[key], targetData[key])]
+        : createEntries([key], targetData)[0],
+    );
+  }
+
+  function finishPendingWrites() {
+    atomicStorage.flushJournal();
+    while (launchWrites.length > 0) {
+      atomicStorage.writeWithUndo(launchWrites[0]);
+      launchWrites.shift();
     }
-    writeTexts(Object.entries(changes).map(serializeEntry));
+  }
+
+  /** Leaves a store of a newer format unread and unchanged. */
+  function loadData() {
+    const [[, versionText], ...allEntries] = atomicStorage.readEntries([
+      VERSION_KEY,
+      ...DATA_KEYS,
+    ]);
+    const version = parseVersion(versionText);
+    if (version > FORMAT_VERSION) {
+      return { data: {}, recoveryNotice: {}, isUpdateRequired: true };
+    }
+    const entries = allEntries.filter(([, text]) => text !== null);
+    const { data, migratedKeys, damage } = readStoredData(entries, version);
+    const recoveryNotice = { ...recovery.readNotice(), ...damage };
+
+    if (version < FORMAT_VERSION) {
+      launchWrites = [[...createEntries(migratedKeys, data), VERSION_ENTRY]];
+    }
+    const damagedEntries = entries.filter(([key]) => key in damage);
+    if (damagedEntries.length > 0) {
+      logError('loadData', new Error(`set aside ${JSON.stringify(damage)}`));
+      launchWrites = [
+        ...recovery
+          .createEntries(damagedEntries, recoveryNotice)
+          .map(entry => [entry]),
+        ...launchWrites,
+        ...createEntries(Object.keys(damage), data).map(entry => [entry]),
+      ];
+    }
+    try {
+      finishPendingWrites();
+    } catch (error) {
+      logError('finishPendingWrites', error);
+    }
+    return { data, recoveryNotice, isUpdateRequired: false };
+  }
+
+  /**
+   * Writes the keys of `changes` that differ from `data`. A deletion's journal
+   * lists ids, not records, so that it fits on a nearly full disk.
+   */
+  function saveChanges(changes, data) {
+    finishPendingWrites();
+    const keys = Object.keys(changes).filter(key => changes[key] !== data[key]);
+    const entries = createEntries(keys, changes);
+    if (keys.length <= 1) {
+      atomicStorage.writeWithUndo(entries);
+    } else if (countListRecords(keys, changes) < countListRecords(keys, data)) {
+      const redoEntries = createJournalEntries(keys, data, changes);
+      atomicStorage.writeWithRedo(entries, redoEntries);
+    } else {
+      const undoEntries = createJournalEntries(keys, changes, data);
+      atomicStorage.writeWithUndo(entries, undoEntries);
+    }
+  }
+
+  function replaceData(data) {
+    finishPendingWrites();
+    atomicStorage.writeWithUndo(createEntries(DATA_KEYS, data));
+  }
+
+  /** Skips the pending writes, which may not fit on the disk and are now moot. */
+  function eraseData(emptyData) {
+    const entries = createEntries(DATA_KEYS, emptyData);
+    atomicStorage.writeWithRedo([...entries, VERSION_ENTRY]);
+    launchWrites = [];
   }
 
   /** Removes the recovery copies, and what the file retains of replaced text. */
   function purgeOldData() {
-    storage
-      .getKeys()
-      .filter(key => key.startsWith(RECOVERY_KEY_PREFIX))
-      .forEach(key => storage.delete(key));
+    atomicStorage.flushJournal();
+    recovery.deleteAll();
     storage.purgeDeletedData();
   }
 
-  return { loadData, saveData, purgeOldData };
+  function deleteRecoveryNotice() {
+    finishPendingWrites();
+    recovery.deleteNotice();
+  }
+
+  return {
+    loadData,
+    saveChanges,
+    replaceData,
+    eraseData,
+    purgeOldData,
+    deleteRecoveryNotice,
+    readRecoveryCopies: recovery.readCopies,
+    hasRecoveryCopies: recovery.hasCopies,
+  };
 }

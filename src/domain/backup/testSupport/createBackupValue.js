@@ -6,6 +6,7 @@ import {
   createPastSchedule,
   createSession,
 } from '../../../../__tests__/support/records';
+import { FORMAT_VERSION } from '../../../constants/app';
 
 /** The parsed JSON of a valid backup with two records in each collection. */
 export function createBackupValue() {
@@ -25,7 +26,7 @@ export function createBackupValue() {
   });
   return {
     app: 'sorrel',
-    version: 1,
+    version: FORMAT_VERSION,
     exportedAt: '2027-01-11T10:15:00-05:00',
     tasks: [
       createDoneTask({ id: 'task', categoryId: 'work', dueDate: '2027-01-11' }),

@@ -17,7 +17,7 @@ const CountRow = ({ label, current, incoming, isHeader, ...viewProps }) => (
       </AppText>
       <AppText
         variant={isHeader ? 'label' : 'section'}
-        className="min-w-[68px] pl-3 text-right"
+        className="min-w-16 pl-3 text-right"
       >
         {incoming}
       </AppText>
@@ -34,7 +34,7 @@ export const CountTable = ({ currentCounts, incomingCounts }) => {
     incoming: formatCount(incomingCounts[key]),
   }));
   return (
-    <View className="mb-2 rounded-control bg-card-muted px-3.5 py-2">
+    <View className="rounded-control bg-card-muted px-3.5 py-2">
       <CountRow
         aria-hidden
         isHeader

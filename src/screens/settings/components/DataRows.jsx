@@ -1,4 +1,5 @@
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
+import { faLifeRing } from '@fortawesome/free-solid-svg-icons/faLifeRing';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faUpload } from '@fortawesome/free-solid-svg-icons/faUpload';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
+import { useShareRecoveryCopies } from '../../../components/RecoveryDialog';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useAppState } from '../../../context/StoreContext';
@@ -15,10 +17,9 @@ import { useEraseCommand } from '../useEraseCommand';
 import { ActionRow } from './ActionRow';
 
 /** The ListRow props that mark a row as Premium while backups are locked. */
-function useLockProps() {
+function useLockProps(isAllowed) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  const isAllowed = useAppState(state => isFeatureAllowed('backup', state));
   if (isAllowed) {
     return {};
   }
@@ -29,8 +30,11 @@ function useLockProps() {
 
 export const DataRows = () => {
   const { t } = useTranslation();
-  const lockProps = useLockProps();
+  const isAllowed = useAppState(state => isFeatureAllowed('backup', state));
+  const hasRecoveryCopies = useAppState(state => state.hasRecoveryCopies);
+  const lockProps = useLockProps(isAllowed);
   const { busyCommand, exportBackup, importBackup } = useBackupCommands();
+  const shareRecoveryCopies = useShareRecoveryCopies();
   const eraseAllData = useEraseCommand();
   const isAnyBusy = busyCommand !== null;
 
@@ -54,6 +58,15 @@ export const DataRows = () => {
           onPress={importBackup}
           {...lockProps}
         />
+        {hasRecoveryCopies && (
+          <ListRow
+            icon={faLifeRing}
+            label={t('recovery.settingsRow')}
+            caption={t('recovery.settingsCaption')}
+            disabled={isAnyBusy}
+            onPress={shareRecoveryCopies}
+          />
+        )}
         <ListRow
           icon={faTrash}
           label={t('erase.action')}
@@ -63,7 +76,7 @@ export const DataRows = () => {
         />
       </RowGroup>
       <AppText variant="caption" tone="foreground-muted" className="px-1 pt-2">
-        {t('settings.dataNote')}
+        {t(isAllowed ? 'settings.dataNote' : 'settings.dataNoteFree')}
       </AppText>
     </>
   );
