@@ -18,6 +18,7 @@ function getRoles(variant, tone) {
 /** `variant` is 'filled', 'tinted', 'quiet' or 'plain'; `tone` is a palette role. */
 export const Button = ({
   label,
+  detail,
   icon,
   variant = 'filled',
   tone = 'primary',
@@ -46,6 +47,11 @@ export const Button = ({
       >
         {label}
       </AppText>
+      {detail && (
+        <AppText tone={content} className="shrink">
+          {detail}
+        </AppText>
+      )}
     </Touchable>
   );
 };

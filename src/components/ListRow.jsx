@@ -5,29 +5,12 @@ import { useHasLargeText } from './hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/**
- * A tappable row: `icon` or `leading`, a label, a `value` text, an `accessory`
- * element and a chevron.
- */
-export const ListRow = ({
-  icon,
-  iconTone,
-  leading,
-  label,
-  caption,
-  tone,
-  value,
-  accessory,
-  hasChevron = true,
-  className = '',
-  ...touchableProps
-}) => {
+const ROW_CLASSES = 'min-h-row flex-row items-center gap-3 px-4 py-2';
+
+const RowContent = ({ icon, iconTone, leading, label, caption, tone, value, accessory }) => {
   const hasLargeText = useHasLargeText();
   return (
-    <Touchable
-      className={`min-h-row flex-row items-center gap-3 px-4 py-2 ${className}`}
-      {...touchableProps}
-    >
+    <>
       {icon && !hasLargeText && (
         <View className="w-icon items-center">
           <Icon icon={icon} tone={iconTone ?? tone ?? 'foreground-muted'} />
@@ -56,7 +39,24 @@ export const ListRow = ({
         )}
       </View>
       {accessory}
-      {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
-    </Touchable>
+    </>
   );
 };
+
+/** A row that is not a control itself. */
+export const StaticRow = contentProps => (
+  <View className={ROW_CLASSES}>
+    <RowContent {...contentProps} />
+  </View>
+);
+
+/**
+ * A tappable row: `icon` or `leading`, a label, a `value` text, an `accessory`
+ * element and a chevron.
+ */
+export const ListRow = ({ icon, iconTone, leading, label, caption, tone, value, accessory, hasChevron = true, className = '', ...touchableProps }) => (
+  <Touchable className={`${ROW_CLASSES} ${className}`} {...touchableProps}>
+    <RowContent {...{ icon, iconTone, leading, label, caption, tone, value, accessory }} />
+    {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
+  </Touchable>
+);

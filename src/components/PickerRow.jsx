@@ -7,12 +7,16 @@ import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useFormatOptions } from '../context/useFormatOptions';
 
-/** A row that opens the system's picker. `onClear` adds a clear button. */
+/**
+ * A row that opens the system's picker. `onClear` adds a clear button, and
+ * `renderShortcuts(closePicker)` adds other ways to set the value.
+ */
 export const PickerRow = ({
   mode,
   instant,
   minimumInstant,
   clearLabel,
+  renderShortcuts,
   onPick,
   onClear,
   ...rowProps
@@ -54,6 +58,7 @@ export const PickerRow = ({
           </View>
         )}
       </View>
+      {renderShortcuts?.(() => setIsOpen(false))}
       {isOpen && (
         <DateTimePicker
           mode={mode}

@@ -1,18 +1,14 @@
 import { Switch } from 'react-native';
 import { useSingleTap } from '../context/DoubleTapContext';
 import { useTheme } from '../context/ThemeContext';
-import { ListRow } from './ListRow';
+import { StaticRow } from './ListRow';
 
 /** Disabled, the row's text stays readable. */
 export const SwitchRow = ({ isOn, disabled, onChange, ...rowProps }) => {
   const { colors } = useTheme();
   const toggleSwitch = useSingleTap(() => onChange(!isOn));
   return (
-    <ListRow
-      role="none"
-      accessible={false}
-      tabIndex={-1}
-      hasChevron={false}
+    <StaticRow
       accessory={
         <Switch
           aria-label={rowProps.label}

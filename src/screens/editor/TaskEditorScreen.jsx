@@ -1,31 +1,48 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useTaskErrorMessage } from '../../components/hooks/useTaskErrorMessage';
 import { Sheet } from '../../components/overlays/Sheet';
 import { RowGroup } from '../../components/RowGroup';
-import { isHabit } from '../../domain/habits/schedule';
+import { hasHabitHistory, isHabit } from '../../domain/habits/schedule';
 import { findTaskError } from '../../domain/tasks/task';
 import { CategoryField } from './components/CategoryField';
-import { CompletedRow } from './components/CompletedRow';
-import { DateField } from './components/DateField';
+import { DueDateField, EndField, StartField } from './components/DateFields';
 import { EditorActions } from './components/EditorActions';
+import { HistoryRow } from './components/HistoryRow';
 import { PriorityField } from './components/PriorityField';
 import { ReminderField } from './components/ReminderField';
 import { RepeatField } from './components/RepeatField';
-import { TextFields } from './components/TextFields';
 import { TimeField } from './components/TimeField';
+import { TitleCard } from './components/TitleCard';
 import { useEditorCommands } from './useEditorCommands';
 import { useTaskDraft } from './useTaskDraft';
+
+const ScheduleCard = ({ editor }) => {
+  const fieldProps = { draft: editor.draft, onChange: editor.editFields };
+  return isHabit(editor.draft) ? (
+    <RowGroup className="mt-3">
+      <RepeatField editor={editor} />
+      <TimeField {...fieldProps} />
+      <ReminderField {...fieldProps} />
+      <StartField {...fieldProps} />
+      <EndField {...fieldProps} />
+    </RowGroup>
+  ) : (
+    <RowGroup className="mt-3">
+      <DueDateField {...fieldProps} />
+      <TimeField {...fieldProps} />
+      <ReminderField {...fieldProps} />
+      {/* A repeat would reopen the task and drop its completion. */}
+      {editor.task.status === 'open' && <RepeatField editor={editor} />}
+    </RowGroup>
+  );
+};
 
 export const TaskEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const editor = useTaskDraft(route.params.taskId);
   const commands = useEditorCommands(editor);
-  const { task, changes, draft, startDate, editFields } = editor;
-  const errorMessage = useTaskErrorMessage(draft);
-  const isRepeatError = findTaskError(draft) === 'repeatDaysEmpty';
-  const isDone = task.status === 'done';
-  const fieldProps = { draft, onChange: editFields };
+  const { task, draft, checkedDates, editFields } = editor;
+  const isValid = findTaskError(draft) === null;
 
   return (
     <Sheet
@@ -36,39 +53,27 @@ export const TaskEditorScreen = ({ navigation, route }) => {
         <Button
           label={t('common.save')}
           size="small"
-          disabled={Boolean(errorMessage)}
+          disabled={!isValid}
           onPress={commands.saveAndClose}
         />
       }
       onDismiss={() => navigation.goBack()}
     >
-      <TextFields
-        title={changes.title ?? task.title}
-        notes={changes.notes ?? task.notes ?? ''}
-        error={isRepeatError ? null : errorMessage}
-        onChange={editFields}
-      />
-      {isDone && <CompletedRow task={task} />}
+      <TitleCard editor={editor} onToggle={commands.saveAndToggle} />
+      <ScheduleCard editor={editor} />
       <RowGroup className="mt-3">
-        <DateField {...fieldProps} startDate={startDate} />
-        <TimeField {...fieldProps} />
-        <ReminderField {...fieldProps} />
-        <CategoryField {...fieldProps} />
+        <PriorityField draft={draft} onChange={editFields} />
+        <CategoryField draft={draft} onChange={editFields} />
+        {hasHabitHistory(task, checkedDates) && (
+          <HistoryRow
+            task={task}
+            checkedDates={checkedDates}
+            disabled={!isValid}
+            onPress={commands.saveAndOpenHistory}
+          />
+        )}
       </RowGroup>
-      <PriorityField {...fieldProps} />
-      {/* A repeat would reopen the task and drop its completion. */}
-      {!isDone && (
-        <RepeatField
-          {...fieldProps}
-          savedDays={task.repeatDays}
-          error={isRepeatError ? errorMessage : null}
-        />
-      )}
-      <EditorActions
-        canStartFocus={!errorMessage}
-        onStartFocus={commands.saveAndStartFocus}
-        onDelete={commands.deleteAndClose}
-      />
+      <EditorActions task={task} draft={draft} isValid={isValid} commands={commands} />
     </Sheet>
   );
 };

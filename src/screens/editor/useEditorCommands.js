@@ -3,21 +3,21 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useConfirmDiscard } from '../../components/hooks/useConfirmDiscard';
-import { useFeatureGate } from '../../components/hooks/useFeatureGate';
+import { useFeatureGate } from '../../components/premium/useFeatureGate';
+import { useAnnounceDestination } from '../../components/tasks/useAnnounceDestination';
 import { useTaskCommands } from '../../components/tasks/useTaskCommands';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
-import { isNewHabit } from '../../domain/habits/schedule';
+import { isOpenOneOff } from '../../domain/tasks/filters';
+import { findById } from '../../utils/collections';
 
-/** The ways out of the editor. Any other asks before it drops unsaved changes. */
-export function useEditorCommands({ task, changes, draft, isDirty }) {
-  const { t } = useTranslation();
+/**
+ * Asks before a navigation drops unsaved changes. Returns `leaveEditor(navigate)`,
+ * which does not ask, for use once the changes are saved or their task is gone.
+ */
+function useDiscardPrompt(isDirty) {
   const navigation = useNavigation();
-  const { actions, getState } = useAppStore();
-  const { deleteTask } = useTaskCommands();
-  const requestFeature = useFeatureGate();
   const confirmDiscard = useConfirmDiscard();
-  const showToast = useShowToast();
   const isExitConfirmed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -26,49 +26,85 @@ export function useEditorCommands({ task, changes, draft, isDirty }) {
     }
   });
 
-  function finishEditing(navigateAway) {
-    if (navigation.isFocused()) {
-      Keyboard.dismiss();
-      // The dispatch is synchronous, and an editor underneath may still refuse it.
-      isExitConfirmed.current = true;
-      navigateAway();
-      isExitConfirmed.current = false;
-    }
-  }
+  return (navigate = navigation.goBack) => {
+    Keyboard.dismiss();
+    // The dispatch is synchronous, and an editor underneath may still refuse it.
+    isExitConfirmed.current = true;
+    navigate();
+    isExitConfirmed.current = false;
+  };
+}
+
+/** Every command but Delete saves `changes` first, and stops if that fails. */
+export function useEditorCommands({ task, changes, isDirty, resetFields }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { actions, getState } = useAppStore();
+  const taskCommands = useTaskCommands();
+  const { announceMoved } = useAnnounceDestination();
+  const requestFeature = useFeatureGate();
+  const showToast = useShowToast();
+  const leaveEditor = useDiscardPrompt(isDirty);
+  const showError = error =>
+    showToast({ message: t(`errors.${error}`), isError: true });
 
   async function saveChanges() {
-    if (!isDirty) {
-      return true;
+    let { error } = actions.updateTask(task.id, changes);
+    if (error === 'habitLimit' && (await requestFeature('habits'))) {
+      ({ error } = actions.updateTask(task.id, changes));
     }
-    if (isNewHabit(draft, task) && !(await requestFeature('habits'))) {
-      return false;
+    if (error === 'taskMissing') {
+      showError(error);
     }
-    return !actions.updateTask(task.id, changes).error;
+    if (!error) {
+      resetFields();
+    }
+    return !error;
   }
 
-  async function saveAndClose() {
-    if (await saveChanges()) {
-      finishEditing(() => navigation.goBack());
+  const createCommand = runCommand => async () => {
+    if (!isDirty || (await saveChanges())) {
+      await runCommand(findById(getState().tasks, task.id) ?? task);
     }
-  }
+  };
 
-  async function saveAndStartFocus() {
-    if (!(await saveChanges())) {
-      return;
-    }
-    const plannedMinutes = getState().settings.defaultFocusMin;
-    const { error } = actions.startFocus({ plannedMinutes, taskId: task.id });
-    if (error === 'sessionLive') {
-      showToast({ message: t('errors.sessionLive'), isError: true });
-    }
-    finishEditing(() => navigation.popTo('Tabs', { screen: 'Focus' }));
-  }
+  return {
+    saveAndClose: createCommand(savedTask => {
+      announceMoved(task, savedTask);
+      leaveEditor();
+    }),
 
-  async function deleteAndClose() {
-    if (await deleteTask(task, { isAlwaysConfirmed: true })) {
-      finishEditing(() => navigation.goBack());
-    }
-  }
+    saveAndToggle: createCommand(savedTask => {
+      if (taskCommands.toggleTask(savedTask) && isOpenOneOff(savedTask)) {
+        leaveEditor();
+      }
+    }),
 
-  return { saveAndClose, saveAndStartFocus, deleteAndClose };
+    saveAndPause: createCommand(async savedTask => {
+      if (await taskCommands.pauseHabit(savedTask)) {
+        leaveEditor();
+      }
+    }),
+
+    saveAndResume: createCommand(taskCommands.resumeHabit),
+
+    saveAndOpenHistory: createCommand(({ id }) =>
+      leaveEditor(() => navigation.popTo('HabitHistory', { taskId: id })),
+    ),
+
+    saveAndStartFocus: createCommand(({ id }) => {
+      const plannedMinutes = getState().settings.defaultFocusMin;
+      const { error } = actions.startFocus({ plannedMinutes, taskId: id });
+      if (error === 'sessionLive') {
+        showError(error);
+      }
+      leaveEditor(() => navigation.popTo('Tabs', { screen: 'Focus' }));
+    }),
+
+    async deleteAndClose() {
+      if (await taskCommands.deleteTask(task, { isAlwaysConfirmed: true })) {
+        leaveEditor();
+      }
+    },
+  };
 }

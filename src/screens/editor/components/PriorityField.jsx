@@ -1,22 +1,28 @@
+import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { useTranslation } from 'react-i18next';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { View } from 'react-native';
+import { ChoiceChip } from '../../../components/ChoiceChip';
+import { StaticRow } from '../../../components/ListRow';
 import { PRIORITIES } from '../../../constants/app';
+import { PRIORITY_TONES } from '../../../constants/tokens';
+import { ChipRow } from './ChipRow';
 
 export const PriorityField = ({ draft, onChange }) => {
   const { t } = useTranslation();
   return (
-    <>
-      <SectionHeader title={t('editor.priority')} />
-      <SegmentedControl
-        label={t('editor.priority')}
-        options={PRIORITIES.map(value => ({
-          value,
-          label: t(`priority.${value}`),
-        }))}
-        value={draft.priority}
-        onChange={priority => onChange({ priority })}
-      />
-    </>
+    <View>
+      <StaticRow icon={faFlag} label={t('editor.priority')} />
+      <ChipRow label={t('editor.priority')}>
+        {PRIORITIES.map(priority => (
+          <ChoiceChip
+            key={priority}
+            label={t(`priority.${priority}`)}
+            {...(priority > 0 && { icon: faFlag, tone: PRIORITY_TONES[priority] })}
+            isSelected={priority === draft.priority}
+            onPress={() => onChange({ priority })}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 };

@@ -1,46 +1,64 @@
+import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { useTranslation } from 'react-i18next';
-import { FieldError } from '../../../components/FieldError';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { REPEAT_RULES } from '../../../constants/app';
-import { useAppState } from '../../../context/StoreContext';
-import { getNewStartDate } from '../../../domain/tasks/editTask';
+import { ListRow } from '../../../components/ListRow';
+import { usePresentOverlay } from '../../../context/OverlayContext';
+import { useFormatOptions } from '../../../context/useFormatOptions';
+import { isHabit } from '../../../domain/habits/schedule';
 import { getWeekday } from '../../../utils/dates';
-import { WeekdayPicker } from './WeekdayPicker';
+import {
+  formatDate,
+  formatOrdinal,
+  formatRepeat,
+  formatWeekday,
+} from '../../../utils/formatting';
+import { RepeatSheet } from './RepeatSheet';
 
-export const RepeatField = ({ draft, savedDays, error, onChange }) => {
-  const { t } = useTranslation();
-  const today = useAppState(state => state.today);
-
-  const selectRule = repeatRule => {
-    if (repeatRule !== draft.repeatRule) {
-      const firstWeekday = getWeekday(getNewStartDate(draft, today));
-      onChange({
-        repeatRule,
-        repeatDays: savedDays.length > 0 ? savedDays : [firstWeekday],
+/** A series also names its day, so that moving it by its Date shows here. */
+function describeRepeat(task, formatOptions, t) {
+  const repeat = formatRepeat(task, formatOptions);
+  const { unit, anchorDate, dayOfMonth } = task.recurrence ?? {};
+  switch (unit) {
+    case 'week':
+      return t('editor.repeatOn', {
+        repeat,
+        day: formatWeekday(getWeekday(anchorDate), 'short'),
       });
+    case 'month':
+      return t('editor.repeatOnDayOfMonth', { repeat, day: formatOrdinal(dayOfMonth) });
+    case 'year':
+      return t('editor.repeatOn', {
+        repeat,
+        day: formatDate(anchorDate, 'short', { ...formatOptions, today: anchorDate }),
+      });
+    default:
+      return repeat;
+  }
+}
+
+export const RepeatField = ({ editor }) => {
+  const { t } = useTranslation();
+  const { task, draft, previewFields, editFields } = editor;
+  const presentOverlay = usePresentOverlay();
+  const formatOptions = useFormatOptions();
+
+  const pickRepeat = async () => {
+    const fields = await presentOverlay(RepeatSheet, {
+      draft,
+      isSavedHabit: isHabit(task),
+      previewFields,
+    });
+    if (fields) {
+      editFields(fields);
     }
   };
 
   return (
-    <>
-      <SectionHeader title={t('editor.repeat')} />
-      <SegmentedControl
-        label={t('editor.repeat')}
-        options={REPEAT_RULES.map(value => ({
-          value,
-          label: t(`editor.repeatRules.${value}`),
-        }))}
-        value={draft.repeatRule}
-        onChange={selectRule}
-      />
-      {draft.repeatRule === 'weekly' && (
-        <WeekdayPicker
-          weekdays={draft.repeatDays}
-          onChange={repeatDays => onChange({ repeatDays })}
-        />
-      )}
-      <FieldError message={error} className="px-1 pt-2" />
-    </>
+    <ListRow
+      icon={faRepeat}
+      label={t('editor.repeat')}
+      value={describeRepeat(draft, formatOptions, t)}
+      caption={isHabit(task) && !isHabit(draft) && t('editor.historyKept')}
+      onPress={pickRepeat}
+    />
   );
 };

@@ -1,11 +1,8 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerRow } from '../../../components/PickerRow';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
-import { isHabit } from '../../../domain/habits/schedule';
-import { inferDueDate } from '../../../domain/tasks/task';
 import {
   getLocalTime,
   padTwoDigits,
@@ -18,25 +15,13 @@ export const TimeField = ({ draft, onChange }) => {
   const { clock } = useServices();
   const formatOptions = useFormatOptions();
   const { today } = formatOptions;
-  const impliedDate = useRef(null);
-  const hour = Number(getLocalTime(clock.getNow()).slice(0, 2));
-  const nextHour = `${padTwoDigits((hour + 1) % 24)}:00`;
+  const nextHour = `${padTwoDigits((clock.getNow().getHours() + 1) % 24)}:00`;
 
-  const pickTime = instant => {
-    const fields = { dueTime: getLocalTime(instant) };
-    if (draft.dueTime === null) {
-      fields.reminderOn = true;
-    }
-    // A date that an earlier pick implied follows the time; a chosen one stays.
-    if (
-      [null, impliedDate.current].includes(draft.dueDate) &&
-      !isHabit(draft)
-    ) {
-      fields.dueDate = inferDueDate(fields.dueTime, clock.getNow());
-      impliedDate.current = fields.dueDate;
-    }
-    onChange(fields);
-  };
+  const pickTime = instant =>
+    onChange({
+      dueTime: getLocalTime(instant),
+      ...(draft.dueTime === null && { reminderOn: true }),
+    });
 
   return (
     <PickerRow
