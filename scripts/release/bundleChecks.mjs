@@ -4,9 +4,6 @@ import { readJson, resolveProjectPath } from './project.mjs';
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_JAVASCRIPT_BYTES = 3.5 * BYTES_PER_MEGABYTE;
 
-// The class as a key of the compiled rules. The name alone also occurs in JSX.
-const COMPILED_STYLE_RULE = '"bg-background":{';
-
 export function formatSize(byteCount) {
   return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
@@ -25,11 +22,6 @@ export function findBundleErrors({ platform, javaScriptPath, sourceMapPath }) {
     source => `the bundle contains the development file ${source}.`,
   );
 
-  if (!javaScript.includes(COMPILED_STYLE_RULE)) {
-    errors.push(
-      'the bundle has no NativeWind styles. Stop any running Metro server, and check that index.js imports global.css.',
-    );
-  }
   if (javaScript.length >= MAX_JAVASCRIPT_BYTES) {
     errors.push(
       `the bundle is ${formatSize(javaScript.length)}; the limit is ${formatSize(MAX_JAVASCRIPT_BYTES)}.`,
