@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { openEditor } from '../support/editor';
-import { openTab, pressButton, typeText } from '../support/interactions';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/interactions';
 import { createDoneTask } from '../support/records';
 import { readStored, renderApp } from '../support/renderApp';
 
@@ -70,13 +75,13 @@ describe('a completed task', () => {
   test('offers no repeat, which would drop its completion', async () => {
     await openCompletedTask();
 
-    expect(screen.queryByRole('radio', { name: 'Daily' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Repeat/ })).toBeNull();
   });
 
   test('can be reopened', async () => {
     const services = await openCompletedTask();
 
-    await pressButton('Completed today');
+    await pressControl('checkbox', 'Done');
 
     expect(readStored(services, 'tasks')[0].status).toBe('open');
   });

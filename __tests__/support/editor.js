@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from './interactions';
+import { pressButton, pressControl } from './interactions';
 import { createCategory, createTask, TODAY } from './records';
 import { readStored, renderApp } from './renderApp';
 
@@ -18,6 +18,13 @@ export async function openEditor(
 export async function saveTask(services) {
   await pressButton('Save');
   return readStored(services, 'tasks')[0];
+}
+
+/** Chooses the option `name` in the Repeat sheet. */
+export async function chooseRepeat(name) {
+  await pressButton(/^Repeat/);
+  await pressControl('radio', name);
+  await pressButton('Done');
 }
 
 export function pickValue(mode, value) {

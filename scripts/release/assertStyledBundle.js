@@ -9,7 +9,8 @@ const COMPILED_STYLE_RULE = '"bg-background":{';
  */
 function assertStyledBundle(graph) {
   const { dev, platform } = graph.transformOptions;
-  const hasStyles = ({ output }) => output[0].data.code.includes(COMPILED_STYLE_RULE);
+  const hasStyles = ({ output }) =>
+    output[0].data.code.includes(COMPILED_STYLE_RULE);
   if (!dev && !Array.from(graph.dependencies.values()).some(hasStyles)) {
     throw new Error(
       `The ${platform} release bundle has no NativeWind styles. Stop every other Metro process, then build again.`,

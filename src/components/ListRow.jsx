@@ -7,7 +7,16 @@ import { Touchable } from './Touchable';
 
 const ROW_CLASSES = 'min-h-row flex-row items-center gap-3 px-4 py-2';
 
-const RowContent = ({ icon, iconTone, leading, label, caption, tone, value, accessory }) => {
+const RowContent = ({
+  icon,
+  iconTone,
+  leading,
+  label,
+  caption,
+  tone,
+  value,
+  accessory,
+}) => {
   const hasLargeText = useHasLargeText();
   return (
     <>
@@ -54,9 +63,23 @@ export const StaticRow = contentProps => (
  * A tappable row: `icon` or `leading`, a label, a `value` text, an `accessory`
  * element and a chevron.
  */
-export const ListRow = ({ icon, iconTone, leading, label, caption, tone, value, accessory, hasChevron = true, className = '', ...touchableProps }) => (
+export const ListRow = ({
+  icon,
+  iconTone,
+  leading,
+  label,
+  caption,
+  tone,
+  value,
+  accessory,
+  hasChevron = true,
+  className = '',
+  ...touchableProps
+}) => (
   <Touchable className={`${ROW_CLASSES} ${className}`} {...touchableProps}>
-    <RowContent {...{ icon, iconTone, leading, label, caption, tone, value, accessory }} />
+    <RowContent
+      {...{ icon, iconTone, leading, label, caption, tone, value, accessory }}
+    />
     {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
   </Touchable>
 );

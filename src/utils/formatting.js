@@ -116,6 +116,11 @@ export function formatCountdown(seconds) {
   return `${padTwoDigits(minutes)}:${padTwoDigits(seconds % 60)}`;
 }
 
+/** 1st, 22nd. */
+export function formatOrdinal(number) {
+  return moment.localeData().ordinal(number);
+}
+
 export function formatCount(count) {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }

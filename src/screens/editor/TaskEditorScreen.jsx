@@ -73,7 +73,12 @@ export const TaskEditorScreen = ({ navigation, route }) => {
           />
         )}
       </RowGroup>
-      <EditorActions task={task} draft={draft} isValid={isValid} commands={commands} />
+      <EditorActions
+        task={task}
+        draft={draft}
+        isValid={isValid}
+        commands={commands}
+      />
     </Sheet>
   );
 };

@@ -4,19 +4,7 @@ import { useAppState } from '../../context/StoreContext';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
 import { editTask } from '../../domain/tasks/editTask';
-import { inferDueDate } from '../../domain/tasks/task';
-import { findById } from '../../utils/collections';
-
-/**
- * Adds the date that a time without one implies. It is derived and never kept
- * in `inputs`, so it follows the time and cannot replace a chosen date.
- */
-function addImpliedDate(task, inputs, now) {
-  const editedTask = { ...task, ...inputs };
-  return inputs.dueTime && editedTask.dueDate === null && !isHabit(editedTask)
-    ? { ...inputs, dueDate: inferDueDate(inputs.dueTime, now) }
-    : inputs;
-}
+import { findById, omitFields } from '../../utils/collections';
 
 /**
  * The editor's state. `changes` holds the edited fields as typed, and `draft`
@@ -29,22 +17,33 @@ export function useTaskDraft(taskId) {
     getCheckedDates(state.habitChecks, taskId),
   );
   const today = useAppState(state => state.today);
-  const [inputs, setInputs] = useState({});
+  const [changes, setChanges] = useState({});
   // A deleted task stays on screen while its sheet closes.
   const [openedTask] = useState(storedTask);
 
   const task = storedTask ?? openedTask;
-  const applyChanges = fields => editTask(task, fields, { checkedDates, today });
-  const changes = addImpliedDate(task, inputs, clock.getNow());
+  const applyChanges = fields =>
+    editTask(task, fields, { today, now: clock.getNow() });
   const draft = applyChanges(changes);
+
+  // `dueDate` is the start of a habit but the date of a task, so an edit of one
+  // must not carry over to the other and move a stored habit's history.
+  const mergeRepeat = repeatFields => ({
+    ...(isHabit(task) && isHabit(draft) !== isHabit(repeatFields)
+      ? omitFields(changes, ['dueDate'])
+      : changes),
+    ...repeatFields,
+  });
+
   return {
     task,
     checkedDates,
     changes,
     draft,
     isDirty: JSON.stringify(draft) !== JSON.stringify(applyChanges({})),
-    previewFields: fields => applyChanges({ ...changes, ...fields }),
-    editFields: fields => setInputs(current => ({ ...current, ...fields })),
-    resetFields: () => setInputs({}),
+    editFields: fields => setChanges(current => ({ ...current, ...fields })),
+    editRepeat: repeatFields => setChanges(mergeRepeat(repeatFields)),
+    previewRepeat: repeatFields => applyChanges(mergeRepeat(repeatFields)),
+    resetFields: () => setChanges({}),
   };
 }

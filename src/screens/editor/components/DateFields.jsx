@@ -1,10 +1,13 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ChoiceChip } from '../../../components/ChoiceChip';
+import { FieldError } from '../../../components/FieldError';
 import { PickerRow } from '../../../components/PickerRow';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { getHabitStartDate } from '../../../domain/habits/schedule';
+import { findTaskError } from '../../../domain/tasks/task';
 import {
   addDays,
   getLaterDate,
@@ -44,7 +47,11 @@ export const DueDateField = ({ draft, onChange }) => {
     <DateRow
       label={t('editor.date')}
       date={dueDate ?? today}
-      value={dueDate ? formatDate(dueDate, 'medium', formatOptions) : t('common.none')}
+      value={
+        dueDate
+          ? formatDate(dueDate, 'medium', formatOptions)
+          : t('common.none')
+      }
       clearLabel={t('editor.clearDate')}
       onPick={date => onChange({ dueDate: date })}
       onClear={
@@ -91,15 +98,28 @@ export const EndField = ({ draft, onChange }) => {
   const { endDate } = draft;
   const startDate = getHabitStartDate(draft);
   return (
-    <DateRow
-      icon={faFlagCheckered}
-      label={t('editor.ends')}
-      date={endDate ?? getLaterDate(startDate, formatOptions.today)}
-      minimumDate={startDate}
-      value={endDate ? formatRelativeDate(endDate, formatOptions) : t('repeat.none')}
-      clearLabel={t('editor.clearEnd')}
-      onPick={date => onChange({ endDate: date })}
-      onClear={endDate ? () => onChange({ endDate: null }) : null}
-    />
+    <View>
+      <DateRow
+        icon={faFlagCheckered}
+        label={t('editor.ends')}
+        date={endDate ?? getLaterDate(startDate, formatOptions.today)}
+        minimumDate={startDate}
+        value={
+          endDate
+            ? formatRelativeDate(endDate, formatOptions)
+            : t('repeat.none')
+        }
+        clearLabel={t('editor.clearEnd')}
+        onPick={date => onChange({ endDate: date })}
+        onClear={endDate ? () => onChange({ endDate: null }) : null}
+      />
+      <FieldError
+        className="px-4 pb-3"
+        message={
+          findTaskError(draft) === 'endBeforeStart' &&
+          t('errors.endBeforeStart')
+        }
+      />
+    </View>
   );
 };

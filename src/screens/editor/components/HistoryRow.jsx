@@ -8,7 +8,9 @@ import { computeCurrentStreak } from '../../../domain/habits/streaks';
 export const HistoryRow = ({ task, checkedDates, ...rowProps }) => {
   const { t } = useTranslation();
   const today = useAppState(state => state.today);
-  const streak = isHabit(task) ? computeCurrentStreak(task, checkedDates, today) : 0;
+  const streak = isHabit(task)
+    ? computeCurrentStreak(task, checkedDates, today)
+    : 0;
   return (
     <ListRow
       icon={faFire}

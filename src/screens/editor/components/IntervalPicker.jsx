@@ -6,8 +6,13 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useFormatOptions } from '../../../context/useFormatOptions';
-import { listLaterOccurrenceDates, MIN_INTERVALS } from '../../../domain/tasks/recurrence';
+import {
+  getMinimumInterval,
+  listLaterOccurrenceDates,
+} from '../../../domain/tasks/recurrence';
 import { formatDate } from '../../../utils/formatting';
+
+const UNITS = ['day', 'week', 'month', 'year'];
 
 const StepButton = buttonProps => (
   <View className="rounded-full bg-card-muted">
@@ -28,10 +33,14 @@ export const IntervalPicker = ({ value, onChange }) => {
         <StepButton
           icon={faMinus}
           label={t('editor.decreaseInterval')}
-          disabled={interval <= MIN_INTERVALS[unit]}
+          disabled={interval <= getMinimumInterval(unit)}
           onPress={() => onChange({ unit, interval: interval - 1 })}
         />
-        <AppText variant="heading" aria-live="polite" className="min-w-10 text-center">
+        <AppText
+          variant="heading"
+          aria-live="polite"
+          className="min-w-10 text-center"
+        >
           {interval}
         </AppText>
         <StepButton
@@ -43,13 +52,16 @@ export const IntervalPicker = ({ value, onChange }) => {
       <SegmentedControl
         variant="quiet"
         label={t('editor.unit')}
-        options={Object.keys(MIN_INTERVALS).map(name => ({
+        options={UNITS.map(name => ({
           value: name,
           label: t(`editor.units.${name}`),
         }))}
         value={unit}
         onChange={nextUnit =>
-          onChange({ unit: nextUnit, interval: Math.max(interval, MIN_INTERVALS[nextUnit]) })
+          onChange({
+            unit: nextUnit,
+            interval: Math.max(interval, getMinimumInterval(nextUnit)),
+          })
         }
       />
     </View>
@@ -63,7 +75,7 @@ export const SeriesDates = ({ task }) => {
   const { dueDate, recurrence } = task;
   const [first, second, third] = [
     dueDate,
-    ...listLaterOccurrenceDates(recurrence, recurrence.anchorDate, 2),
+    ...listLaterOccurrenceDates(task, recurrence.anchorDate, 2),
   ].map(date => formatDate(date, 'short', formatOptions));
   return (
     third && (

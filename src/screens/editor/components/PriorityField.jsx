@@ -17,7 +17,10 @@ export const PriorityField = ({ draft, onChange }) => {
           <ChoiceChip
             key={priority}
             label={t(`priority.${priority}`)}
-            {...(priority > 0 && { icon: faFlag, tone: PRIORITY_TONES[priority] })}
+            {...(priority > 0 && {
+              icon: faFlag,
+              tone: PRIORITY_TONES[priority],
+            })}
             isSelected={priority === draft.priority}
             onPress={() => onChange({ priority })}
           />

@@ -24,11 +24,17 @@ function describeRepeat(task, formatOptions, t) {
         day: formatWeekday(getWeekday(anchorDate), 'short'),
       });
     case 'month':
-      return t('editor.repeatOnDayOfMonth', { repeat, day: formatOrdinal(dayOfMonth) });
+      return t('editor.repeatOnDayOfMonth', {
+        repeat,
+        day: formatOrdinal(dayOfMonth),
+      });
     case 'year':
       return t('editor.repeatOn', {
         repeat,
-        day: formatDate(anchorDate, 'short', { ...formatOptions, today: anchorDate }),
+        day: formatDate(anchorDate, 'short', {
+          ...formatOptions,
+          today: anchorDate,
+        }),
       });
     default:
       return repeat;
@@ -37,7 +43,7 @@ function describeRepeat(task, formatOptions, t) {
 
 export const RepeatField = ({ editor }) => {
   const { t } = useTranslation();
-  const { task, draft, previewFields, editFields } = editor;
+  const { task, draft, previewRepeat, editRepeat } = editor;
   const presentOverlay = usePresentOverlay();
   const formatOptions = useFormatOptions();
 
@@ -45,10 +51,10 @@ export const RepeatField = ({ editor }) => {
     const fields = await presentOverlay(RepeatSheet, {
       draft,
       isSavedHabit: isHabit(task),
-      previewFields,
+      previewRepeat,
     });
     if (fields) {
-      editFields(fields);
+      editRepeat(fields);
     }
   };
 
@@ -57,7 +63,7 @@ export const RepeatField = ({ editor }) => {
       icon={faRepeat}
       label={t('editor.repeat')}
       value={describeRepeat(draft, formatOptions, t)}
-      caption={isHabit(task) && !isHabit(draft) && t('editor.historyKept')}
+      caption={isHabit(task) && !isHabit(draft) && t('editor.pauseInstead')}
       onPress={pickRepeat}
     />
   );

@@ -55,9 +55,14 @@ const OptionGroup = ({ title, caption, children }) => (
 
 /**
  * Closes with the repeat fields of a task.
- * @param previewFields returns the task as it would be saved with given fields
+ * @param previewRepeat returns the task as it would be saved with given fields
  */
-export const RepeatSheet = ({ draft, isSavedHabit, previewFields, onClose }) => {
+export const RepeatSheet = ({
+  draft,
+  isSavedHabit,
+  previewRepeat,
+  onClose,
+}) => {
   const { t } = useTranslation();
   const today = useAppState(state => state.today);
   const [option, setOption] = useState(findOption(draft));
@@ -68,7 +73,7 @@ export const RepeatSheet = ({ draft, isSavedHabit, previewFields, onClose }) => 
       : DEFAULT_CUSTOM_INTERVAL,
   );
   const fields = createRepeatFields(option, weekdays, customInterval);
-  const preview = previewFields(fields);
+  const preview = previewRepeat(fields);
   const lacksWeekday = option === 'weekly' && weekdays.length === 0;
 
   const renderOption = name => {
@@ -83,7 +88,10 @@ export const RepeatSheet = ({ draft, isSavedHabit, previewFields, onClose }) => 
         {isSelected && name === 'weekly' && (
           <View className="gap-2 px-3 pb-3">
             <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
-            <FieldError className="px-1" message={lacksWeekday && t('errors.repeatDaysEmpty')} />
+            <FieldError
+              className="px-1"
+              message={lacksWeekday && t('errors.repeatDaysEmpty')}
+            />
           </View>
         )}
         {isSelected && name === 'custom' && (
@@ -91,7 +99,11 @@ export const RepeatSheet = ({ draft, isSavedHabit, previewFields, onClose }) => 
         )}
         {isSelected && preview.recurrence && <SeriesDates task={preview} />}
         {isSelected && isSavedHabit && !isHabit(preview) && (
-          <AppText variant="caption" tone="foreground-muted" className="px-4 pb-4">
+          <AppText
+            variant="caption"
+            tone="foreground-muted"
+            className="px-4 pb-4"
+          >
             {t('editor.pauseHint')}
           </AppText>
         )}
@@ -115,10 +127,16 @@ export const RepeatSheet = ({ draft, isSavedHabit, previewFields, onClose }) => 
     >
       <View role="radiogroup" aria-label={t('editor.repeat')}>
         <RowGroup>{renderOption('none')}</RowGroup>
-        <OptionGroup title={t('editor.asHabit')} caption={t('editor.asHabitCaption')}>
+        <OptionGroup
+          title={t('editor.asHabit')}
+          caption={t('editor.asHabitCaption')}
+        >
           {HABIT_OPTIONS.map(renderOption)}
         </OptionGroup>
-        <OptionGroup title={t('editor.asTask')} caption={t('editor.asTaskCaption')}>
+        <OptionGroup
+          title={t('editor.asTask')}
+          caption={t('editor.asTaskCaption')}
+        >
           {TASK_OPTIONS.map(renderOption)}
         </OptionGroup>
       </View>

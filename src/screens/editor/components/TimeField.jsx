@@ -15,7 +15,8 @@ export const TimeField = ({ draft, onChange }) => {
   const { clock } = useServices();
   const formatOptions = useFormatOptions();
   const { today } = formatOptions;
-  const nextHour = `${padTwoDigits((clock.getNow().getHours() + 1) % 24)}:00`;
+  const hour = Number(getLocalTime(clock.getNow()).slice(0, 2));
+  const nextHour = `${padTwoDigits((hour + 1) % 24)}:00`;
 
   const pickTime = instant =>
     onChange({

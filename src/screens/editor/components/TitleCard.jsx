@@ -11,6 +11,7 @@ import { useAppState } from '../../../context/StoreContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { isHabit } from '../../../domain/habits/schedule';
 import { canToggleTask, isTaskChecked } from '../../../domain/tasks/filters';
+import { findTaskError } from '../../../domain/tasks/task';
 import { getTimestampDate } from '../../../utils/dates';
 import { formatInlineDate } from '../../../utils/formatting';
 
@@ -21,6 +22,7 @@ export const TitleCard = ({ editor, onToggle }) => {
   const formatOptions = useFormatOptions();
   const { today } = formatOptions;
   const habitChecks = useAppState(state => state.habitChecks);
+  const error = findTaskError(draft);
   const errorMessage = useTaskErrorMessage(draft);
   const isChecked = isTaskChecked(draft, habitChecks, today);
 
@@ -30,7 +32,7 @@ export const TitleCard = ({ editor, onToggle }) => {
         role="checkbox"
         aria-label={t(isHabit(draft) ? 'editor.doneToday' : 'editor.done')}
         aria-checked={isChecked}
-        disabled={Boolean(errorMessage) || !canToggleTask(draft, habitChecks, today)}
+        disabled={error !== null || !canToggleTask(draft, habitChecks, today)}
         className="h-row w-indent items-center justify-center pl-1"
         onPress={onToggle}
       >
@@ -47,7 +49,7 @@ export const TitleCard = ({ editor, onToggle }) => {
           submitBehavior="blurAndSubmit"
           onChangeText={title => editFields({ title })}
         />
-        <FieldError message={errorMessage} />
+        <FieldError message={error?.startsWith('title') && errorMessage} />
         <AppTextInput
           multiline
           label={t('editor.notes')}
@@ -60,7 +62,10 @@ export const TitleCard = ({ editor, onToggle }) => {
         {task.status === 'done' && (
           <AppText variant="label" tone="primary" className="pb-3">
             {t('editor.completed', {
-              date: formatInlineDate(getTimestampDate(task.completedAt), formatOptions),
+              date: formatInlineDate(
+                getTimestampDate(task.completedAt),
+                formatOptions,
+              ),
             })}
           </AppText>
         )}
