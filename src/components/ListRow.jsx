@@ -1,11 +1,19 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { ColorDot } from './ColorDot';
 import { useHasLargeText } from './hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const ROW_CLASSES = 'min-h-row flex-row items-center gap-3 px-4 py-2';
+/** True inside a form, whose rows are lower than those of a list. */
+export const IsCompactContext = createContext(false);
+
+function useRowClasses() {
+  const heightClasses = useContext(IsCompactContext) ? 'min-h-12 py-1' : 'min-h-row py-2';
+  return `flex-row items-center gap-3 px-4 ${heightClasses}`;
+}
 
 const RowContent = ({
   icon,
@@ -15,6 +23,7 @@ const RowContent = ({
   caption,
   tone,
   value,
+  valueColor,
   accessory,
 }) => {
   const hasLargeText = useHasLargeText();
@@ -38,13 +47,10 @@ const RowContent = ({
           )}
         </View>
         {value !== undefined && (
-          <AppText
-            tone="foreground-muted"
-            className="max-w-full"
-            numberOfLines={1}
-          >
+<View className="max-w-full flex-row items-center gap-1.5">{valueColor && <ColorDot color={valueColor} />}
+          <AppText tone="foreground-muted" className="shrink" numberOfLines={1}>
             {value}
-          </AppText>
+          </AppText></View>
         )}
       </View>
       {accessory}
@@ -54,7 +60,7 @@ const RowContent = ({
 
 /** A row that is not a control itself. */
 export const StaticRow = contentProps => (
-  <View className={ROW_CLASSES}>
+  <View className={useRowClasses()}>
     <RowContent {...contentProps} />
   </View>
 );
@@ -71,14 +77,15 @@ export const ListRow = ({
   caption,
   tone,
   value,
+  valueColor,
   accessory,
   hasChevron = true,
   className = '',
   ...touchableProps
 }) => (
-  <Touchable className={`${ROW_CLASSES} ${className}`} {...touchableProps}>
+  <Touchable className={`${useRowClasses()} ${className}`} {...touchableProps}>
     <RowContent
-      {...{ icon, iconTone, leading, label, caption, tone, value, accessory }}
+      {...{ icon, iconTone, leading, label, caption, tone, value, valueColor, accessory }}
     />
     {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
   </Touchable>

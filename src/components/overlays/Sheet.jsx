@@ -1,7 +1,6 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import {
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -12,17 +11,14 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS_MS, SIZES } from '../../constants/tokens';
 import { useReportUnsavedChanges } from '../../context/OverlayContext';
 import { AppText } from '../AppText';
-import { EdgeFade } from '../EdgeFade';
 import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
-import { useKeyboardInset } from '../hooks/useKeyboardInset';
 import { IconButton } from '../IconButton';
 import { OverlayFrame } from './OverlayFrame';
-import { ToastDock } from './ToastDock';
+import { SheetBody } from './SheetBody';
 import { useOverlayProgress } from './useOverlayProgress';
 
 const DISMISS_DISTANCE = 90;
@@ -53,29 +49,17 @@ function useDragToDismiss(onDismiss) {
   return { gesture, dragOffset };
 }
 
-/** Props for the scroll view of a sheet, whose content scrolls to the sheet's edge. */
-export function useSheetScrollProps() {
-  const insets = useSafeAreaInsets();
-  const hasKeyboard = useKeyboardInset() > 0;
-  return {
-    keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: {
-      paddingHorizontal: SIZES.gutter,
-      paddingTop: SIZES.fade,
-      paddingBottom: SIZES.gutter + (hasKeyboard ? 0 : insets.bottom),
-    },
-  };
-}
-
 /**
  * A bottom sheet. `action` sits opposite the close button, and `header` stays
- * above the scrolling content. With `hasOwnScroll`, `children` is a list that
+ * above the scrolling content. `footer` stays below it, or scrolls with it when
+ * space is short. With `hasOwnScroll`, `children` is a list that
  * takes useSheetScrollProps. With `isDirty`, the sheet asks before it is dismissed.
  */
 export const Sheet = ({
   title,
   action,
   header,
+  footer,
   onDismiss,
   isDirty = false,
   isFullHeight = false,
@@ -84,7 +68,6 @@ export const Sheet = ({
   children,
 }) => {
   const { t } = useTranslation();
-  const scrollProps = useSheetScrollProps();
   const confirmDiscard = useConfirmDiscard();
   useReportUnsavedChanges(isDirty);
   const windowHeight = useWindowDimensions().height;
@@ -139,15 +122,7 @@ export const Sheet = ({
             </View>
           </GestureDetector>
           {header && <View className="px-gutter pt-3">{header}</View>}
-          <View className="shrink grow">
-            {hasOwnScroll ? (
-              children
-            ) : (
-              <ScrollView {...scrollProps}>{children}</ScrollView>
-            )}
-            <EdgeFade edge="top" />
-          </View>
-          <ToastDock />
+<SheetBody footer={footer} hasOwnScroll={hasOwnScroll}>{children}</SheetBody>
         </View>
       </Animated.View>
     </OverlayFrame>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { IsCompactContext } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { RowGroup } from '../../components/RowGroup';
 import { hasHabitHistory, isHabit } from '../../domain/habits/schedule';
@@ -57,9 +58,16 @@ export const TaskEditorScreen = ({ navigation, route }) => {
           onPress={commands.saveAndClose}
         />
       }
-      onDismiss={() => navigation.goBack()}
+footer={      <EditorActions
+        task={task}
+        draft={draft}
+        isValid={isValid}
+        commands={commands}
+      />
+}
+ onDismiss={() => navigation.goBack()}
     >
-      <TitleCard editor={editor} onToggle={commands.saveAndToggle} />
+<IsCompactContext value><TitleCard editor={editor} onToggle={commands.saveAndToggle} />
       <ScheduleCard editor={editor} />
       <RowGroup className="mt-3">
         <PriorityField draft={draft} onChange={editFields} />
@@ -73,12 +81,6 @@ export const TaskEditorScreen = ({ navigation, route }) => {
           />
         )}
       </RowGroup>
-      <EditorActions
-        task={task}
-        draft={draft}
-        isValid={isValid}
-        commands={commands}
-      />
-    </Sheet>
+</IsCompactContext>    </Sheet>
   );
 };

@@ -1,6 +1,5 @@
 import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { useTranslation } from 'react-i18next';
-import { ColorDot } from '../../../components/ColorDot';
 import { useCreateCategory } from '../../../components/hooks/useCreateCategory';
 import { ListRow } from '../../../components/ListRow';
 import { usePresentOverlay } from '../../../context/OverlayContext';
@@ -36,7 +35,7 @@ export const CategoryField = ({ draft, onChange }) => {
       icon={faHashtag}
       label={t('editor.category')}
       value={category?.name ?? defaultName}
-      accessory={category && <ColorDot color={category.color} />}
+      valueColor={category?.color}
       onPress={pickCategory}
     />
   );

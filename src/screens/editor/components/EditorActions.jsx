@@ -22,7 +22,7 @@ export const EditorActions = ({ task, draft, isValid, commands }) => {
   const isActive = isActiveHabit(draft, today);
 
   return (
-    <View className="mt-4 gap-1.5">
+    <View className="gap-1 pt-3">
       <Button
         icon={faPlay}
         label={t('editor.startFocus')}

@@ -68,7 +68,7 @@ export const RepeatSheet = ({
   const [option, setOption] = useState(findOption(draft));
   const [weekdays, setWeekdays] = useState(listInitialWeekdays(draft, today));
   const [customInterval, setCustomInterval] = useState(
-    option === 'custom'
+    findOption(draft) === 'custom'
       ? { unit: draft.recurrence.unit, interval: draft.recurrence.interval }
       : DEFAULT_CUSTOM_INTERVAL,
   );

@@ -1,0 +1,46 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES } from '../../constants/tokens';
+import { useToastLayout } from '../../context/ToastContext';
+import { EdgeFade } from '../EdgeFade';
+import { useKeyboardInset } from '../hooks/useKeyboardInset';
+import { useTabBarLayout } from '../hooks/useTabBarLayout';
+import { ToastDock } from './ToastDock';
+
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 700;
+
+/** Props for the scroll view of a sheet, whose content scrolls to the sheet's edge. */
+export function useSheetScrollProps() {
+  const insets = useSafeAreaInsets();
+  const hasKeyboard = useKeyboardInset() > 0;
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      paddingHorizontal: SIZES.gutter,
+      paddingTop: SIZES.fade,
+      paddingBottom: SIZES.gutter + (hasKeyboard ? 0 : insets.bottom),
+    },
+  };
+}
+
+
+export const SheetBody = ({ footer, hasOwnScroll, children }) => {
+  const scrollProps = useSheetScrollProps();
+  const { height, fontScale } = useWindowDimensions();
+  const visibleHeight = (height - useKeyboardInset()) / fontScale;
+  const isFooterPinned = Boolean(footer) && visibleHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const { height: toastHeight } = useToastLayout();
+  const { bottomMargin } = useTabBarLayout();
+  return (<>
+          <View className="shrink grow">
+            {hasOwnScroll ? (
+              children
+            ) : (
+              <ScrollView {...scrollProps}>{children}{!isFooterPinned && footer}</ScrollView>
+            )}
+            <EdgeFade edge="top" />
+{isFooterPinned && <EdgeFade edge="bottom" />}
+          </View>
+{isFooterPinned && <View className="px-gutter" style={toastHeight === 0 && { paddingBottom: bottomMargin }}>{footer}</View>}
+          <ToastDock /></>);
+};
