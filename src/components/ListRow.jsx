@@ -11,7 +11,9 @@ import { Touchable } from './Touchable';
 export const IsCompactContext = createContext(false);
 
 function useRowClasses() {
-  const heightClasses = useContext(IsCompactContext) ? 'min-h-12 py-1' : 'min-h-row py-2';
+  const heightClasses = useContext(IsCompactContext)
+    ? 'min-h-12 py-1'
+    : 'min-h-row py-2';
   return `flex-row items-center gap-3 px-4 ${heightClasses}`;
 }
 
@@ -47,10 +49,16 @@ const RowContent = ({
           )}
         </View>
         {value !== undefined && (
-<View className="max-w-full flex-row items-center gap-1.5">{valueColor && <ColorDot color={valueColor} />}
-          <AppText tone="foreground-muted" className="shrink" numberOfLines={1}>
-            {value}
-          </AppText></View>
+          <View className="max-w-full flex-row items-center gap-1.5">
+            {valueColor && <ColorDot color={valueColor} />}
+            <AppText
+              tone="foreground-muted"
+              className="shrink"
+              numberOfLines={1}
+            >
+              {value}
+            </AppText>
+          </View>
         )}
       </View>
       {accessory}
@@ -85,7 +93,17 @@ export const ListRow = ({
 }) => (
   <Touchable className={`${useRowClasses()} ${className}`} {...touchableProps}>
     <RowContent
-      {...{ icon, iconTone, leading, label, caption, tone, value, valueColor, accessory }}
+      {...{
+        icon,
+        iconTone,
+        leading,
+        label,
+        caption,
+        tone,
+        value,
+        valueColor,
+        accessory,
+      }}
     />
     {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
   </Touchable>

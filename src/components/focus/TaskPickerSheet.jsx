@@ -17,7 +17,8 @@ import {
 } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { OptionRow } from '../overlays/OptionRow';
-import { Sheet, useSheetScrollProps } from '../overlays/Sheet';
+import { Sheet } from '../overlays/Sheet';
+import { useSheetScrollProps } from '../overlays/SheetBody';
 import { CardSlice } from '../tasks/CardSlice';
 import { TextField } from '../TextField';
 

@@ -1,10 +1,6 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -122,7 +118,9 @@ export const Sheet = ({
             </View>
           </GestureDetector>
           {header && <View className="px-gutter pt-3">{header}</View>}
-<SheetBody footer={footer} hasOwnScroll={hasOwnScroll}>{children}</SheetBody>
+          <SheetBody footer={footer} hasOwnScroll={hasOwnScroll}>
+            {children}
+          </SheetBody>
         </View>
       </Animated.View>
     </OverlayFrame>

@@ -23,24 +23,37 @@ export function useSheetScrollProps() {
   };
 }
 
-
 export const SheetBody = ({ footer, hasOwnScroll, children }) => {
   const scrollProps = useSheetScrollProps();
   const { height, fontScale } = useWindowDimensions();
   const visibleHeight = (height - useKeyboardInset()) / fontScale;
-  const isFooterPinned = Boolean(footer) && visibleHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const isFooterPinned =
+    Boolean(footer) && visibleHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const { height: toastHeight } = useToastLayout();
   const { bottomMargin } = useTabBarLayout();
-  return (<>
-          <View className="shrink grow">
-            {hasOwnScroll ? (
-              children
-            ) : (
-              <ScrollView {...scrollProps}>{children}{!isFooterPinned && footer}</ScrollView>
-            )}
-            <EdgeFade edge="top" />
-{isFooterPinned && <EdgeFade edge="bottom" />}
-          </View>
-{isFooterPinned && <View className="px-gutter" style={toastHeight === 0 && { paddingBottom: bottomMargin }}>{footer}</View>}
-          <ToastDock /></>);
+  return (
+    <>
+      <View className="shrink grow">
+        {hasOwnScroll ? (
+          children
+        ) : (
+          <ScrollView {...scrollProps}>
+            {children}
+            {!isFooterPinned && footer}
+          </ScrollView>
+        )}
+        <EdgeFade edge="top" />
+        {isFooterPinned && <EdgeFade edge="bottom" />}
+      </View>
+      {isFooterPinned && (
+        <View
+          className="px-gutter"
+          style={toastHeight === 0 && { paddingBottom: bottomMargin }}
+        >
+          {footer}
+        </View>
+      )}
+      <ToastDock />
+    </>
+  );
 };

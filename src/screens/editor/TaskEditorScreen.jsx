@@ -58,29 +58,32 @@ export const TaskEditorScreen = ({ navigation, route }) => {
           onPress={commands.saveAndClose}
         />
       }
-footer={      <EditorActions
-        task={task}
-        draft={draft}
-        isValid={isValid}
-        commands={commands}
-      />
-}
- onDismiss={() => navigation.goBack()}
+      footer={
+        <EditorActions
+          task={task}
+          draft={draft}
+          isValid={isValid}
+          commands={commands}
+        />
+      }
+      onDismiss={() => navigation.goBack()}
     >
-<IsCompactContext value><TitleCard editor={editor} onToggle={commands.saveAndToggle} />
-      <ScheduleCard editor={editor} />
-      <RowGroup className="mt-3">
-        <PriorityField draft={draft} onChange={editFields} />
-        <CategoryField draft={draft} onChange={editFields} />
-        {hasHabitHistory(task, checkedDates) && (
-          <HistoryRow
-            task={task}
-            checkedDates={checkedDates}
-            disabled={!isValid}
-            onPress={commands.saveAndOpenHistory}
-          />
-        )}
-      </RowGroup>
-</IsCompactContext>    </Sheet>
+      <IsCompactContext value>
+        <TitleCard editor={editor} onToggle={commands.saveAndToggle} />
+        <ScheduleCard editor={editor} />
+        <RowGroup className="mt-3">
+          <PriorityField draft={draft} onChange={editFields} />
+          <CategoryField draft={draft} onChange={editFields} />
+          {hasHabitHistory(task, checkedDates) && (
+            <HistoryRow
+              task={task}
+              checkedDates={checkedDates}
+              disabled={!isValid}
+              onPress={commands.saveAndOpenHistory}
+            />
+          )}
+        </RowGroup>
+      </IsCompactContext>{' '}
+    </Sheet>
   );
 };
