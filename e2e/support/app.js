@@ -21,7 +21,7 @@ function createAppDriver(page, hasFixedTime) {
     getControl,
     pressControl,
     pressButton: name => pressControl('button', name),
-    openTab: name => pressControl('tab', name),
+    openTab: name => pressControl('tab', new RegExp(`^${name}`)),
     getText: text =>
       page
         .getByText(text, { exact: typeof text === 'string' })

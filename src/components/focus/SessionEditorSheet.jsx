@@ -34,6 +34,8 @@ const EndFields = ({ draft: { date, time }, error, onChange }) => {
   const instant = toLocalInstant(date, time);
   return (
     <View className="gap-2">
+      {/* Above the rows, because an open picker can fill the sheet below them. */}
+      <FieldError message={error} className="px-1" />
       <RowGroup>
         <PickerRow
           mode="date"
@@ -52,7 +54,6 @@ const EndFields = ({ draft: { date, time }, error, onChange }) => {
           onPick={picked => onChange({ time: getLocalTime(picked) })}
         />
       </RowGroup>
-      <FieldError message={error} className="px-1" />
     </View>
   );
 };

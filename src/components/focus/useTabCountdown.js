@@ -9,7 +9,7 @@ import { useTimerSeconds } from './useTimerSeconds';
 
 const ICON_BY_MODE = { running: faStopwatch, paused: faPause, break: faMugHot };
 
-/** @returns {?{icon, tone, time, hint}} for the Focus tab; null without a timer */
+/** @returns {?{icon, tone, time, spokenLabel}} for the Focus tab; null without a timer */
 export function useTabCountdown(isEnabled) {
   const { t } = useTranslation();
   const timer = useAppState(state => (isEnabled ? findTimer(state) : null));
@@ -23,6 +23,6 @@ export function useTabCountdown(isEnabled) {
     icon: ICON_BY_MODE[mode],
     tone: 'focus',
     time,
-    hint: t(`focus.tab.${mode}`, { time }),
+    spokenLabel: t(`focus.tab.${mode}`, { time }),
   };
 }

@@ -18,15 +18,13 @@ const ICON_BY_ROUTE = {
 
 export const TabButton = ({ routeName, isSelected, className, onPress }) => {
   const { t } = useTranslation();
-  const name = t(`tabs.${routeName}`);
   const countdown = useTabCountdown(routeName === 'Focus' && !isSelected);
   const tone = countdown?.tone ?? (isSelected ? 'primary' : 'foreground-muted');
   return (
     <Touchable
       // iOS has no tab trait, so VoiceOver would not announce a control.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
-      aria-label={name}
-      accessibilityHint={countdown?.hint}
+      aria-label={countdown?.spokenLabel}
       aria-selected={isSelected}
       testID={`tab-${routeName}`}
       className={`flex-1 items-center justify-center gap-1 ${className}`}
@@ -38,7 +36,7 @@ export const TabButton = ({ routeName, isSelected, className, onPress }) => {
         tone={tone}
       />
       <AppText variant="tag" tone={tone} maxFontSizeMultiplier={1.3}>
-        {countdown?.time ?? name}
+        {countdown?.time ?? t(`tabs.${routeName}`)}
       </AppText>
     </Touchable>
   );

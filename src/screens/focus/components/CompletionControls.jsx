@@ -2,7 +2,7 @@ import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { BREAK_MINUTES } from '../../../constants/limits';
 import { useServices } from '../../../context/ServicesContext';
@@ -10,10 +10,14 @@ import { useActions } from '../../../context/StoreContext';
 import { getTimestampDate } from '../../../utils/dates';
 import { MarkDoneCard } from './MarkDoneCard';
 
+// In a narrower window, the two buttons share a row only without their icons.
+const MIN_WIDTH_FOR_ICONS = 360;
+
 export const CompletionControls = ({ session, task, onStartNext }) => {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { startBreak, dismissCompletion } = useActions();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   useEffect(() => {
     haptics.triggerSuccess();
@@ -26,13 +30,13 @@ export const CompletionControls = ({ session, task, onStartNext }) => {
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          icon={faMugHot}
+          icon={hasIcons && faMugHot}
           label={t('focus.takeBreak', { minutes: BREAK_MINUTES })}
           className="grow"
           onPress={startBreak}
         />
         <Button
-          icon={faPlay}
+          icon={hasIcons && faPlay}
           label={t('focus.startNext')}
           variant="tinted"
           tone="focus"

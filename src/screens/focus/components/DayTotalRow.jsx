@@ -25,11 +25,11 @@ export const DayTotalRow = memo(({ focusSessions, today }) => {
     >
       <AppText tone="foreground-muted">{t('dates.today')}</AppText>
       <AppText variant="button">{duration}</AppText>
-      <View className="flex-1 flex-row justify-end gap-0.5 overflow-hidden">
+      <View className="flex-1 flex-row justify-end gap-1 overflow-hidden">
         {sessions.map(({ id, activeSeconds }) => (
           <View
             key={id}
-            className="h-2 min-w-2 shrink rounded-full bg-focus"
+            className="h-2 min-w-1 shrink rounded-full bg-focus"
             style={{ width: activeSeconds / 60 }}
           />
         ))}

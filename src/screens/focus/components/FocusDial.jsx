@@ -12,7 +12,8 @@ import { useTheme } from '../../../context/ThemeContext';
 import { formatCountdown } from '../../../utils/formatting';
 import { Dial, DIAL_SIZE } from './Dial';
 
-const MIN_SIZE = 176;
+const MIN_SIZE = 168;
+const MIN_WORD_SCALE = 0.78;
 // The header, the controls, the day's total and the tab bar.
 const RESERVED_HEIGHT = 420;
 
@@ -62,7 +63,7 @@ const CompletedFigure = ({ text, scale }) => {
           strokeLinejoin="round"
         />
       </Svg>
-      <DialFigure variant="title" scale={0.85 * scale}>
+      <DialFigure variant="figure" scale={Math.max(scale, MIN_WORD_SCALE)}>
         {text}
       </DialFigure>
     </>
@@ -107,7 +108,11 @@ export const FocusDial = ({ mode, timer, minutes, completedSession }) => {
             {text}
           </DialFigure>
         )}
-        <AppText tone="foreground-muted" maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant={scale < MIN_WORD_SCALE ? 'caption' : 'body'}
+          tone="foreground-muted"
+          maxFontSizeMultiplier={1.2}
+        >
           {caption}
         </AppText>
       </Dial>
