@@ -1,5 +1,4 @@
 import { NOW, TODAY } from '../../__tests__/support/records';
-import { computeDayProgress } from '../../src/domain/statistics/computeDayProgress';
 import { computeStatistics } from '../../src/domain/statistics/computeStatistics';
 import { SCENARIOS } from './scenarios';
 
@@ -33,9 +32,9 @@ test('the sample is the same on every call', () => {
 test('the sample has a day in progress and three running streaks', () => {
   const data = SCENARIOS.sample(NOW);
 
-  const { habitStreaks } = computeStatistics(data, WEEK_OPTIONS);
+  const { buckets, habitStreaks } = computeStatistics(data, WEEK_OPTIONS);
 
-  expect(computeDayProgress(data, TODAY)).toEqual({
+  expect(buckets[6]).toMatchObject({
     completedCount: 2,
     plannedCount: 5,
   });

@@ -11,28 +11,9 @@ import { useTheme } from '../context/ThemeContext';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-/** Sweeps clockwise to `progress`, from 0 to 1. `children` sit in its centre. */
-export const ProgressRing = ({
-  progress,
-  size,
-  strokeWidth,
-  tone = 'primary',
-  trackTone = 'border',
-  label,
-  role = 'img',
-  children,
-}) => {
-  const { colors } = useTheme();
-  const center = size / 2;
-  const radius = center - strokeWidth / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = {
-    cx: center,
-    cy: center,
-    r: radius,
-    strokeWidth,
-    fill: 'none',
-  };
+const Arc = ({ progress, ...circleProps }) => {
+  const { cx, cy, r } = circleProps;
+  const circumference = 2 * Math.PI * r;
   const sweep = useSharedValue(0);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - sweep.value),
@@ -45,6 +26,41 @@ export const ProgressRing = ({
   }, [progress, sweep]);
 
   return (
+    <AnimatedCircle
+      {...circleProps}
+      animatedProps={arcProps}
+      strokeDasharray={[circumference, circumference]}
+      strokeLinecap="round"
+      transform={`rotate(-90 ${cx} ${cy})`}
+    />
+  );
+};
+
+/**
+ * Sweeps clockwise to `progress`, from 0 to 1, and on by `extraProgress` in the
+ * soft variant of `tone`. `children` sit in its centre.
+ */
+export const ProgressRing = ({
+  progress,
+  extraProgress = 0,
+  size,
+  strokeWidth,
+  tone = 'primary',
+  trackTone = 'border',
+  label,
+  role = 'img',
+  children,
+}) => {
+  const { colors } = useTheme();
+  const circleProps = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - strokeWidth) / 2,
+    strokeWidth,
+    fill: 'none',
+  };
+
+  return (
     <View
       accessible
       role={role}
@@ -53,15 +69,15 @@ export const ProgressRing = ({
     >
       <Svg width={size} height={size}>
         <Circle {...circleProps} stroke={colors[trackTone]} />
-        {progress > 0 && (
-          <AnimatedCircle
+        {extraProgress > 0 && (
+          <Arc
             {...circleProps}
-            animatedProps={arcProps}
-            stroke={colors[tone]}
-            strokeDasharray={[circumference, circumference]}
-            strokeLinecap="round"
-            transform={`rotate(-90 ${center} ${center})`}
+            progress={progress + extraProgress}
+            stroke={colors[`${tone}-soft`]}
           />
+        )}
+        {progress > 0 && (
+          <Arc {...circleProps} progress={progress} stroke={colors[tone]} />
         )}
       </Svg>
       <View className="absolute inset-0 items-center justify-center">

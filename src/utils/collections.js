@@ -53,9 +53,9 @@ export function memoizeByIdentity(compute) {
 /** For many look-ups in one immutable list; the result is shared and read-only. */
 export const indexById = memoizeByIdentity(records => {
   const recordById = new Map();
-  for (const record of records) {
+  records.forEach(record => {
     recordById.set(record.id, record);
-  }
+  });
   return recordById;
 });
 

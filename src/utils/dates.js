@@ -186,5 +186,5 @@ export function getTimestampTime(timestamp) {
 
 /** The hour on the wall clock when `timestamp` was recorded. */
 export function getTimestampHour(timestamp) {
-  return Number(timestamp.slice(11, 13));
+  return parseInt(timestamp.slice(11, 13), 10);
 }

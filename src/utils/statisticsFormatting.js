@@ -10,8 +10,17 @@ export function formatRate(rate) {
   return rate === null ? '—' : `${rate}%`;
 }
 
-/** One decimal below 10, and none from there. */
+/** A whole percentage. Equal parts read the same, and a positive part never as 0%. */
+export function formatShare(part, total) {
+  const percentage = Math.round((part * 100) / total);
+  return percentage === 0 && part > 0 ? '<1%' : formatRate(percentage);
+}
+
+/** One decimal below 10, and none from there. A positive value never reads 0. */
 export function formatAverage(average) {
+  if (average > 0 && average < 0.05) {
+    return '<0.1';
+  }
   return average < 10
     ? String(Math.round(average * 10) / 10)
     : formatCount(Math.round(average));
@@ -69,15 +78,29 @@ export function formatHour(hour, { uses24HourClock }) {
     : i18n.t(`stats.hours.${meridiem}Narrow`, { hour: number });
 }
 
-/** The hour that starts at `hour`: 10–11 AM, 11 AM–12 PM, or 10:00–11:00. */
-export function formatHourRange(hour, { uses24HourClock }) {
+/** @returns {{start: string, end: string}} 9 and 11 AM, 11 AM and 1 PM, or 09:00 and 11:00 */
+export function formatHourBounds(hour, hourCount, { uses24HourClock }) {
+  const endHour = ((hour + hourCount - 1) % 24) + 1;
   if (uses24HourClock) {
-    return `${padTwoDigits(hour)}:00–${padTwoDigits(hour + 1)}:00`;
+    return {
+      start: `${padTwoDigits(hour)}:00`,
+      end: `${padTwoDigits(endHour)}:00`,
+    };
   }
-  const [start, end] = [hour, hour + 1].map(splitHour);
+  const [start, end] = [hour, endHour].map(splitHour);
   const formatBound = ({ number, meridiem }) =>
     i18n.t(`stats.hours.${meridiem}`, { hour: number });
-  const startText =
-    start.meridiem === end.meridiem ? start.number : formatBound(start);
-  return `${startText}–${formatBound(end)}`;
+  return {
+    start:
+      start.meridiem === end.meridiem
+        ? String(start.number)
+        : formatBound(start),
+    end: formatBound(end),
+  };
+}
+
+/** The hour that starts at `hour`: 10–11 AM, 11 AM–12 PM, or 10:00–11:00. */
+export function formatHourRange(hour, formatOptions) {
+  const { start, end } = formatHourBounds(hour, 1, formatOptions);
+  return `${start}–${end}`;
 }

@@ -4,14 +4,14 @@ const NO_DATES = new Set();
 
 const indexDatesByTaskId = memoizeByIdentity(habitChecks => {
   const datesByTaskId = new Map();
-  for (const { taskId, date } of habitChecks) {
+  habitChecks.forEach(({ taskId, date }) => {
     const dates = datesByTaskId.get(taskId);
     if (dates) {
       dates.add(date);
     } else {
       datesByTaskId.set(taskId, new Set([date]));
     }
-  }
+  });
   return datesByTaskId;
 });
 

@@ -1,8 +1,8 @@
 export function sumBy(items, getValue) {
   let total = 0;
-  for (const item of items) {
+  items.forEach(item => {
     total += getValue(item);
-  }
+  });
   return total;
 }
 
@@ -22,24 +22,8 @@ export function findPeakIndex(values) {
   return peakValue > 0 ? values.indexOf(peakValue) : null;
 }
 
-/**
- * Largest remainder method; the lower index wins a tie.
- * @param {number[]} counts positive integers
- * @returns {number[]} whole percentages that add up to 100
- */
-export function allocatePercentages(counts) {
-  const total = sumBy(counts, count => count);
-  const percentages = counts.map(count => Math.floor((count * 100) / total));
-  const shortfall = 100 - sumBy(percentages, percentage => percentage);
-  counts
-    .map((count, index) => ({ index, remainder: (count * 100) % total }))
-    .sort(
-      (first, second) =>
-        second.remainder - first.remainder || first.index - second.index,
-    )
-    .slice(0, shortfall)
-    .forEach(({ index }) => {
-      percentages[index] += 1;
-    });
-  return percentages;
+/** Like findPeakIndex, but null when several indexes hold the largest value. */
+export function findUniquePeakIndex(values) {
+  const index = findPeakIndex(values);
+  return values.lastIndexOf(values[index]) === index ? index : null;
 }

@@ -1,62 +1,39 @@
 import { indexById } from '../../utils/collections';
 import { sortCategories } from '../categories/category';
-import { allocatePercentages } from './arithmetic';
-
-function createRow(categoryId) {
-  return { categoryId, completedCount: 0, focusSeconds: 0 };
-}
-
-/** @returns {object[]} one row per category in `sortOrder`, then Inbox */
-function tallyCategories(days, { tasks, categories }) {
-  const rows = sortCategories(categories).map(category =>
-    createRow(category.id),
-  );
-  const inboxRow = createRow(null);
-  const rowByCategoryId = new Map(rows.map(row => [row.categoryId, row]));
-  const taskById = indexById(tasks);
-  const getRow = task => rowByCategoryId.get(task?.categoryId) ?? inboxRow;
-
-  for (const day of days) {
-    for (const task of day.tasks) {
-      getRow(task).completedCount += 1;
-    }
-    for (const { taskId } of day.checks) {
-      getRow(taskById.get(taskId)).completedCount += 1;
-    }
-    for (const { taskId, activeSeconds } of day.sessions) {
-      getRow(taskById.get(taskId)).focusSeconds += activeSeconds;
-    }
-  }
-  return [...rows, inboxRow];
-}
-
-function rankRows(rows, fieldName) {
-  return rows
-    .filter(row => row[fieldName] > 0)
-    .sort((first, second) => second[fieldName] - first[fieldName]);
-}
 
 /**
  * A null `categoryId` is Inbox, which also takes missing tasks and categories.
- * @returns {{
- *   categoryCounts: {categoryId: ?string, completedCount: number, percentage: number}[],
- *   categoryFocus: {categoryId: ?string, focusSeconds: number}[],
- * }} largest first, without zeros; a tie follows `sortOrder`, with Inbox last
+ * @returns {{categoryId: ?string, completedCount: number, focusSeconds: number}[]}
+ * one row per category in `sortOrder`, then Inbox
  */
-export function computeCategoryTotals(days, data) {
-  const rows = tallyCategories(days, data);
-  const countRows = rankRows(rows, 'completedCount');
-  const percentages = allocatePercentages(
-    countRows.map(row => row.completedCount),
-  );
-  return {
-    categoryCounts: countRows.map(({ categoryId, completedCount }, index) => ({
-      categoryId,
-      completedCount,
-      percentage: percentages[index],
-    })),
-    categoryFocus: rankRows(rows, 'focusSeconds').map(
-      ({ categoryId, focusSeconds }) => ({ categoryId, focusSeconds }),
-    ),
-  };
+export function sumCategories(days, { tasks, categories }) {
+  const rows = [...sortCategories(categories), { id: null }].map(({ id }) => ({
+    categoryId: id,
+    completedCount: 0,
+    focusSeconds: 0,
+  }));
+  const rowByCategoryId = new Map(rows.map(row => [row.categoryId, row]));
+  const inboxRow = rowByCategoryId.get(null);
+  const taskById = indexById(tasks);
+  const getRow = task => rowByCategoryId.get(task?.categoryId) ?? inboxRow;
+
+  days.forEach(({ doneTasks, checks, sessions }) => {
+    doneTasks.forEach(task => {
+      getRow(task).completedCount += 1;
+    });
+    checks.forEach(({ taskId }) => {
+      getRow(taskById.get(taskId)).completedCount += 1;
+    });
+    sessions.forEach(({ taskId, activeSeconds }) => {
+      getRow(taskById.get(taskId)).focusSeconds += activeSeconds;
+    });
+  });
+  return rows;
+}
+
+/** @returns {object[]} the `rows` with a positive `fieldName`, largest first; ties keep their order */
+export function rankRows(rows, fieldName) {
+  return rows
+    .filter(row => row[fieldName] > 0)
+    .sort((first, second) => second[fieldName] - first[fieldName]);
 }

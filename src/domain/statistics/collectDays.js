@@ -1,77 +1,91 @@
+import { toDayNumber } from '../../utils/dates';
+import { getSessionDate } from '../focus/totals';
 import { getCheckedDates } from '../habits/checkIndex';
-import { buildSchedule, hasSchedule, isScheduledDay } from '../habits/schedule';
+import { findEarliestDay, listHabitDayStatuses } from '../habits/days';
+import { buildSchedule, hasSchedule } from '../habits/schedule';
 import { listDays } from './periods';
-import {
-  getCompletionDate,
-  getPlannedDate,
-  getSessionDate,
-} from './recordDates';
+import { getCompletionDate, getPlannedDate } from './recordDates';
 
 /**
  * @typedef {object} DayRecords
  * @property {string} date
- * @property {number} dayNumber
  * @property {number} weekday 0 is Sunday
- * @property {number} plannedCount
- * @property {object[]} tasks one-off tasks completed on `date`
+ * @property {object[]} doneTasks one-off tasks completed on `date`
+ * @property {object[]} dueTasks one-off tasks due on `date`, open or done
  * @property {object[]} checks
+ * @property {object[]} openHabits habits that are missed or pending on `date`
  * @property {object[]} sessions finished sessions that ended on `date`
  */
 
-// A rule repeats weekly, so only the first week of each rule is tested.
-function addScheduledDays(days, task, checkedDates) {
-  const schedule = buildSchedule(task, checkedDates);
-  const firstDay = days[0].dayNumber;
-  schedule.forEach((period, periodIndex) => {
-    const nextStartDay = schedule[periodIndex + 1]?.startDay ?? Infinity;
-    const startIndex = Math.max(0, period.startDay - firstDay);
-    const endDay = Math.min(period.endDay, nextStartDay - 1);
-    const endIndex = Math.min(days.length - 1, endDay - firstDay);
-    for (let offset = startIndex; offset < startIndex + 7; offset += 1) {
-      if (isScheduledDay(schedule, firstDay + offset)) {
-        for (let index = offset; index <= endIndex; index += 7) {
-          days[index].plannedCount += 1;
-        }
-      }
+/**
+ * @typedef {object} HabitTimeline
+ * @property {object} task a habit, or a task that was one
+ * @property {HabitDayStatus[]} statuses up to `endDate`, from `startDate` or the
+ * first check, whichever is earlier, so that streaks need no second pass
+ */
+
+function createTimeline(task, habitChecks, { startDate, endDate }, today) {
+  const checkedDates = getCheckedDates(habitChecks, task.id);
+  const statuses = listHabitDayStatuses(
+    buildSchedule(task, checkedDates),
+    Math.min(toDayNumber(startDate), findEarliestDay(checkedDates)),
+    toDayNumber(endDate),
+    toDayNumber(today),
+  );
+  return { task, statuses };
+}
+
+function addOpenHabitDays(days, { task, statuses }) {
+  const offset = statuses.length - days.length;
+  for (let index = 0; index < days.length; index += 1) {
+    const status = statuses[offset + index];
+    if (status === 'missed' || status === 'pending') {
+      days[index].openHabits.push(task);
     }
-  });
+  }
 }
 
 /**
  * Assigns the records to their days in one pass over each collection.
- * @param {string} endDate today or earlier: later days are never planned
- * @returns {DayRecords[]} every day from `startDate` to `endDate`
+ * @param {{startDate: string, endDate: string}} period inclusive; `endDate` is
+ * at most `today`, because later days are never planned
+ * @returns {{days: DayRecords[], timelines: HabitTimeline[]}}
  */
-export function collectDays(data, startDate, endDate) {
+export function collectDays(data, period, today) {
   const { tasks, habitChecks, focusSessions } = data;
-  const days = listDays(startDate, endDate).map(
-    ({ date, dayNumber, weekday }) => ({
-      date,
-      dayNumber,
-      weekday,
-      plannedCount: 0,
-      tasks: [],
-      checks: [],
-      sessions: [],
-    }),
+  const dayByDate = new Map();
+  const days = listDays(period.startDate, period.endDate).map(
+    ({ date, weekday }) => {
+      const day = {
+        date,
+        weekday,
+        doneTasks: [],
+        dueTasks: [],
+        checks: [],
+        openHabits: [],
+        sessions: [],
+      };
+      dayByDate.set(date, day);
+      return day;
+    },
   );
-  const dayByDate = new Map(days.map(day => [day.date, day]));
 
-  for (const task of tasks) {
-    dayByDate.get(getCompletionDate(task))?.tasks.push(task);
-    const plannedDay = dayByDate.get(getPlannedDate(task));
-    if (plannedDay) {
-      plannedDay.plannedCount += 1;
-    }
+  const timelines = [];
+  tasks.forEach(task => {
+    dayByDate.get(getCompletionDate(task))?.doneTasks.push(task);
+    dayByDate.get(getPlannedDate(task))?.dueTasks.push(task);
     if (hasSchedule(task)) {
-      addScheduledDays(days, task, getCheckedDates(habitChecks, task.id));
+      timelines.push(createTimeline(task, habitChecks, period, today));
     }
-  }
-  for (const check of habitChecks) {
+  });
+  timelines.forEach(timeline => {
+    addOpenHabitDays(days, timeline);
+  });
+  habitChecks.forEach(check => {
     dayByDate.get(check.date)?.checks.push(check);
-  }
-  for (const session of focusSessions) {
+  });
+  focusSessions.forEach(session => {
     dayByDate.get(getSessionDate(session))?.sessions.push(session);
-  }
-  return days;
+  });
+  return { days, timelines };
 }

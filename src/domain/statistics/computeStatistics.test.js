@@ -58,7 +58,7 @@ describe('completion rate', () => {
 
     expect(
       computeFixtureStatistics({ tasks }, { range: '12m' }).plannedCount,
-    ).toBe(11);
+    ).toBe(10);
   });
 
   test('splits completions into tasks and habit checks', () => {
@@ -89,8 +89,6 @@ describe('focus', () => {
     expect(computeFixtureStatistics({ focusSessions })).toMatchObject({
       focusSeconds: 1591,
       sessionCount: 2,
-      averageSessionSeconds: 795.5,
-      completedSessionRate: 50,
     });
   });
 

@@ -1,47 +1,92 @@
 import { getTimestampHour, listWeekdays } from '../../utils/dates';
-import { findPeakIndex, sumBy } from './arithmetic';
-import { createHeatScale } from './heatLevels';
+import { findPeakIndex, findUniquePeakIndex, sumBy } from './arithmetic';
+import { getCheckTimestamp } from './recordDates';
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+// `weekHours` holds one value per hour of the week, from Sunday 00:00.
+
+const HOURS_PER_DAY = 24;
+const HOURS_PER_WEEK = 7 * HOURS_PER_DAY;
+const SECONDS_PER_HOUR = 3600;
+
+function getSecondOfDay(timestamp) {
+  return (
+    getTimestampHour(timestamp) * SECONDS_PER_HOUR +
+    parseInt(timestamp.slice(14, 16), 10) * 60 +
+    parseInt(timestamp.slice(17, 19), 10)
+  );
+}
+
+function countWeekHourCompletions(days) {
+  const weekHours = new Array(HOURS_PER_WEEK).fill(0);
+  days.forEach(({ weekday, doneTasks, checks }) => {
+    const offset = weekday * HOURS_PER_DAY;
+    doneTasks.forEach(task => {
+      weekHours[offset + getTimestampHour(task.completedAt)] += 1;
+    });
+    checks.forEach(check => {
+      const timestamp = getCheckTimestamp(check);
+      if (timestamp !== null) {
+        weekHours[offset + getTimestampHour(timestamp)] += 1;
+      }
+    });
+  });
+  return weekHours;
+}
+
+// A session's time is spread over the hours before its end.
+function sumWeekHourFocusSeconds(days) {
+  const weekHours = new Array(HOURS_PER_WEEK).fill(0);
+  days.forEach(({ weekday, sessions }) => {
+    // The added week keeps an hour before Sunday 00:00 positive.
+    const offset = HOURS_PER_WEEK + weekday * HOURS_PER_DAY;
+    sessions.forEach(({ endedAt, activeSeconds }) => {
+      const endSecond = getSecondOfDay(endedAt);
+      let second = endSecond - activeSeconds;
+      while (second < endSecond) {
+        const hour = Math.floor(second / SECONDS_PER_HOUR);
+        const nextSecond = Math.min(endSecond, (hour + 1) * SECONDS_PER_HOUR);
+        weekHours[(offset + hour) % HOURS_PER_WEEK] += nextSecond - second;
+        second = nextSecond;
+      }
+    });
+  });
+  return weekHours;
+}
 
 /**
  * @typedef {object} HourTotals
- * @property {number[]} hourCounts completions in each of the 24 hours
- * @property {?number} busiestHour 0 to 23; null without completions
- * @property {?number} busiestHourWeekday the weekday with the most completions
- * in `busiestHour`; 0 is Sunday
- * @property {{weekday: number, hourCounts: number[], levels: number[]}[]} weekdayHours
- * seven rows from `weekStart`, with a count and a heat level (0 to 4) per hour
+ * @property {number[]} values one for each of the 24 hours
+ * @property {?number} peakHour the earliest on a tie; null when all are 0
+ * @property {?number} peakWeekday in `peakHour`; null on a tie; 0 is Sunday
+ * @property {{weekday: number, values: number[]}[]} rows seven, from `weekStart`
  */
 
-/** @returns {HourTotals} */
-export function computeHourTotals(days, weekStart) {
-  const weekdays = listWeekdays(weekStart);
-  const rows = weekdays.map(() => HOURS.map(() => 0));
-  for (const { weekday, tasks, checks } of days) {
-    const row = rows[weekdays.indexOf(weekday)];
-    for (const task of tasks) {
-      row[getTimestampHour(task.completedAt)] += 1;
-    }
-    for (const check of checks) {
-      row[getTimestampHour(check.checkedAt)] += 1;
-    }
-  }
+function summarizeWeekHours(weekHours, weekStart) {
+  const rows = listWeekdays(weekStart).map(weekday => ({
+    weekday,
+    values: weekHours.slice(
+      weekday * HOURS_PER_DAY,
+      (weekday + 1) * HOURS_PER_DAY,
+    ),
+  }));
+  const values = rows[0].values.map((_, hour) =>
+    sumBy(rows, row => row.values[hour]),
+  );
+  const peakHour = findPeakIndex(values);
+  const peakRow =
+    peakHour === null
+      ? null
+      : rows[findUniquePeakIndex(rows.map(row => row.values[peakHour]))];
+  return { values, peakHour, peakWeekday: peakRow?.weekday ?? null, rows };
+}
 
-  const hourCounts = HOURS.map(hour => sumBy(rows, row => row[hour]));
-  const busiestHour = findPeakIndex(hourCounts);
-  const getLevel = createHeatScale(rows.flat());
+/** @returns {{completedCount: HourTotals, focusSeconds: HourTotals}} */
+export function computeHourTotals(days, weekStart) {
   return {
-    hourCounts,
-    busiestHour,
-    busiestHourWeekday:
-      busiestHour === null
-        ? null
-        : weekdays[findPeakIndex(rows.map(row => row[busiestHour]))],
-    weekdayHours: rows.map((row, index) => ({
-      weekday: weekdays[index],
-      hourCounts: row,
-      levels: row.map(getLevel),
-    })),
+    completedCount: summarizeWeekHours(
+      countWeekHourCompletions(days),
+      weekStart,
+    ),
+    focusSeconds: summarizeWeekHours(sumWeekHourFocusSeconds(days), weekStart),
   };
 }

@@ -1,56 +1,66 @@
-import { findById, indexById } from '../../utils/collections';
+import { indexById } from '../../utils/collections';
+import { compareStrings } from '../../utils/text';
 import { collectDays } from './collectDays';
+import { getCheckTimestamp, getCompletionDate } from './recordDates';
 import { summarizeDays } from './summarizeDays';
 
 /**
  * @typedef {object} DayEntry
- * @property {string} id of the task, check or session
- * @property {?object} task null for an unlinked session or a missing task
- * @property {?object} category null for Inbox
- * @property {string} timestamp of the completion, or of the session's end
+ * @property {string} id of the task or check
+ * @property {'task' | 'habit'} type
+ * @property {?object} task null for the check of a missing task
+ * @property {?string} timestamp of the completion; null when there is none, and
+ * for a check entered on a later day
  */
 
+function createTaskEntry(task) {
+  return { id: task.id, type: 'task', task, timestamp: task.completedAt };
+}
+
+// Entries without a timestamp go last.
 function sortByTimestamp(entries) {
-  return entries.sort(
-    (first, second) =>
-      Date.parse(first.timestamp) - Date.parse(second.timestamp),
+  return entries.sort((first, second) =>
+    first.timestamp && second.timestamp
+      ? compareStrings(first.timestamp, second.timestamp)
+      : Number(!first.timestamp) - Number(!second.timestamp),
   );
 }
 
 /**
- * @param {{tasks, habitChecks, categories, focusSessions}} data
- * @param {string} date today or an earlier date
- * @returns {Totals & {
- *   completions: (DayEntry & {type: 'task' | 'habit'})[],
- *   sessions: (DayEntry & {activeSeconds: number, state: 'completed' | 'stopped'})[],
- * }} the figures of `date` and the records behind them, earliest first
+ * The totals of `date`, which is at most `today`, and the records behind them.
+ * @param {{tasks, habitChecks, focusSessions}} data
+ * @returns {Totals & {done: DayEntry[], notDone: DayEntry[], doneOnOtherDay: DayEntry[]}}
+ * `notDone` and `doneOnOtherDay` were planned for `date`
  */
-export function listDayRecords(data, date) {
-  const [day] = collectDays(data, date, date);
+export function listDayRecords(data, date, today) {
+  const { days } = collectDays(data, { startDate: date, endDate: date }, today);
+  const [{ doneTasks, dueTasks, checks, openHabits }] = days;
   const taskById = indexById(data.tasks);
-
-  function createEntry(id, taskId, timestamp) {
-    const task = taskById.get(taskId) ?? null;
-    const category = findById(data.categories, task?.categoryId) ?? null;
-    return { id, task, category, timestamp };
-  }
-
-  const taskEntries = day.tasks.map(({ id, completedAt }) => ({
-    ...createEntry(id, id, completedAt),
-    type: 'task',
-  }));
-  const checkEntries = day.checks.map(({ id, taskId, checkedAt }) => ({
-    ...createEntry(id, taskId, checkedAt),
+  const checkEntries = checks.map(check => ({
+    id: check.id,
     type: 'habit',
+    task: taskById.get(check.taskId) ?? null,
+    timestamp: getCheckTimestamp(check),
   }));
-  const sessionEntries = day.sessions.map(session => ({
-    ...createEntry(session.id, session.taskId, session.endedAt),
-    activeSeconds: session.activeSeconds,
-    state: session.state,
+  const openHabitEntries = openHabits.map(task => ({
+    id: task.id,
+    type: 'habit',
+    task,
+    timestamp: null,
   }));
+  const otherTasks = dueTasks.filter(task => getCompletionDate(task) !== date);
+  const isOpen = task => getCompletionDate(task) === null;
   return {
-    ...summarizeDays([day]),
-    completions: sortByTimestamp([...taskEntries, ...checkEntries]),
-    sessions: sortByTimestamp(sessionEntries),
+    ...summarizeDays(days),
+    done: sortByTimestamp([...doneTasks.map(createTaskEntry), ...checkEntries]),
+    notDone: [
+      ...otherTasks
+        .filter(isOpen)
+        .map(task => ({ ...createTaskEntry(task), timestamp: null })),
+      ...openHabitEntries,
+    ],
+    doneOnOtherDay: sortByTimestamp(
+      otherTasks.filter(task => !isOpen(task)).map(createTaskEntry),
+    ),
   };
 }

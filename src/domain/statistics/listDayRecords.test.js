@@ -1,60 +1,72 @@
 import {
-  createCategory,
   createCheck,
   createData,
   createDoneTask,
   createHabit,
-  createSession,
+  createTask,
   TODAY,
 } from '../../../__tests__/support/records';
 import { listDayRecords } from './listDayRecords';
-import { createTimestampAt } from './testSupport/fixtures';
+import { createTimestampAt, pluckField } from './testSupport/fixtures';
 
-test('lists the completions of one day in time order, with task and category', () => {
-  const category = createCategory();
-  const habit = createHabit({ categoryId: category.id });
-  const task = createDoneTask();
-  const otherTask = createDoneTask({
-    completedAt: createTimestampAt('2027-01-10'),
-  });
-  const check = createCheck(habit, TODAY);
-  const data = createData({
-    tasks: [task, otherTask, habit],
-    habitChecks: [check],
-    categories: [category],
+const YESTERDAY = '2027-01-10';
+
+function listYesterday(collections) {
+  return listDayRecords(createData(collections), YESTERDAY, TODAY);
+}
+
+test('lists the completions of one day in time order', () => {
+  const habit = createHabit();
+  const task = createDoneTask({ completedAt: createTimestampAt(YESTERDAY) });
+
+  const { done } = listYesterday({
+    tasks: [task, createDoneTask(), habit],
+    habitChecks: [createCheck(habit, YESTERDAY)],
   });
 
-  expect(listDayRecords(data, TODAY).completions).toEqual([
-    {
-      id: check.id,
-      type: 'habit',
-      task: habit,
-      category,
-      timestamp: check.checkedAt,
-    },
-    {
-      id: task.id,
-      type: 'task',
-      task,
-      category: null,
-      timestamp: task.completedAt,
-    },
+  expect(done).toMatchObject([
+    { type: 'habit', task: habit },
+    { type: 'task', task },
   ]);
 });
 
-test('lists a finished session whose task is missing, and no live session', () => {
-  const session = createSession({ taskId: 'missing' });
-  const liveSession = createSession({ state: 'running', endedAt: null });
-  const data = createData({ focusSessions: [session, liveSession] });
+test('lists a check entered on a later day last, without a time', () => {
+  const [lateHabit, habit] = [createHabit(), createHabit()];
+  const checkedAt = createTimestampAt(TODAY, '06:00');
 
-  expect(listDayRecords(data, TODAY).sessions).toEqual([
-    {
-      id: session.id,
-      task: null,
-      category: null,
-      timestamp: session.endedAt,
-      activeSeconds: 1500,
-      state: 'completed',
-    },
-  ]);
+  const { done } = listYesterday({
+    tasks: [lateHabit, habit],
+    habitChecks: [
+      createCheck(lateHabit, YESTERDAY, { checkedAt }),
+      createCheck(habit, YESTERDAY),
+    ],
+  });
+
+  expect(done[1]).toMatchObject({ task: lateHabit, timestamp: null });
+});
+
+test('lists an open task and a missed habit as not done, but no skipped habit', () => {
+  const task = createTask({ dueDate: YESTERDAY });
+  const missedHabit = createHabit();
+  const skippedHabit = createHabit({ skippedDates: [YESTERDAY] });
+
+  const { notDone } = listYesterday({
+    tasks: [missedHabit, skippedHabit, task],
+  });
+
+  expect(pluckField(notDone, 'task')).toEqual([task, missedHabit]);
+});
+
+test('lists a planned task that was finished early or late apart', () => {
+  const [lateTask, earlyTask] = [TODAY, '2027-01-08'].map(date =>
+    createDoneTask({
+      dueDate: YESTERDAY,
+      completedAt: createTimestampAt(date),
+    }),
+  );
+
+  expect(listYesterday({ tasks: [lateTask, earlyTask] })).toMatchObject({
+    notDone: [],
+    doneOnOtherDay: [{ task: earlyTask }, { task: lateTask }],
+  });
 });

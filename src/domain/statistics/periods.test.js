@@ -59,10 +59,11 @@ test('keeps the day and hour of records made in other zones', () => {
     completedAt => createDoneTask({ completedAt }),
   );
 
-  const { buckets, hourCounts } = computeFixtureStatistics({ tasks });
+  const { buckets, hours } = computeFixtureStatistics({ tasks });
 
   expect(pluckField(buckets, 'completedCount')).toEqual([0, 0, 0, 0, 1, 1, 0]);
-  expect([hourCounts[1], hourCounts[23]]).toEqual([1, 1]);
+  const { values } = hours.completedCount;
+  expect([values[1], values[23]]).toEqual([1, 1]);
 });
 
 test('leaves out a completion dated tomorrow after travel to the west', () => {
@@ -93,21 +94,3 @@ test('counts a leap day in February and in a streak', () => {
   });
   expect(topStreak).toBe(3);
 });
-
-test.each([
-  [0, [null, null, 5, 6, 7, 8, 9, 10, 11, null, null, null, null, null]],
-  [1, [null, 5, 6, 7, 8, 9, 10, 11, null, null, null, null, null, null]],
-])(
-  'starts heat map weeks on weekday %i without moving the period',
-  (weekStart, expectedDays) => {
-    const { heatMap, weekdayHours } = computeFixtureStatistics(
-      {},
-      { weekStart },
-    );
-
-    expect(
-      heatMap.weeks.flat().map(day => day && Number(day.date.slice(8))),
-    ).toEqual(expectedDays);
-    expect(weekdayHours[0].weekday).toBe(weekStart);
-  },
-);

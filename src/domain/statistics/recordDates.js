@@ -1,5 +1,5 @@
 import { getTimestampDate } from '../../utils/dates';
-import { isLiveSession } from '../focus/session';
+import { getSessionDate } from '../focus/totals';
 import { isHabit } from '../habits/schedule';
 
 /** @returns {?string} the date on which a one-off `task` was completed */
@@ -14,33 +14,33 @@ export function getPlannedDate(task) {
   return isHabit(task) ? null : task.dueDate;
 }
 
-/** @returns {?string} the date on which `session` counts; null while it is live */
-export function getSessionDate(session) {
-  return session.endedAt && !isLiveSession(session)
-    ? getTimestampDate(session.endedAt)
-    : null;
+/** @returns {?string} when `check` was made; null if it was entered on a later day */
+export function getCheckTimestamp({ date, checkedAt }) {
+  return checkedAt.startsWith(date) ? checkedAt : null;
 }
 
-/** @returns {string} the date of the earliest task, check or session; at most `today` */
-export function findFirstRecordDate(data, today) {
+/**
+ * @returns {string} the date of the earliest task, check or session, clamped to
+ * the range from `minDate` to `maxDate`
+ */
+export function findFirstRecordDate(data, minDate, maxDate) {
+  const fieldsByCollection = [
+    [data.tasks, 'createdAt'],
+    [data.tasks, 'completedAt'],
+    [data.habitChecks, 'date'],
+    [data.focusSessions, 'endedAt'],
+  ];
   // A timestamp sorts by its date prefix, so one slice at the end is enough.
-  let earliest = today;
-  for (const { createdAt, completedAt } of data.tasks) {
-    if (createdAt < earliest) {
-      earliest = createdAt;
-    }
-    if (completedAt && completedAt < earliest) {
-      earliest = completedAt;
-    }
-  }
-  for (const { date } of data.habitChecks) {
-    if (date < earliest) {
-      earliest = date;
-    }
-  }
-  for (const { endedAt } of data.focusSessions) {
-    if (endedAt && endedAt < earliest) {
-      earliest = endedAt;
+  let earliest = maxDate;
+  for (const [records, fieldName] of fieldsByCollection) {
+    for (const record of records) {
+      const value = record[fieldName];
+      if (value && value < earliest) {
+        if (value < minDate) {
+          return minDate;
+        }
+        earliest = value;
+      }
     }
   }
   return getTimestampDate(earliest);

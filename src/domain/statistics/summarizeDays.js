@@ -1,6 +1,8 @@
 import { countDaysBetween, getLaterDate } from '../../utils/dates';
-import { computeAverage, computeRate, sumBy } from './arithmetic';
+import { sumFocusSeconds } from '../focus/totals';
+import { computeAverage, computeRate } from './arithmetic';
 import { splitIntoBuckets } from './periods';
+import { getCompletionDate } from './recordDates';
 
 /**
  * @typedef {object} Totals
@@ -10,6 +12,10 @@ import { splitIntoBuckets } from './periods';
  * @property {number} taskCount completed one-off tasks
  * @property {number} checkCount habit checks
  * @property {number} plannedCount
+ * @property {number} plannedCompletedCount checks, and tasks both due and
+ * completed between the two dates
+ * @property {number} extraCount the other completions
+ * @property {number} earlyCount planned tasks completed before `startDate`
  * @property {?number} completionRate 0 to 100; null when nothing is planned
  * @property {number} focusSeconds
  * @property {number} sessionCount
@@ -22,52 +28,55 @@ import { splitIntoBuckets } from './periods';
  * @property {number} focusSecondsPerDay unrounded
  */
 
-/**
- * Each change is signed, and null unless both periods have data.
- * @typedef {object} Comparison
- * @property {?number} ratePoints change of the completion rate, in points
- * @property {?number} completedPercentage change of `completionsPerDay`
- * @property {?number} focusPercentage change of `focusSecondsPerDay`
- */
-
-export function countCompletions({ tasks, checks }) {
-  return tasks.length + checks.length;
-}
-
-export function sumFocusSeconds(sessions) {
-  return sumBy(sessions, session => session.activeSeconds);
+export function countCompletions({ doneTasks, checks }) {
+  return doneTasks.length + checks.length;
 }
 
 /** @returns {Totals} of one or more consecutive DayRecords */
 export function summarizeDays(days) {
+  const startDate = days[0].date;
+  const endDate = days[days.length - 1].date;
   let taskCount = 0;
   let checkCount = 0;
   let plannedCount = 0;
+  let plannedTaskCount = 0;
+  let earlyCount = 0;
   let focusSeconds = 0;
   let sessionCount = 0;
-  for (const day of days) {
-    taskCount += day.tasks.length;
-    checkCount += day.checks.length;
-    plannedCount += day.plannedCount;
-    focusSeconds += sumFocusSeconds(day.sessions);
-    sessionCount += day.sessions.length;
-  }
+  days.forEach(({ doneTasks, dueTasks, checks, openHabits, sessions }) => {
+    taskCount += doneTasks.length;
+    checkCount += checks.length;
+    plannedCount += dueTasks.length + checks.length + openHabits.length;
+    focusSeconds += sumFocusSeconds(sessions);
+    sessionCount += sessions.length;
+    dueTasks.forEach(task => {
+      const date = getCompletionDate(task);
+      if (date !== null && date < startDate) {
+        earlyCount += 1;
+      } else if (date !== null && date <= endDate) {
+        plannedTaskCount += 1;
+      }
+    });
+  });
   const completedCount = taskCount + checkCount;
   return {
-    startDate: days[0].date,
-    endDate: days[days.length - 1].date,
+    startDate,
+    endDate,
     completedCount,
     taskCount,
     checkCount,
     plannedCount,
+    plannedCompletedCount: plannedTaskCount + checkCount,
+    extraCount: taskCount - plannedTaskCount,
+    earlyCount,
     completionRate: computeRate(completedCount, plannedCount),
     focusSeconds,
     sessionCount,
   };
 }
 
-/** @returns {Totals & DailyAverages & {buckets: Totals[]}} */
-export function summarizePeriod(days, range, firstRecordDate) {
+/** @returns {Totals & DailyAverages} */
+export function summarizePeriod(days, firstRecordDate) {
   const totals = summarizeDays(days);
   const firstCountedDate = getLaterDate(totals.startDate, firstRecordDate);
   const countedDayCount = Math.max(
@@ -79,31 +88,10 @@ export function summarizePeriod(days, range, firstRecordDate) {
     countedDayCount,
     completionsPerDay: computeAverage(totals.completedCount, countedDayCount),
     focusSecondsPerDay: computeAverage(totals.focusSeconds, countedDayCount),
-    buckets: splitIntoBuckets(days, range).map(summarizeDays),
   };
 }
 
-/** @returns {Comparison} of two results of summarizePeriod */
-export function comparePeriods(current, previous) {
-  function compareDailyAverages(totalName) {
-    // Cross-multiplied, so that an exact half is not lost to division error.
-    const currentValue = current[totalName] * previous.countedDayCount;
-    const previousValue = previous[totalName] * current.countedDayCount;
-    if (currentValue === 0 || previousValue === 0) {
-      return null;
-    }
-    const change = ((currentValue - previousValue) * 100) / previousValue;
-    // Adding 0 turns the -0 of a small decrease into 0.
-    return Math.round(change) + 0;
-  }
-
-  const hasRates =
-    current.completionRate !== null && previous.completionRate !== null;
-  return {
-    ratePoints: hasRates
-      ? current.completionRate - previous.completionRate
-      : null,
-    completedPercentage: compareDailyAverages('completedCount'),
-    focusPercentage: compareDailyAverages('focusSeconds'),
-  };
+/** @returns {Totals[]} oldest first: one per day, or per month for '12m' */
+export function summarizeBuckets(days, range) {
+  return splitIntoBuckets(days, range).map(summarizeDays);
 }

@@ -20,32 +20,40 @@ export function formatDayCount(count, t) {
   return t('stats.dayCount', { count, total: formatCount(count) });
 }
 
-export function formatDoneCount(count, t) {
-  return t('stats.doneCount', { total: formatCount(count) });
-}
-
-export function formatPlannedCount(count, t) {
-  return count === 0
-    ? t('stats.nothingPlanned')
-    : t('stats.plannedCount', { total: formatCount(count) });
-}
-
-/** Undated and overdue tasks can exceed the plan, where "5 of 4" would read as an error. */
-export function describeProgress(totals, t) {
-  const { completedCount, plannedCount, completionRate } = totals;
-  if (plannedCount === 0 || completedCount > plannedCount) {
-    return {
-      value: formatDoneCount(completedCount, t),
-      detail: formatPlannedCount(plannedCount, t),
-    };
-  }
+function formatPlanCounts({ plannedCompletedCount, plannedCount }) {
   return {
-    value: t('stats.doneOfPlanned', {
-      completed: formatCount(completedCount),
-      planned: formatCount(plannedCount),
-    }),
-    detail: formatRate(completionRate),
+    completed: formatCount(plannedCompletedCount),
+    planned: formatCount(plannedCount),
   };
+}
+
+/**
+ * The breakdown that stands beside a completion rate.
+ * @returns {{planned: string, extra: ?string, early: ?string}} null for a count of 0
+ */
+export function describePlan(totals, t) {
+  const formatPart = (name, count) =>
+    count > 0 ? t(`stats.plan.${name}`, { total: formatCount(count) }) : null;
+  return {
+    planned:
+      totals.plannedCount === 0
+        ? t('stats.plan.none')
+        : t('stats.plan.planned', formatPlanCounts(totals)),
+    extra: formatPart('extra', totals.extraCount),
+    early: formatPart('early', totals.earlyCount),
+  };
+}
+
+/** "3 of 4 · 75%", or "0 of 2 planned · 2 extra · 100%" when the fraction is not the rate. */
+export function formatPlan(totals, t) {
+  const { planned, extra, early } = describePlan(totals, t);
+  if (totals.plannedCount === 0) {
+    return joinPhrases(planned, extra);
+  }
+  const rate = formatRate(totals.completionRate);
+  return extra || early
+    ? joinPhrases(planned, extra, early, rate)
+    : joinPhrases(t('stats.plan.fraction', formatPlanCounts(totals)), rate);
 }
 
 /** A missing `category` is Inbox. */

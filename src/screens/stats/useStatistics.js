@@ -1,15 +1,16 @@
 import { useMemo, useState } from 'react';
-import { useFeatureGate } from '../../components/hooks/useFeatureGate';
+import { useFeatureGate } from '../../components/premium/useFeatureGate';
 import { useScreenData } from '../../context/useScreenData';
 import { FREE_RANGE, isRangeAllowed } from '../../domain/premium/limits';
 import { computeStatistics } from '../../domain/statistics/computeStatistics';
+import { listInsights } from '../../domain/statistics/insights/listInsights';
 import { toLocalInstant } from '../../utils/dates';
 
 const FIRST_PAGE = { range: FREE_RANGE, pageIndex: 0 };
 
 /**
- * The chosen range and page, and their figures. `period` holds the props of
- * every card, and keeps its identity until the figures change.
+ * The chosen range and page, and their statistics. `period` holds the props of
+ * every card, and keeps its identity until the data or the page changes.
  */
 export function useStatistics() {
   const requestFeature = useFeatureGate();
@@ -40,6 +41,7 @@ export function useStatistics() {
       statistics,
       range,
       periodKey,
+      insights: listInsights(statistics, data.tasks, data.today),
       categories: data.categories,
       tasks: data.tasks,
     };

@@ -1,4 +1,9 @@
-import { createData, NOW } from '../../../../__tests__/support/records';
+import {
+  createData,
+  createDoneTask,
+  createSession,
+  NOW,
+} from '../../../../__tests__/support/records';
 import { computeStatistics } from '../computeStatistics';
 
 /** Defaults to the 7 days from Tuesday 2027-01-05 to Monday 2027-01-11. */
@@ -22,4 +27,14 @@ export function pluckField(rows, fieldName) {
 
 export function createTimestampAt(date, time = '09:00') {
   return `${date}T${time}:00-05:00`;
+}
+
+export function createTasksDoneAt(count, date, time, fields) {
+  const completedAt = createTimestampAt(date, time);
+  return createList(count, () => createDoneTask({ completedAt, ...fields }));
+}
+
+export function createSessionsEndedAt(count, date, time, fields) {
+  const endedAt = createTimestampAt(date, time);
+  return createList(count, () => createSession({ endedAt, ...fields }));
 }

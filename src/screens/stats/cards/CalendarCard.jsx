@@ -2,27 +2,16 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatOptions } from '../../../context/useFormatOptions';
-import {
-  formatDate,
-  formatDuration,
-  formatRelativeDate,
-} from '../../../utils/formatting';
+import { buildCalendar } from '../../../domain/statistics/heatMaps';
+import { formatDate, formatRelativeDate } from '../../../utils/formatting';
 import { HeatGrid } from '../charts/HeatGrid';
 import { HeatLegend } from '../charts/HeatLegend';
+import { CardFooter } from '../components/CardFooter';
 import { ChartCard } from '../components/ChartCard';
-import { DayDetailsButton } from '../components/DayDetailsButton';
-import { formatDoneCount, formatSpokenHeading } from '../headings';
+import { formatSpokenHeading } from '../headings';
 import { useSelection } from '../useSelection';
 import { createCalendarGrids } from './calendarGrids';
-
-function describeDay({ date, completedCount, focusSeconds }, formatOptions, t) {
-  const duration = formatDuration(focusSeconds);
-  return {
-    scope: formatRelativeDate(date, formatOptions),
-    value: formatDoneCount(completedCount, t),
-    detail: focusSeconds > 0 ? t('stats.calendar.focus', { duration }) : '',
-  };
-}
+import { useMeasure } from './useMeasure';
 
 function summarizeGrid(cells, formatOptions, t) {
   return t('stats.calendar.summary', {
@@ -36,27 +25,33 @@ export const CalendarCard = memo(({ statistics, range, periodKey }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
   const { weekStart } = formatOptions;
-  const { weeks, activeDayCount } = statistics.heatMap;
-  const grids = useMemo(
-    () => createCalendarGrids(weeks, range, weekStart),
-    [weeks, range, weekStart],
-  );
+  const title = t('stats.calendar.title');
+  const measure = useMeasure(title, periodKey, name => statistics[name] > 0);
+  const { grids, activeDayCount } = useMemo(() => {
+    const calendar = buildCalendar(statistics.days, measure.name, weekStart);
+    return {
+      ...calendar,
+      grids: createCalendarGrids(calendar.weeks, range, weekStart),
+    };
+  }, [statistics, measure.name, range, weekStart]);
   const days = grids.flatMap(grid => grid.cells);
   const { selectedIndex, onSelect } = useSelection(periodKey);
   const day = days[selectedIndex];
-  const heading = day
-    ? describeDay(day, formatOptions, t)
-    : {
-        title: t('stats.calendar.title'),
-        value: String(activeDayCount),
-        detail: t('stats.calendar.activeDays', { count: activeDayCount }),
-      };
+  const heading = {
+    title,
+    value: String(activeDayCount),
+    detail: t('stats.calendar.activeDays', { count: activeDayCount }),
+  };
+  const dayHeading = day && {
+    scope: formatRelativeDate(day.date, formatOptions),
+    value: measure.formatTotal(day.value),
+  };
 
   return (
     <ChartCard
       testID="calendar-card"
       heading={heading}
-      accessory={day && <DayDetailsButton date={day.date} />}
+      accessory={measure.control}
     >
       <View className="mt-3 gap-2.5">
         {grids.map(({ cells, ...gridProps }, gridIndex) => (
@@ -65,8 +60,9 @@ export const CalendarCard = memo(({ statistics, range, periodKey }) => {
             {...gridProps}
             testID={`calendar-chart-${gridIndex}`}
             cells={cells}
+            tone={measure.tone}
             summary={summarizeGrid(cells, formatOptions, t)}
-            valueText={formatSpokenHeading(heading)}
+            valueText={formatSpokenHeading(dayHeading ?? heading)}
             selectedIndex={cells.includes(day) ? cells.indexOf(day) : null}
             onSelect={index =>
               onSelect(index === null ? null : days.indexOf(cells[index]))
@@ -74,7 +70,15 @@ export const CalendarCard = memo(({ statistics, range, periodKey }) => {
           />
         ))}
       </View>
-      <HeatLegend />
+      <HeatLegend tone={measure.tone} />
+      {day && (
+        <CardFooter
+          title={dayHeading.scope}
+          detail={dayHeading.value}
+          date={day.date}
+          tone={measure.tone}
+        />
+      )}
     </ChartCard>
   );
 });

@@ -4,58 +4,32 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ColorDot } from '../../../components/ColorDot';
 import { findById } from '../../../utils/collections';
-import { formatCount } from '../../../utils/formatting';
-import { formatRate } from '../../../utils/statisticsFormatting';
+import { formatShare } from '../../../utils/statisticsFormatting';
 import { PieChart } from '../charts/PieChart';
-import { TitledCard } from '../components/TitledCard';
-import {
-  describeCategory,
-  formatDoneCount,
-  formatSpokenHeading,
-} from '../headings';
+import { TitledCard } from '../components/ChartCard';
+import { describeCategory, formatSpokenHeading } from '../headings';
 import { useSelection } from '../useSelection';
 import { useCollapsedList } from './useCollapsedList';
+import { NoDataMessage, useMeasure } from './useMeasure';
 
 const COLLAPSED_ROW_COUNT = 5;
 const MIN_LEGEND_WIDTH = 170;
-const SHARE_WIDTH = 36;
-const MAX_CENTER_FONT_SCALE = 1.1;
-
-function formatSpokenSlice({ name, value, share }, t) {
-  return formatSpokenHeading({
-    scope: name,
-    value: formatDoneCount(value, t),
-    detail: share,
-  });
-}
-
-const CenterLabel = ({ value, caption }) => (
-  <>
-    <AppText variant="figure" maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}>
-      {value}
-    </AppText>
-    <AppText
-      variant="axis"
-      tone="foreground-muted"
-      className="max-w-full"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
-    >
-      {caption}
-    </AppText>
-  </>
-);
+const SHARE_WIDTH = 32;
+const ROWS_FIELD_BY_MEASURE = {
+  completedCount: 'categoryCounts',
+  focusSeconds: 'categoryFocus',
+};
 
 const LegendRow = ({ slice, isSelected, fontScale }) => (
   <View
     accessible
-    className={`-mx-1.5 flex-row items-center gap-2 rounded-lg px-1.5 py-1 ${isSelected ? 'bg-card-muted' : 'bg-card'}`}
+    className={`-mx-1.5 flex-row items-center gap-1.5 rounded-lg px-1.5 py-1 ${isSelected ? 'bg-card-muted' : 'bg-card'}`}
   >
     <ColorDot color={slice.color} />
     <AppText className="flex-1" numberOfLines={1}>
       {slice.name}
     </AppText>
-    <AppText variant="section">{slice.total}</AppText>
+    <AppText variant="control">{slice.total}</AppText>
     <AppText
       variant="caption"
       tone="foreground-muted"
@@ -67,60 +41,83 @@ const LegendRow = ({ slice, isSelected, fontScale }) => (
   </View>
 );
 
-export const CategoryCard = memo(({ statistics, categories, periodKey }) => {
+const CategoryChart = ({ statistics, categories, periodKey, measure }) => {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { categoryCounts, completedCount } = statistics;
-  const slices = categoryCounts.map(row => ({
+  const rows = statistics[ROWS_FIELD_BY_MEASURE[measure.name]];
+  const total = statistics[measure.name];
+  const slices = rows.map(row => ({
     ...describeCategory(findById(categories, row.categoryId), t),
-    value: row.completedCount,
-    total: formatCount(row.completedCount),
-    share: formatRate(row.percentage),
+    value: row[measure.name],
+    total: measure.formatValue(row[measure.name]),
+    share: formatShare(row[measure.name], total),
   }));
   // Slices are ranked, so an index holds only while their order does.
   const selection = useSelection(
-    [periodKey, ...categoryCounts.map(row => row.categoryId)].join(),
+    [periodKey, ...rows.map(row => row.categoryId)].join(),
   );
-  const [largestSlice] = slices;
-  const selectedSlice = slices[selection.selectedIndex];
+  const slice = slices[selection.selectedIndex];
   const { visibleItems, toggleButton } = useCollapsedList(
     slices,
     COLLAPSED_ROW_COUNT,
+    measure.tone,
   );
   const isLongLegend = visibleItems.length > COLLAPSED_ROW_COUNT + 1;
   const legendWidth = isLongLegend ? '100%' : MIN_LEGEND_WIDTH * fontScale;
+  const shares = visibleItems.map(({ name, share }) => `${name} ${share}`);
 
   return (
-    <TitledCard testID="categories-card" title={t('stats.categories.title')}>
-      <View className="flex-row flex-wrap items-center justify-center gap-3.5">
+    <>
+      <View className="flex-row flex-wrap items-center justify-center gap-3">
         <PieChart
           {...selection}
           testID="categories-chart"
           slices={slices}
-          summary={`${t('stats.categories.summary', { name: largestSlice.name })}, ${largestSlice.share}`}
-          valueText={
-            selectedSlice
-              ? formatSpokenSlice(selectedSlice, t)
-              : formatDoneCount(completedCount, t)
+          centerValue={slice?.total ?? measure.formatValue(total)}
+          centerCaption={
+            slice?.name ?? t(`stats.measures.${measure.name}.unit`)
           }
-        >
-          <CenterLabel
-            value={selectedSlice?.total ?? formatCount(completedCount)}
-            caption={selectedSlice?.name ?? t('stats.done')}
-          />
-        </PieChart>
+          summary={t('stats.categories.summary', { shares: shares.join(', ') })}
+          valueText={formatSpokenHeading({
+            scope: slice?.name,
+            value: measure.formatTotal(slice?.value ?? total),
+            detail: slice?.share,
+          })}
+        />
         <View className="shrink grow" style={{ width: legendWidth }}>
-          {visibleItems.map((slice, index) => (
+          {visibleItems.map((item, index) => (
             <LegendRow
               key={index}
-              slice={slice}
-              isSelected={slice === selectedSlice}
+              slice={item}
+              isSelected={item === slice}
               fontScale={fontScale}
             />
           ))}
         </View>
       </View>
       {toggleButton}
+    </>
+  );
+};
+
+export const CategoryCard = memo(period => {
+  const { t } = useTranslation();
+  const { statistics, periodKey } = period;
+  const title = t('stats.categories.title');
+  const measure = useMeasure(title, periodKey, name => statistics[name] > 0);
+  return (
+    <TitledCard
+      testID="categories-card"
+      title={title}
+      accessory={measure.control}
+    >
+      {measure.hasData ? (
+        <CategoryChart {...period} measure={measure} />
+      ) : (
+        <NoDataMessage>
+          {t(`stats.measures.${measure.name}.none`)}
+        </NoDataMessage>
+      )}
     </TitledCard>
   );
 });

@@ -1,54 +1,52 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatOptions } from '../../../context/useFormatOptions';
 import { formatCount } from '../../../utils/formatting';
 import { formatAverage } from '../../../utils/statisticsFormatting';
 import { createCountAxis } from '../charts/axes';
 import { BarChart } from '../charts/BarChart';
 import { Legend } from '../charts/Legend';
 import { PLOT_HEIGHTS } from '../charts/Plot';
+import { CardFooter } from '../components/CardFooter';
 import { ChangePill } from '../components/ChangePill';
 import { ChartCard } from '../components/ChartCard';
-import { DayDetailsButton } from '../components/DayDetailsButton';
-import { describeProgress, formatSpokenHeading } from '../headings';
+import { formatPlan, formatSpokenHeading } from '../headings';
 import { useBucketChart } from './useBucketChart';
 
 export const CompletedCard = memo(period => {
   const { t } = useTranslation();
-  const { today } = useFormatOptions();
-  const { statistics, range } = period;
-  const { buckets, completedCount, completionsPerDay, comparison } = statistics;
-  const endsWithToday = range !== '12m' && statistics.endDate === today;
-  const { bucket, scope, date, chartProps } = useBucketChart(
-    period,
-    endsWithToday ? buckets.length - 1 : null,
-  );
-  const total = formatCount(completedCount);
-  const { taskCount, checkCount } = bucket ?? statistics;
+  const { statistics } = period;
+  const { buckets, completionsPerDay, comparison } = statistics;
+  const { bucket, describeBucket, chartProps } = useBucketChart(period);
+  const footerBucket = bucket ?? buckets[buckets.length - 1];
+  const { scope, date } = describeBucket(footerBucket);
+  const plan = formatPlan(footerBucket, t);
+  const { completedCount, taskCount, checkCount } = bucket ?? statistics;
   const heading = {
     title: t('stats.completed.title'),
-    scope,
+    value: formatCount(completedCount),
     ...(bucket
-      ? describeProgress(bucket, t)
+      ? { scope }
       : {
-          value: total,
           detail: t('stats.perDay', {
             average: formatAverage(completionsPerDay),
           }),
         }),
   };
-  const accessory = bucket ? (
-    date && <DayDetailsButton date={date} />
-  ) : (
-    <ChangePill change={comparison.completedPercentage} />
-  );
 
   return (
-    <ChartCard testID="completed-card" heading={heading} accessory={accessory}>
+    <ChartCard
+      testID="completed-card"
+      heading={heading}
+      accessory={
+        !bucket && <ChangePill change={comparison.completedPercentage} />
+      }
+    >
       <BarChart
         {...chartProps}
         testID="completed-chart"
-        height={completedCount > 0 ? PLOT_HEIGHTS.tall : PLOT_HEIGHTS.empty}
+        height={
+          statistics.completedCount > 0 ? PLOT_HEIGHTS.tall : PLOT_HEIGHTS.empty
+        }
         axis={createCountAxis(buckets.map(item => item.completedCount))}
         series={[
           { tone: 'primary', values: buckets.map(item => item.taskCount) },
@@ -57,8 +55,12 @@ export const CompletedCard = memo(period => {
             values: buckets.map(item => item.checkCount),
           },
         ]}
-        summary={t('stats.completed.summary', { total })}
-        valueText={formatSpokenHeading(heading)}
+        summary={t('stats.completed.summary', {
+          total: formatCount(statistics.completedCount),
+        })}
+        valueText={formatSpokenHeading(
+          bucket ? { scope, value: plan } : heading,
+        )}
       />
       <Legend
         items={[
@@ -74,6 +76,7 @@ export const CompletedCard = memo(period => {
           },
         ]}
       />
+      <CardFooter title={scope} detail={plan} date={date} />
     </ChartCard>
   );
 });

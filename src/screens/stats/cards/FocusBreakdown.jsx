@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
+import {
+  computeTaskFocus,
+  summarizeSessions,
+} from '../../../domain/statistics/summarizeSessions';
 import { findById } from '../../../utils/collections';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
@@ -10,35 +14,66 @@ import { MetricRow } from '../components/MetricRow';
 import { describeCategory } from '../headings';
 import { useCollapsedList } from './useCollapsedList';
 
-const COLLAPSED_ROW_COUNT = 4;
+const COLLAPSED_ROW_COUNT = 3;
 
-const CategoryBar = ({ name, color, focusSeconds, share }) => (
-  <View accessible className="gap-1">
-    <View className="flex-row justify-between gap-3">
-      <AppText variant="label" className="shrink" numberOfLines={1}>
-        {name}
+const TaskBar = ({ title, focusSeconds, color, share }) => (
+  <View accessible testID="task-focus" className="gap-1">
+    <View className="flex-row items-baseline justify-between gap-3">
+      <AppText className="shrink" numberOfLines={1}>
+        {title}
       </AppText>
       <AppText variant="caption" tone="foreground-muted">
         {formatDuration(focusSeconds)}
       </AppText>
     </View>
-    <View className="rounded-full bg-card-muted">
-      <View
-        className="h-1.5 min-w-1.5 rounded-full"
-        style={{ width: `${share * 100}%`, backgroundColor: color }}
-      />
-    </View>
+    <View
+      className="h-1.5 min-w-1.5 rounded-full"
+      style={{ width: `${share * 100}%`, backgroundColor: color }}
+    />
   </View>
 );
 
-/** The period's session figures, and each category's share of its focus time. */
-export const FocusBreakdown = memo(({ statistics, categories }) => {
+const TopTasks = ({ topTasks, unlinkedSeconds, categories }) => {
   const { t } = useTranslation();
   const { visibleItems, toggleButton } = useCollapsedList(
-    statistics.categoryFocus,
+    topTasks,
     COLLAPSED_ROW_COUNT,
     'focus',
   );
+  return (
+    <>
+      <Divider className="my-3.5" />
+      <View className="gap-2.5 pb-1">
+        <AppText role="heading" variant="caption" tone="foreground-muted">
+          {t('stats.focus.tasks')}
+        </AppText>
+        {visibleItems.map(({ title, categoryId, focusSeconds }, index) => (
+          <TaskBar
+            key={index}
+            title={title}
+            focusSeconds={focusSeconds}
+            color={describeCategory(findById(categories, categoryId), t).color}
+            share={focusSeconds / topTasks[0].focusSeconds}
+          />
+        ))}
+        {unlinkedSeconds > 0 && (
+          <AppText variant="caption" tone="foreground-muted">
+            {t('stats.focus.unlinked', {
+              duration: formatDuration(unlinkedSeconds),
+            })}
+          </AppText>
+        )}
+      </View>
+      {toggleButton}
+    </>
+  );
+};
+
+/** The period's session totals, and the tasks with the most focus time. */
+export const FocusBreakdown = memo(({ statistics, tasks, categories }) => {
+  const { t } = useTranslation();
+  const sessionTotals = summarizeSessions(statistics);
+  const taskFocus = computeTaskFocus(statistics, tasks);
   const metrics = [
     {
       label: t('stats.focus.sessions'),
@@ -46,28 +81,20 @@ export const FocusBreakdown = memo(({ statistics, categories }) => {
     },
     {
       label: t('stats.focus.average'),
-      value: formatDuration(statistics.averageSessionSeconds),
+      value: formatDuration(sessionTotals.averageSessionSeconds),
     },
     {
       label: t('stats.focus.ranToEnd'),
-      value: formatRate(statistics.completedSessionRate),
+      value: formatRate(sessionTotals.completedSessionRate),
     },
   ];
   return (
     <>
       <Divider className="mb-3.5 mt-2" />
       <MetricRow metrics={metrics} />
-      <View className="mt-3.5 gap-2.5 pb-1">
-        {visibleItems.map(({ categoryId, focusSeconds }) => (
-          <CategoryBar
-            key={String(categoryId)}
-            {...describeCategory(findById(categories, categoryId), t)}
-            focusSeconds={focusSeconds}
-            share={focusSeconds / statistics.focusSeconds}
-          />
-        ))}
-      </View>
-      {toggleButton}
+      {taskFocus.topTasks.length > 0 && (
+        <TopTasks {...taskFocus} categories={categories} />
+      )}
     </>
   );
 });

@@ -6,7 +6,7 @@ import { BarChart } from '../charts/BarChart';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChangePill } from '../components/ChangePill';
 import { ChartCard } from '../components/ChartCard';
-import { DayDetailsButton } from '../components/DayDetailsButton';
+import { DayDetailsButton } from '../components/CardFooter';
 import { formatSpokenHeading } from '../headings';
 import { FocusBreakdown } from './FocusBreakdown';
 import { useBucketChart } from './useBucketChart';
@@ -14,7 +14,7 @@ import { useBucketChart } from './useBucketChart';
 function describeFocus(bucket, statistics, t) {
   const { focusSeconds, sessionCount } = bucket ?? statistics;
   const detail = bucket
-    ? t('focus.sessionCount', { count: sessionCount })
+    ? t('stats.focus.sessionCount', { count: sessionCount })
     : t('stats.perDay', {
         average: formatDuration(statistics.focusSecondsPerDay),
       });
@@ -26,8 +26,9 @@ function describeFocus(bucket, statistics, t) {
 
 export const FocusCard = memo(period => {
   const { t } = useTranslation();
-  const { statistics, categories } = period;
-  const { bucket, scope, date, chartProps } = useBucketChart(period);
+  const { statistics, tasks, categories } = period;
+  const { bucket, describeBucket, chartProps } = useBucketChart(period);
+  const { scope, date } = bucket ? describeBucket(bucket) : {};
   const values = statistics.buckets.map(item => item.focusSeconds);
   const hasSessions = statistics.sessionCount > 0;
   const heading = {
@@ -55,7 +56,11 @@ export const FocusCard = memo(period => {
         valueText={formatSpokenHeading(heading)}
       />
       {hasSessions && (
-        <FocusBreakdown statistics={statistics} categories={categories} />
+        <FocusBreakdown
+          statistics={statistics}
+          tasks={tasks}
+          categories={categories}
+        />
       )}
     </ChartCard>
   );

@@ -7,24 +7,28 @@ import { AppText, MAX_FONT_SCALE } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { StreakPill } from '../../../components/StreakPill';
 import { Touchable } from '../../../components/Touchable';
+import {
+  buildHabitStrip,
+  summarizeStatuses,
+} from '../../../domain/statistics/computeHabitStreaks';
 import { indexById } from '../../../utils/collections';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { HabitStrip } from '../charts/HabitStrip';
-import { HabitLegend } from '../components/HabitLegend';
-import { TitledCard } from '../components/TitledCard';
+import { TitledCard } from '../components/ChartCard';
 import { useCollapsedList } from './useCollapsedList';
 
 const COLLAPSED_ROW_COUNT = 5;
 // Fits "100%", so that the strips of all rows line up.
 const RATE_WIDTH = 38;
 
-const HabitRow = ({ habit, streak }) => {
+const HabitRow = ({ habit, streak, buckets }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const totals = summarizeStatuses(streak.statuses);
   const stripSummary = t('stats.habits.summary', {
-    completed: streak.completedCount,
-    planned: streak.plannedCount,
+    done: totals.doneCount,
+    missed: totals.missedCount,
   });
   return (
     <Touchable
@@ -45,14 +49,17 @@ const HabitRow = ({ habit, streak }) => {
         <Icon icon={faChevronRight} size={12} tone="outline" />
       </View>
       <View className="flex-row items-center gap-2">
-        <HabitStrip cells={streak.strip} summary={stripSummary} />
+        <HabitStrip
+          cells={buildHabitStrip(streak.statuses, buckets)}
+          summary={stripSummary}
+        />
         <AppText
           variant="caption"
           tone="foreground-muted"
           className="text-right"
           style={{ minWidth: RATE_WIDTH * fontScale }}
         >
-          {formatRate(streak.completionRate)}
+          {formatRate(totals.completionRate)}
         </AppText>
       </View>
     </Touchable>
@@ -72,9 +79,9 @@ export const HabitStreaksCard = memo(({ statistics, tasks }) => {
           key={streak.taskId}
           habit={indexById(tasks).get(streak.taskId)}
           streak={streak}
+          buckets={statistics.buckets}
         />
       ))}
-      <HabitLegend statuses={['done', 'missed', 'unscheduled']} />
       {toggleButton}
     </TitledCard>
   );

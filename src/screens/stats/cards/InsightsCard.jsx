@@ -1,8 +1,10 @@
+import { faArrowTrendUp } from '@fortawesome/free-solid-svg-icons/faArrowTrendUp';
 import { faBullseye } from '@fortawesome/free-solid-svg-icons/faBullseye';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
+import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
-import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
+import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import { memo } from 'react';
@@ -10,21 +12,50 @@ import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
+import { useFormatOptions } from '../../../context/useFormatOptions';
 import {
   formatCount,
   formatDuration,
   formatWeekday,
 } from '../../../utils/formatting';
-import { formatAverage } from '../../../utils/statisticsFormatting';
-import { TitledCard } from '../components/TitledCard';
+import {
+  formatAverage,
+  formatHourBounds,
+} from '../../../utils/statisticsFormatting';
+import { TitledCard } from '../components/ChartCard';
+import { formatDayCount } from '../headings';
 
-const MARKUP = { b: <AppText variant="section" /> };
+const MAX_NAME_LENGTH = 48;
 
-function formatShare(part, total) {
+function formatFraction(part, total) {
   return { part: formatCount(part), total: formatCount(total) };
 }
 
+function formatDays({ dayCount }, { t }) {
+  return { days: formatDayCount(dayCount, t) };
+}
+
 const PRESENTATION_BY_TYPE = {
+  focusHours: {
+    icon: faStopwatch,
+    tone: 'focus',
+    formatValues: ({ startHour, hourCount }, { formatOptions }) =>
+      formatHourBounds(startHour, hourCount, formatOptions),
+  },
+  focusIncrease: {
+    icon: faArrowTrendUp,
+    tone: 'focus',
+    formatValues: ({ extraSecondsPerDay }, { t, range }) => ({
+      duration: formatDuration(extraSecondsPerDay),
+      range: t(`stats.ranges.${range}`),
+    }),
+  },
+  completedSessions: {
+    icon: faFlagCheckered,
+    tone: 'focus',
+    formatValues: ({ completedSessionCount, sessionCount }) =>
+      formatFraction(completedSessionCount, sessionCount),
+  },
   bestWeekday: {
     icon: faCalendarDay,
     tone: 'primary',
@@ -33,63 +64,63 @@ const PRESENTATION_BY_TYPE = {
       average: formatAverage(completionsPerDay),
     }),
   },
-  beforeNoon: { icon: faSun, tone: 'streak' },
-  afterNoon: { icon: faMoon, tone: 'streak' },
-  focusIncrease: {
-    icon: faStopwatch,
-    tone: 'focus',
-    formatValues: ({ extraSecondsPerDay }) => ({
-      duration: formatDuration(extraSecondsPerDay),
-    }),
-  },
   onTime: {
     icon: faBullseye,
     tone: 'primary',
     formatValues: ({ onTimeCount, datedCount }) =>
-      formatShare(onTimeCount, datedCount),
+      formatFraction(onTimeCount, datedCount),
   },
-  completedSessions: {
-    icon: faFlagCheckered,
-    tone: 'focus',
-    formatValues: ({ completedSessionCount, sessionCount }) =>
-      formatShare(completedSessionCount, sessionCount),
+  beforeNoon: { icon: faSun, tone: 'primary' },
+  afterNoon: { icon: faMoon, tone: 'primary' },
+  missedHabit: { icon: faRepeat, tone: 'streak', formatValues: formatDays },
+  overdueTask: {
+    icon: faHourglassHalf,
+    tone: 'streak',
+    formatValues: formatDays,
   },
 };
 
-const InsightRow = ({ icon, tone, textTone, children }) => (
-  <View className="flex-row items-center gap-3">
-    <IconTile icon={icon} tone={tone} />
-    <AppText tone={textTone} className="flex-1">
-      {children}
+// A prop, not a value or a child: Trans would read markup in the user's `title`.
+const TaskName = ({ title }) => {
+  const characters = Array.from(title);
+  return (
+    <AppText variant="section">
+      {characters.length > MAX_NAME_LENGTH
+        ? `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`
+        : title}
     </AppText>
-  </View>
-);
+  );
+};
 
-export const InsightsCard = memo(({ statistics: { insights }, range }) => {
+const InsightRow = ({ type, values, range }) => {
+  const { t } = useTranslation();
+  const formatOptions = useFormatOptions();
+  const { icon, tone, formatValues } = PRESENTATION_BY_TYPE[type];
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconTile icon={icon} tone={tone} />
+      <AppText className="flex-1">
+        <Trans
+          i18nKey={`stats.insights.${type}`}
+          components={{
+            b: <AppText variant="section" />,
+            name: <TaskName title={values.title} />,
+          }}
+          values={formatValues?.(values, { t, range, formatOptions }) ?? values}
+        />
+      </AppText>
+    </View>
+  );
+};
+
+export const InsightsCard = memo(({ insights, range }) => {
   const { t } = useTranslation();
   return (
     <TitledCard testID="insights-card" title={t('stats.insights.title')}>
       <View className="gap-3">
-        {insights.map(({ type, values }) => {
-          const { icon, tone, formatValues } = PRESENTATION_BY_TYPE[type];
-          return (
-            <InsightRow key={type} icon={icon} tone={tone}>
-              <Trans
-                i18nKey={`stats.insights.${type}`}
-                components={MARKUP}
-                values={{
-                  ...(formatValues?.(values) ?? values),
-                  range: t(`stats.ranges.${range}`),
-                }}
-              />
-            </InsightRow>
-          );
-        })}
-        {insights.length === 0 && (
-          <InsightRow icon={faSeedling} textTone="foreground-muted">
-            {t('stats.insights.none')}
-          </InsightRow>
-        )}
+        {insights.map(insight => (
+          <InsightRow key={insight.type} {...insight} range={range} />
+        ))}
       </View>
     </TitledCard>
   );

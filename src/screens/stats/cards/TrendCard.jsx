@@ -1,44 +1,59 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { summarizeBuckets } from '../../../domain/statistics/summarizeDays';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { RATE_AXIS } from '../charts/axes';
 import { Legend } from '../charts/Legend';
 import { LineChart } from '../charts/LineChart';
 import { PLOT_HEIGHTS } from '../charts/Plot';
+import { CardFooter } from '../components/CardFooter';
 import { ChartCard } from '../components/ChartCard';
-import { DayDetailsButton } from '../components/DayDetailsButton';
-import { formatSpokenHeading } from '../headings';
+import { describePlan, formatPlan, formatSpokenHeading } from '../headings';
 import { useBucketChart } from './useBucketChart';
 
-function compareRates({ completionRate }, previous, t) {
-  const value = formatRate(completionRate);
-  if (completionRate === null) {
-    return { value, detail: t('stats.nothingPlanned') };
-  }
-  if (previous.completionRate === null) {
-    return { value, detail: t('stats.trend.noComparison') };
-  }
-  const rate = formatRate(previous.completionRate);
-  return { value, detail: t('stats.trend.was', { rate }) };
+/** Without an earlier rate, the planned count stands beside the rate. */
+function describeRate(totals, previousRate, t) {
+  return {
+    value: formatRate(totals.completionRate),
+    detail:
+      totals.completionRate === null || previousRate === null
+        ? describePlan(totals, t).planned
+        : t('stats.trend.was', { rate: formatRate(previousRate) }),
+  };
 }
 
-function listRates({ buckets }) {
+function listRates(buckets) {
   return buckets.map(bucket => bucket.completionRate);
 }
 
 export const TrendCard = memo(period => {
   const { t } = useTranslation();
   const { statistics, range } = period;
-  const { previous } = statistics;
-  const { bucket, scope, date, chartProps } = useBucketChart(period);
-  const periodRates = compareRates(statistics, previous, t);
+  const { previous, previousDays, comparison } = statistics;
+  const isComparable = comparison.ratePoints !== null;
+  const previousRates = useMemo(
+    () =>
+      isComparable ? listRates(summarizeBuckets(previousDays, range)) : [],
+    [isComparable, previousDays, range],
+  );
+  const { bucket, describeBucket, chartProps } = useBucketChart(period);
+  const { scope, date } = bucket ? describeBucket(bucket) : {};
+  const periodRate = describeRate(
+    statistics,
+    isComparable ? previous.completionRate : null,
+    t,
+  );
   const heading = bucket
     ? {
         title: t('stats.trend.selectedTitle'),
         scope,
-        ...compareRates(bucket, previous.buckets[chartProps.selectedIndex], t),
+        ...describeRate(
+          bucket,
+          previousRates[chartProps.selectedIndex] ?? null,
+          t,
+        ),
       }
-    : { title: t('stats.trend.title'), ...periodRates };
+    : { title: t('stats.trend.title'), ...periodRate };
   const legendItems = [
     {
       swatch: 'line',
@@ -48,24 +63,23 @@ export const TrendCard = memo(period => {
   ];
 
   return (
-    <ChartCard
-      testID="trend-card"
-      heading={heading}
-      accessory={date && <DayDetailsButton date={date} />}
-    >
+    <ChartCard testID="trend-card" heading={heading}>
       <LineChart
         {...chartProps}
         testID="trend-chart"
         height={PLOT_HEIGHTS.tall}
         axis={RATE_AXIS}
-        values={listRates(statistics)}
-        previousValues={listRates(previous)}
+        values={listRates(statistics.buckets)}
+        previousValues={previousRates}
         summary={t('stats.trend.summary', {
-          heading: formatSpokenHeading(periodRates),
+          heading: formatSpokenHeading(periodRate),
         })}
         valueText={formatSpokenHeading(heading)}
       />
-      {previous.completionRate !== null && <Legend items={legendItems} />}
+      {isComparable && <Legend items={legendItems} />}
+      {bucket && (
+        <CardFooter title={scope} detail={formatPlan(bucket, t)} date={date} />
+      )}
     </ChartCard>
   );
 });

@@ -5,22 +5,23 @@ import { listBucketLabelSets } from '../charts/labelSets';
 import { useSelection } from '../useSelection';
 
 /**
- * The state of a chart with one band per bucket. `bucket`, its name `scope` and
- * its `date` are undefined without a selection; a month has no `date`.
+ * The state of a chart with one band per bucket. `bucket` is the selected one.
+ * `describeBucket` gives a bucket's name as `scope`, and a day's `date`.
  */
-export function useBucketChart({ statistics, range, periodKey }, initialIndex) {
+export function useBucketChart({ statistics, range, periodKey }) {
   const { buckets } = statistics;
   const formatOptions = useFormatOptions();
-  const selection = useSelection(periodKey, initialIndex);
+  const selection = useSelection(periodKey);
   const labelSets = useMemo(
     () => listBucketLabelSets(buckets, range, formatOptions),
     [buckets, range, formatOptions],
   );
-  const bucket = buckets[selection.selectedIndex];
   return {
-    bucket,
-    scope: bucket && formatBucket(bucket, range, formatOptions),
-    date: range === '12m' ? undefined : bucket?.startDate,
+    bucket: buckets[selection.selectedIndex],
+    describeBucket: bucket => ({
+      scope: formatBucket(bucket, range, formatOptions),
+      date: range === '12m' ? null : bucket.startDate,
+    }),
     chartProps: { ...selection, labelSets },
   };
 }

@@ -12,7 +12,7 @@ export function useCollapsedList(items, limit, tone) {
   const isCollapsible = items.length > limit + 1;
   const label = isExpanded
     ? t('stats.showFewer')
-    : t('stats.showAll', { count: items.length });
+    : t('stats.showMore', { count: items.length - limit });
   return {
     visibleItems: isCollapsible && !isExpanded ? items.slice(0, limit) : items,
     toggleButton: isCollapsible && (

@@ -12,8 +12,9 @@ const STROKE_INSET = 0.75;
 const MIN_DASHED_WIDTH = 14;
 
 /**
- * One cell per bucket. A partial month is filled to its completion rate.
- * @param {{status: HabitStatus, completionRate: ?number}[]} cells
+ * One cell per bucket. A done cell is filled to its completion rate, which is
+ * below 100 for a month with missed days.
+ * @param {{status: HabitDayStatus, completionRate: ?number}[]} cells
  */
 export const HabitStrip = ({ cells, summary }) => {
   const { colors } = useTheme();
@@ -40,6 +41,15 @@ export const HabitStrip = ({ cells, summary }) => {
       .join('');
   }
 
+  const slashWidth = Math.min(cellWidth, HEIGHT) - 2 * STROKE_INSET;
+  const slashPath = cells
+    .map(({ status }, index) =>
+      status === 'skipped'
+        ? `M${index * pitch + (cellWidth - slashWidth) / 2} ${HEIGHT - STROKE_INSET}l${slashWidth} ${2 * STROKE_INSET - HEIGHT}`
+        : '',
+    )
+    .join('');
+
   return (
     <View
       role="img"
@@ -50,12 +60,9 @@ export const HabitStrip = ({ cells, summary }) => {
     >
       <View className="absolute">
         <Svg width={width} height={HEIGHT}>
-          <Path d={drawCells(['missed', 'partial'])} fill={colors.border} />
+          <Path d={drawCells(['missed', 'done'])} fill={colors.border} />
           <Path
-            d={
-              drawCells(['done']) +
-              drawCells(['partial'], { isProportional: true })
-            }
+            d={drawCells(['done'], { isProportional: true })}
             fill={colors.primary}
           />
           <Path
@@ -65,10 +72,15 @@ export const HabitStrip = ({ cells, summary }) => {
             strokeWidth={2 * STROKE_INSET}
           />
           <Path
+            d={drawCells(['skipped'], { inset: STROKE_INSET }) + slashPath}
+            fill="none"
+            stroke={colors.outline}
+          />
+          <Path
             d={drawCells(['unscheduled'], { inset: STROKE_INSET })}
             fill="none"
             stroke={colors.outline}
-            strokeOpacity={0.5}
+            strokeOpacity={0.35}
             strokeDasharray={cellWidth < MIN_DASHED_WIDTH ? [1, 2] : [3, 3]}
           />
         </Svg>

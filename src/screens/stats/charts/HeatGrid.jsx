@@ -31,7 +31,7 @@ function getCellRadius({ width, height }) {
 }
 
 // Memoised, so that a drag moves the outline without rebuilding every cell.
-const Cells = memo(({ cells, width, height, ...grid }) => {
+const Cells = memo(({ cells, tone, width, height, ...grid }) => {
   const { colors, scheme } = useTheme();
   const { lineHeight } = useAxisFont();
   const boxes = cells.map(cell => ({ ...cell, ...getCellBox(cell, grid) }));
@@ -45,7 +45,7 @@ const Cells = memo(({ cells, width, height, ...grid }) => {
               .filter(box => box.level === level)
               .map(box => createCellPath(box, getCellRadius(box)))
               .join('')}
-            {...getHeatFill(level, colors)}
+            {...getHeatFill(level, tone, colors)}
           />
         ))}
       </Svg>
@@ -86,9 +86,11 @@ const CellOutline = ({ box }) => (
  */
 export const HeatGrid = ({
   cells,
+  tone,
   labelSets,
   rowLabels = [],
   rowHeight,
+  hasLabelsBelow = false,
   ...surfaceProps
 }) => {
   const { width, onLayout } = useChartWidth();
@@ -96,10 +98,11 @@ export const HeatGrid = ({
   const columnCount = labelSets[0].length;
   const rowCount = Math.max(...cells.map(cell => cell.row)) + 1;
   const left = rowLabels.length > 0 ? ROW_LABEL_LENGTH * characterWidth : 0;
-  const top = lineHeight + LABEL_GAP;
+  const labelHeight = lineHeight + LABEL_GAP;
+  const top = hasLabelsBelow ? 0 : labelHeight;
   const bandWidth = (width - left) / columnCount;
   const bandHeight = rowHeight ? Math.max(rowHeight, lineHeight) : bandWidth;
-  const height = top + rowCount * bandHeight;
+  const height = labelHeight + rowCount * bandHeight;
   const grid = { left, top, bandWidth, bandHeight };
   const selectedCell = cells[surfaceProps.selectedIndex];
   const labels = layoutLabels(labelSets, {
@@ -125,10 +128,21 @@ export const HeatGrid = ({
       style={{ height }}
       onLayout={onLayout}
     >
-      <Cells cells={cells} width={width} height={height} {...grid} />
+      <Cells
+        cells={cells}
+        tone={tone}
+        width={width}
+        height={height}
+        {...grid}
+      />
       {selectedCell && <CellOutline box={getCellBox(selectedCell, grid)} />}
       {labels.map(({ index, text, center }) => (
-        <AxisLabel key={index} text={text} x={left + center} y={0} />
+        <AxisLabel
+          key={index}
+          text={text}
+          x={left + center}
+          y={hasLabelsBelow ? height - lineHeight : 0}
+        />
       ))}
       {rowLabels.map((text, row) => (
         <AxisLabel

@@ -8,7 +8,7 @@ import { getHeatFill, HEAT_LEVELS } from './heatColors';
 const SWATCH_SIZE = 10;
 const SWATCH_PITCH = 13;
 
-export const HeatLegend = () => {
+export const HeatLegend = ({ tone }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -27,7 +27,7 @@ export const HeatLegend = () => {
             width={SWATCH_SIZE}
             height={SWATCH_SIZE}
             rx={2.5}
-            {...getHeatFill(level, colors)}
+            {...getHeatFill(level, tone, colors)}
           />
         ))}
       </Svg>

@@ -7,7 +7,7 @@ const SWATCH_CLASSES = {
   muted: 'h-2.5 w-2.5 rounded-full bg-border',
   outlined: 'h-2.5 w-2.5 rounded-full border border-primary',
   dashed: 'h-2.5 w-2.5 rounded-full border border-dashed border-outline',
-  line: 'h-[3px] w-3.5 rounded-full bg-primary',
+  line: 'h-1 w-3.5 rounded-full bg-primary',
   thinLine: 'h-0.5 w-3.5 rounded-full bg-outline',
 };
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../../components/AppText';
 import { sumBy } from '../../../domain/statistics/arithmetic';
 import { ChartSurface } from './ChartSurface';
 import { createArcPath } from './paths';
@@ -12,6 +13,8 @@ const RADIUS = CENTER - SELECTED_THICKNESS / 2;
 const HOLE_TAP_RADIUS = 24;
 const GAP_TURNS = 0.008;
 const DIMMED_OPACITY = 0.3;
+const MAX_LARGE_VALUE_LENGTH = 5;
+const MAX_CENTER_FONT_SCALE = 1.1;
 
 function createArcs(slices) {
   const total = sumBy(slices, slice => slice.value);
@@ -33,10 +36,15 @@ function findArcIndex(arcs, { x, y }) {
 }
 
 /**
- * A ring of slices, clockwise from the top, with `children` in its hole.
+ * A ring of slices, clockwise from the top, with `centerValue` in its hole.
  * @param {{value: number, color: string}[]} slices with positive values
  */
-export const PieChart = ({ slices, children, ...surfaceProps }) => {
+export const PieChart = ({
+  slices,
+  centerValue,
+  centerCaption,
+  ...surfaceProps
+}) => {
   const { selectedIndex } = surfaceProps;
   const arcs = createArcs(slices);
   return (
@@ -63,7 +71,24 @@ export const PieChart = ({ slices, children, ...surfaceProps }) => {
         ))}
       </Svg>
       <View className="absolute inset-7 items-center justify-center">
-        {children}
+        <AppText
+          variant={
+            centerValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'figure'
+          }
+          maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
+          className="text-center"
+        >
+          {centerValue}
+        </AppText>
+        <AppText
+          variant="axis"
+          tone="foreground-muted"
+          className="max-w-full"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
+        >
+          {centerCaption}
+        </AppText>
       </View>
     </ChartSurface>
   );

@@ -19,7 +19,7 @@ const SelectionMark = ({ isBand, x, bandWidth, top, baseline, bottom }) => {
   const width = isBand ? bandWidth : RULE_WIDTH;
   return (
     <View
-      className={`absolute rounded-[10px] ${isBand ? 'bg-card-muted' : 'bg-outline'}`}
+      className={`absolute rounded-tile ${isBand ? 'bg-card-muted' : 'bg-outline'}`}
       style={{
         left: x - width / 2,
         width,

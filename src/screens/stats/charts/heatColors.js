@@ -5,9 +5,9 @@ const INVERTED_TEXT_LEVELS = { light: 4, dark: 3 };
 
 export const HEAT_LEVELS = OPACITY_BY_LEVEL.map((_, level) => level);
 
-export function getHeatFill(level, colors) {
+export function getHeatFill(level, tone, colors) {
   return {
-    fill: colors[level === 0 ? 'card-muted' : 'primary'],
+    fill: colors[level === 0 ? 'card-muted' : tone],
     fillOpacity: OPACITY_BY_LEVEL[level],
   };
 }

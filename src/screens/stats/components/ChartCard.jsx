@@ -2,18 +2,34 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { joinPhrases } from '../headings';
-import { MetricLine } from './MetricLine';
 
 /** @param {Heading} heading headings.js */
 export const ChartCard = ({ testID, heading, accessory, children }) => (
   <Card testID={testID} className="p-4">
-    <View className="flex-row flex-wrap items-start justify-between gap-x-2">
-      <View accessible role="heading" className="shrink grow basis-40">
+    <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-1">
+      <View accessible role="heading" className="shrink grow basis-28">
         <AppText variant="caption" tone="foreground-muted">
           {joinPhrases(heading.title, heading.scope)}
         </AppText>
-        <MetricLine value={heading.value} detail={heading.detail} />
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          <AppText variant="figure">{heading.value}</AppText>
+          <AppText variant="caption" tone="foreground-muted" className="shrink">
+            {heading.detail}
+          </AppText>
+        </View>
       </View>
+      {accessory}
+    </View>
+    {children}
+  </Card>
+);
+
+export const TitledCard = ({ testID, title, accessory, children }) => (
+  <Card testID={testID} className="p-4">
+    <View className="mb-3 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
       {accessory}
     </View>
     {children}

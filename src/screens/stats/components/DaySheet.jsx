@@ -1,12 +1,13 @@
-import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
+import { SessionRows } from '../../../components/focus/SessionRows';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useSheetScrollProps } from '../../../components/overlays/SheetBody';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useAppStore } from '../../../context/StoreContext';
+import { useAppState } from '../../../context/StoreContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { listDayRecords } from '../../../domain/statistics/listDayRecords';
 import {
@@ -15,88 +16,86 @@ import {
   formatDuration,
 } from '../../../utils/formatting';
 import { DayRecordRow } from './DayRecordRow';
-import { MetricRow } from './MetricRow';
+import { RateSummary } from './RateSummary';
 
+const RING_SIZE = 88;
 // A longer list mounts in batches, which would make a fitted sheet jump.
-const MAX_FITTED_ROW_COUNT = 6;
+const MAX_FITTED_ROW_COUNT = 4;
 const FIRST_SCREEN_ROW_COUNT = 14;
 
-const DayTotals = ({ day }) => {
-  const { t } = useTranslation();
-  const metrics = [
-    { label: t('stats.day.done'), value: formatCount(day.completedCount) },
-    { label: t('stats.day.planned'), value: formatCount(day.plannedCount) },
-    { label: t('stats.focus.title'), value: formatDuration(day.focusSeconds) },
-  ];
-  return (
-    <Card className="p-4">
-      <MetricRow metrics={metrics} />
-    </Card>
-  );
-};
-
-function renderSectionHeader({ section }) {
-  return (
-    <SectionHeader
-      title={section.title}
-      detail={formatCount(section.data.length)}
-    />
-  );
+function selectData({ tasks, habitChecks, categories, focusSessions }) {
+  return { tasks, habitChecks, categories, focusSessions };
 }
 
-function renderRecord({ item, index, section }) {
-  return (
-    <DayRecordRow
-      entry={item}
-      isSession={section.key === 'sessions'}
-      isFirst={index === 0}
-      isLast={index === section.data.length - 1}
-    />
-  );
+function listSections(day, isToday, t) {
+  return [
+    { key: 'done', title: t('stats.day.done') },
+    {
+      key: 'notDone',
+      title: t(isToday ? 'stats.day.stillOpen' : 'stats.day.notDone'),
+    },
+    { key: 'doneOnOtherDay', title: t('stats.day.doneOnOtherDay') },
+  ]
+    .map(section => ({ ...section, data: day[section.key] }))
+    .filter(section => section.data.length > 0);
 }
 
-/** The completions and sessions behind the figures of `date`, as of opening. */
+/** What was done and left on `date`, and its sessions, which can be corrected. */
 export const DaySheet = ({ date, onClose }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-  const store = useAppStore();
+  const scrollProps = useSheetScrollProps();
+  const { today } = formatOptions;
+  const data = useAppState(useShallow(selectData));
   const day = useMemo(
-    () => listDayRecords(store.getState(), date),
-    [store, date],
+    () => listDayRecords(data, date, today),
+    [data, date, today],
   );
-  const sections = [
-    {
-      key: 'completions',
-      title: t('stats.completed.title'),
-      data: day.completions,
-    },
-    { key: 'sessions', title: t('stats.focus.sessions'), data: day.sessions },
-  ].filter(section => section.data.length > 0);
+  const sections = listSections(day, date === today, t);
+  const rowCount = sections.flatMap(section => section.data).length;
 
   return (
     <Sheet
       hasOwnScroll
-      isFullHeight={
-        day.completedCount + day.sessionCount > MAX_FITTED_ROW_COUNT
-      }
+      isFullHeight={rowCount > MAX_FITTED_ROW_COUNT}
       title={formatDate(date, 'medium', formatOptions)}
       onDismiss={onClose}
     >
       <SectionList
+        {...scrollProps}
         tabIndex={0}
         sections={sections}
-        renderItem={renderRecord}
-        renderSectionHeader={renderSectionHeader}
+        renderItem={({ item, index, section }) => (
+          <DayRecordRow
+            entry={item}
+            listName={section.key}
+            categories={data.categories}
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+          />
+        )}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader
+            title={section.title}
+            detail={formatCount(section.data.length)}
+          />
+        )}
         initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         stickySectionHeadersEnabled={false}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={<DayTotals day={day} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon={faMugHot}
-            title={t('stats.day.emptyTitle')}
-            message={t('stats.day.emptyMessage')}
-          />
+        ListHeaderComponent={
+          <Card testID="day-summary" className="p-4">
+            <RateSummary totals={day} ringSize={RING_SIZE} />
+          </Card>
+        }
+        ListFooterComponent={
+          <>
+            <SectionHeader
+              title={t('stats.focus.title')}
+              detail={formatDuration(day.focusSeconds)}
+            />
+            <SessionRows date={date} />
+          </>
         }
       />
     </Sheet>

@@ -5,10 +5,15 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { IconButton } from '../../../components/IconButton';
+import { joinPhrases } from '../headings';
 
-/** `pageIndex` counts back from the present, which is page 0. */
+/**
+ * `pageIndex` counts back from the present, which is page 0. A page change
+ * announces `title`, without `titlePrefix`.
+ */
 export const Pager = ({
   title,
+  titlePrefix,
   previousLabel,
   nextLabel,
   pageIndex,
@@ -28,6 +33,7 @@ export const Pager = ({
     <View className={`-mx-2.5 flex-row items-center ${className}`}>
       <IconButton
         isPlain
+        isRepeatable
         icon={faChevronLeft}
         label={previousLabel}
         tone={hasEarlierPage ? 'primary' : 'outline'}
@@ -35,10 +41,11 @@ export const Pager = ({
         onPress={() => changePage(pageIndex + 1)}
       />
       <AppText role="heading" variant="section" className="flex-1 text-center">
-        {title}
+        {joinPhrases(titlePrefix, title)}
       </AppText>
       <IconButton
         isPlain
+        isRepeatable
         icon={faChevronRight}
         label={nextLabel}
         tone={pageIndex > 0 ? 'primary' : 'outline'}

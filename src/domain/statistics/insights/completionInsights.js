@@ -1,0 +1,72 @@
+import { ALL_WEEKDAYS } from '../../../utils/dates';
+import { computeRate, findUniquePeakIndex, sumBy } from '../arithmetic';
+import { countCompletions } from '../summarizeDays';
+
+export const MIN_COMPLETION_COUNT = 10;
+
+const MIN_WEEKDAY_SAMPLE_DAYS = 14;
+const NOON_HOUR = 12;
+
+// Averaged, because a period holds some weekdays more often than others.
+function findBestWeekday({ days, countedDayCount }) {
+  if (countedDayCount < MIN_WEEKDAY_SAMPLE_DAYS) {
+    return null;
+  }
+  const countedDays = days.slice(-countedDayCount);
+  const averages = ALL_WEEKDAYS.map(weekday => {
+    const group = countedDays.filter(day => day.weekday === weekday);
+    return sumBy(group, countCompletions) / group.length;
+  });
+  const weekday = findUniquePeakIndex(averages);
+  return weekday === null
+    ? null
+    : {
+        type: 'bestWeekday',
+        values: { weekday, completionsPerDay: averages[weekday] },
+      };
+}
+
+function findOnTimeShare({ days }) {
+  let datedCount = 0;
+  let onTimeCount = 0;
+  days.forEach(({ date, doneTasks }) => {
+    doneTasks.forEach(({ dueDate }) => {
+      if (dueDate) {
+        datedCount += 1;
+        onTimeCount += date <= dueDate ? 1 : 0;
+      }
+    });
+  });
+  return datedCount >= MIN_COMPLETION_COUNT && onTimeCount * 2 >= datedCount
+    ? { type: 'onTime', values: { onTimeCount, datedCount } }
+    : null;
+}
+
+// A check entered on a later day has no hour, so it is in neither half.
+function findNoonShare({ hours }) {
+  const { values } = hours.completedCount;
+  const timedCount = sumBy(values, Number);
+  const morningCount = sumBy(values.slice(0, NOON_HOUR), Number);
+  const laterCount = timedCount - morningCount;
+  if (timedCount < MIN_COMPLETION_COUNT || morningCount === laterCount) {
+    return null;
+  }
+  return {
+    type: morningCount > laterCount ? 'beforeNoon' : 'afterNoon',
+    values: {
+      percentage: computeRate(Math.max(morningCount, laterCount), timedCount),
+    },
+  };
+}
+
+/** @returns {Insight[]} in order of preference */
+export function listCompletionInsights(statistics) {
+  if (statistics.completedCount < MIN_COMPLETION_COUNT) {
+    return [];
+  }
+  return [
+    findBestWeekday(statistics),
+    findOnTimeShare(statistics),
+    findNoonShare(statistics),
+  ].filter(Boolean);
+}

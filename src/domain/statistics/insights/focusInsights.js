@@ -1,0 +1,58 @@
+import { summarizeSessions } from '../summarizeSessions';
+
+const MIN_SESSION_COUNT = 3;
+const MIN_INCREASE_SECONDS = 60;
+const HOURS_PER_DAY = 24;
+
+// The peak hour, joined by its larger neighbour if that has half as much time.
+function findFocusHours({ hours }) {
+  const { values, peakHour } = hours.focusSeconds;
+  if (peakHour === null) {
+    return null;
+  }
+  const previousHour = (peakHour + HOURS_PER_DAY - 1) % HOURS_PER_DAY;
+  const before = values[previousHour];
+  const after = values[(peakHour + 1) % HOURS_PER_DAY];
+  const hasNeighbour = Math.max(before, after) * 2 >= values[peakHour];
+  return {
+    type: 'focusHours',
+    values: {
+      startHour: hasNeighbour && before >= after ? previousHour : peakHour,
+      hourCount: hasNeighbour ? 2 : 1,
+    },
+  };
+}
+
+function findFocusIncrease({ focusSecondsPerDay, previous, comparison }) {
+  const extraSecondsPerDay = Math.round(
+    focusSecondsPerDay - previous.focusSecondsPerDay,
+  );
+  return comparison.focusPercentage !== null &&
+    previous.sessionCount >= MIN_SESSION_COUNT &&
+    extraSecondsPerDay >= MIN_INCREASE_SECONDS
+    ? { type: 'focusIncrease', values: { extraSecondsPerDay } }
+    : null;
+}
+
+function findCompletedSessions(statistics) {
+  const { sessionCount } = statistics;
+  const { completedSessionCount } = summarizeSessions(statistics);
+  return completedSessionCount * 2 >= sessionCount
+    ? {
+        type: 'completedSessions',
+        values: { completedSessionCount, sessionCount },
+      }
+    : null;
+}
+
+/** @returns {Insight[]} in order of preference */
+export function listFocusInsights(statistics) {
+  if (statistics.sessionCount < MIN_SESSION_COUNT) {
+    return [];
+  }
+  return [
+    findFocusHours(statistics),
+    findFocusIncrease(statistics),
+    findCompletedSessions(statistics),
+  ].filter(Boolean);
+}
