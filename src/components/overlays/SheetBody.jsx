@@ -43,7 +43,7 @@ export const SheetBody = ({ footer, hasOwnScroll, children }) => {
           </ScrollView>
         )}
         <EdgeFade edge="top" />
-        {isFooterPinned && <EdgeFade edge="bottom" />}
+        {(isFooterPinned || toastHeight > 0) && <EdgeFade edge="bottom" />}
       </View>
       {isFooterPinned && (
         <View

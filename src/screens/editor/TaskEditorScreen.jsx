@@ -83,7 +83,7 @@ export const TaskEditorScreen = ({ navigation, route }) => {
             />
           )}
         </RowGroup>
-      </IsCompactContext>{' '}
+      </IsCompactContext>
     </Sheet>
   );
 };

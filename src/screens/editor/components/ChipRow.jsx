@@ -1,13 +1,18 @@
-import { View } from 'react-native';
-import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
+import { useWindowDimensions, View } from 'react-native';
 
-/** The choices under a row, aligned with its label. */
-export const ChipRow = ({ label, children }) => (
-  <View
-    role="radiogroup"
-    aria-label={label}
-    className={`-mt-1 flex-row flex-wrap gap-x-1.5 gap-y-2.5 pb-3 pr-2 ${useHasLargeText() ? 'pl-4' : 'pl-indent'}`}
-  >
-    {children}
-  </View>
-);
+const MIN_WIDTH_FOR_INDENT = 380;
+
+/** The choices under a row, aligned with its label where they fit on one line. */
+export const ChipRow = ({ label, children }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const isIndented = width / fontScale >= MIN_WIDTH_FOR_INDENT;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`-mt-1 flex-row flex-wrap gap-y-2.5 pb-3 ${isIndented ? 'gap-x-1.5 pl-indent' : 'gap-x-1 pl-2.5'}`}
+    >
+      {children}
+    </View>
+  );
+};
