@@ -3,9 +3,10 @@ import {
   listRowTitles,
   openTab,
   pressButton,
+  pressControl,
   submitEntry,
 } from '../support/interactions';
-import { createCategory } from '../support/records';
+import { createCategory, createTask, TODAY } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 async function submitInList(listName, text) {
@@ -45,3 +46,16 @@ test.each(['Today', 'Inbox', 'Upcoming', 'Habits', 'Work'])(
     expect(screen.queryByText('View')).toBeNull();
   },
 );
+
+test('an edit that moves a task out of Today says where it went', async () => {
+  await renderApp({
+    data: { tasks: [createTask({ title: 'Budget', dueDate: TODAY })] },
+  });
+  await pressButton('Budget');
+
+  await pressControl('radio', 'Tomorrow');
+  await pressButton('Save');
+  await pressButton('View');
+
+  expect(listRowTitles()).toEqual(['Budget']);
+});

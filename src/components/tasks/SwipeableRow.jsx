@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -19,24 +19,41 @@ const RESISTANCE = 0.1;
 // Leaves both screen edges to the system's back gesture.
 const EDGE_SLOP = { left: -16, right: -16 };
 
-const ActionBackground = ({ action: { icon, label, tone }, className }) => {
+/** Fills the row, and is visible while `offset` has the sign of `direction`. */
+const ActionBackground = ({
+  action: { icon, label, tone },
+  offset,
+  direction,
+}) => {
   const { colors } = useTheme();
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: Math.sign(offset.value) === direction ? 1 : 0,
+  }));
   return (
-    <View
-      className={`flex-1 flex-row items-center gap-2 px-4 ${className}`}
-      style={{ backgroundColor: colors[`${tone}-surface`] }}
+    <Animated.View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, visibilityStyle]}
     >
-      <Icon icon={icon} size={14} tone={tone} />
-      <AppText variant="label" tone={tone}>
-        {label}
-      </AppText>
-    </View>
+      <View
+        className={`flex-1 flex-row items-center gap-2 px-4 ${direction > 0 ? 'justify-start' : 'justify-end'}`}
+        style={{ backgroundColor: colors[`${tone}-surface`] }}
+      >
+        <Icon icon={icon} size={14} tone={tone} />
+        <AppText variant="label" tone={tone}>
+          {label}
+        </AppText>
+      </View>
+    </Animated.View>
   );
 };
 
 /**
  * An action is `{ icon, label, tone, onCommit }`. `renderContent(isSwiping)`
  * renders the row, which ignores presses during a swipe.
+ *
+ * Gesture Handler's ReanimatedSwipeable does not fit: it treats a cancelled
+ * gesture as a release and adds the velocity to the distance, so an interrupted
+ * swipe or a short flick would delete a task.
  */
 export const SwipeableRow = ({
   testID,
@@ -79,21 +96,19 @@ export const SwipeableRow = ({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
+        {isSwiping && rightSwipeAction && (
+          <ActionBackground
+            action={rightSwipeAction}
+            offset={offset}
+            direction={1}
+          />
+        )}
         {isSwiping && (
-          <View aria-hidden className="absolute inset-0 flex-row">
-            {rightSwipeAction ? (
-              <ActionBackground
-                action={rightSwipeAction}
-                className="justify-start"
-              />
-            ) : (
-              <View className="flex-1" />
-            )}
-            <ActionBackground
-              action={leftSwipeAction}
-              className="justify-end"
-            />
-          </View>
+          <ActionBackground
+            action={leftSwipeAction}
+            offset={offset}
+            direction={-1}
+          />
         )}
         <Animated.View style={slideStyle}>
           {renderContent(isSwiping)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/tokens';
 import { useScreenData } from '../../context/useScreenData';
@@ -23,6 +23,9 @@ import { useListItems } from './useListItems';
 import { useTaskCommands } from './useTaskCommands';
 
 const ROW_TRANSITION = LinearTransition.duration(DURATIONS_MS.sheet);
+
+// The first section header already has this padding.
+const styles = StyleSheet.create({ withoutHeader: { paddingTop: 0 } });
 
 function getRowState(task, data, now) {
   const { habitChecks, today } = data;
@@ -126,6 +129,10 @@ export const TaskList = ({
       // On Android, clipping takes the focus from the entry bar in the header.
       removeClippedSubviews={false}
       {...scrollProps}
+      contentContainerStyle={[
+        scrollProps.contentContainerStyle,
+        !header && styles.withoutHeader,
+      ]}
     />
   );
 };

@@ -55,7 +55,7 @@ const Detail = ({ icon, color, text, query, tone = 'foreground-muted' }) => (
 export const TaskSummary = ({ row, ...touchableProps }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
-  const { task, status, streak, isReminded, query } = row;
+  const { task, status, streak, dayStatuses, isReminded, query } = row;
   const details = describeTask(task, { ...row, formatOptions, t });
   const { title, priority } = task;
   const isMuted = status === 'done' || status === 'skipped';
@@ -63,6 +63,10 @@ export const TaskSummary = ({ row, ...touchableProps }) => {
     title,
     ...details.map(detail => detail.text),
     streak > 0 && t('task.streak', { count: streak }),
+    dayStatuses &&
+      t('task.week', {
+        count: dayStatuses.filter(day => day === 'done').length,
+      }),
     priority > 0 && t('priority.label', { level: t(`priority.${priority}`) }),
     isReminded && t('task.reminderOn'),
   ].filter(Boolean);
@@ -83,13 +87,10 @@ export const TaskSummary = ({ row, ...touchableProps }) => {
           {highlightMatches(title, query, 'button')}
         </AppText>
         <View className="flex-row flex-wrap gap-x-2.5">
-          {details.map((detail, index) =>
-            detail.dayStatuses ? (
-              <WeekDots key={index} dayStatuses={detail.dayStatuses} />
-            ) : (
-              <Detail key={index} {...detail} />
-            ),
-          )}
+          {dayStatuses && <WeekDots dayStatuses={dayStatuses} />}
+          {details.map((detail, index) => (
+            <Detail key={index} {...detail} />
+          ))}
         </View>
       </View>
       {priority > 0 && (

@@ -25,7 +25,7 @@ import {
 
 /**
  * One item of the line under a row's title. `text` is also its spoken label.
- * @typedef {{text: string, icon?, color?, tone?, dayStatuses?, query?}} Detail
+ * @typedef {{text: string, icon?, color?, tone?, query?}} Detail
  */
 
 /** @returns {?Detail} null for a habit that has started and is active */
@@ -71,11 +71,6 @@ function describeTime(task, { isLate, isReminded, formatOptions, t }) {
     : { icon: isReminded ? faBell : faClock, text: time };
 }
 
-function describeWeek(dayStatuses, { t }) {
-  const count = dayStatuses.filter(status => status === 'done').length;
-  return { dayStatuses, text: t('task.week', { count }) };
-}
-
 function describeNotes(notes, { query, t }) {
   const excerpt = query && findNoteExcerpt(notes, query);
   return excerpt
@@ -83,14 +78,13 @@ function describeNotes(notes, { query, t }) {
     : { icon: faAlignLeft, text: t('task.note') };
 }
 
-/** @returns {Detail[]} `options.dayStatuses` replaces a habit's repeat rule */
+/** @returns {Detail[]} without the repeat rule when the row shows `options.dayStatuses` */
 export function describeTask(task, options) {
   const { status, dayStatuses, category, formatOptions, t } = options;
   const showsRepeat = !dayStatuses && (isHabit(task) || task.recurrence);
   const showsTime =
     task.dueTime && task.status === 'open' && status !== 'skipped';
   return [
-    dayStatuses && describeWeek(dayStatuses, options),
     describeDate(task, options),
     status === 'skipped' && { icon: faForward, text: t('task.skipped') },
     showsTime && describeTime(task, options),

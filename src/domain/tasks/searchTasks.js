@@ -5,7 +5,7 @@ import { compareByDueDate, sortByNewestCompletion } from './order';
 const EXCERPT_WORDS_BEFORE = 2;
 const EXCERPT_WORDS_AFTER = 12;
 
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const NON_ASCII_RUN_PATTERN = /[\u0080-\uffff]+/g;
 
 // The characters that NFD does not reduce to the letter that a keyboard offers.
 const REPLACEMENTS = {
@@ -22,14 +22,15 @@ const REPLACEABLE_PATTERN = new RegExp(
   'g',
 );
 
+function removeAccents(text) {
+  return text
+    .normalize('NFD')
+    .replace(REPLACEABLE_PATTERN, match => REPLACEMENTS[match] ?? '');
+}
+
 /** Removes case and accents. The result may differ from `text` in length. */
 function foldText(text) {
-  const lowerCaseText = text.toLowerCase();
-  return NON_ASCII_PATTERN.test(text)
-    ? lowerCaseText
-        .normalize('NFD')
-        .replace(REPLACEABLE_PATTERN, match => REPLACEMENTS[match] ?? '')
-    : lowerCaseText;
+  return text.toLowerCase().replace(NON_ASCII_RUN_PATTERN, removeAccents);
 }
 
 const getFoldedText = memoizeByIdentity(({ title, notes }) =>
@@ -41,22 +42,37 @@ function listQueryWords(query) {
 }
 
 /**
- * @returns {object[]} the tasks whose title and notes together contain every
- * word of `query`, ignoring case and accents: the open ones by due date, then
- * the completed ones, newest first. A blank `query` matches every task.
+ * The part of a search that does not depend on the query.
+ * @returns {{task: object, foldedText: string}[]} the open tasks by due date,
+ * then the completed ones, newest first
  */
-export function searchTasks(tasks, query) {
-  const matches = listQueryWords(query).reduce(
-    (candidates, word) =>
-      candidates.filter(task => getFoldedText(task).includes(word)),
-    tasks,
-  );
-  return matches
+export function buildSearchIndex(tasks) {
+  return tasks
     .filter(task => task.status === 'open')
     .sort(compareByDueDate)
     .concat(
-      sortByNewestCompletion(matches.filter(task => task.status === 'done')),
-    );
+      sortByNewestCompletion(tasks.filter(task => task.status === 'done')),
+    )
+    .map(task => ({ task, foldedText: getFoldedText(task) }));
+}
+
+/**
+ * @returns {object[]} the tasks whose title and notes together contain every
+ * word of `query`, ignoring case and accents. A blank `query` matches every task.
+ */
+export function querySearchIndex(searchIndex, query) {
+  return listQueryWords(query)
+    .reduce(
+      (entries, word) =>
+        entries.filter(entry => entry.foldedText.includes(word)),
+      searchIndex,
+    )
+    .map(entry => entry.task);
+}
+
+/** Both steps at once, for a list that is short enough to index on each keystroke. */
+export function searchTasks(tasks, query) {
+  return querySearchIndex(buildSearchIndex(tasks), query);
 }
 
 /**

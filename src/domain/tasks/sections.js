@@ -7,7 +7,7 @@ import {
   compareWithinDay,
   sortByNewestCompletion,
 } from './order';
-import { searchTasks } from './searchTasks';
+import { querySearchIndex } from './searchTasks';
 
 /**
  * Each builder returns only its non-empty sections.
@@ -85,12 +85,12 @@ export function buildHabitSections({ tasks }, today) {
   );
 }
 
-export function buildSearchSections(tasks, query) {
-  const tasksByStatus = groupBy(searchTasks(tasks, query), task => task.status);
-  return Array.from(tasksByStatus, ([kind, matches]) => ({
-    kind,
-    tasks: matches,
-  }));
+export function buildSearchSections(searchIndex, query) {
+  const tasksByStatus = groupBy(
+    querySearchIndex(searchIndex, query),
+    task => task.status,
+  );
+  return Array.from(tasksByStatus, ([kind, tasks]) => ({ kind, tasks }));
 }
 
 function getDueKind(task, today, laterDate) {

@@ -5,6 +5,7 @@ import {
   createTask,
   TODAY,
 } from '../../../__tests__/support/records';
+import { buildSearchIndex } from './searchTasks';
 import {
   buildCompletedSections,
   buildHabitSections,
@@ -123,7 +124,9 @@ test('Habits separates the active habits from the paused and finished ones', () 
 });
 
 test('a search has a section for open matches and one for completed ones', () => {
-  expect(buildSearchSections([done, daily, undated], 'task')).toEqual([
+  expect(
+    buildSearchSections(buildSearchIndex([done, daily, undated]), 'task'),
+  ).toEqual([
     { kind: 'open', tasks: [undated] },
     { kind: 'done', tasks: [done] },
   ]);

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TaskList } from '../../components/tasks/TaskList';
 import { useScreenData } from '../../context/useScreenData';
+import { buildSearchIndex } from '../../domain/tasks/searchTasks';
 import { buildSearchSections } from '../../domain/tasks/sections';
 
 const SearchField = ({ query, onChange }) => {
@@ -56,9 +57,10 @@ const SearchField = ({ query, onChange }) => {
 const SearchResults = memo(({ query }) => {
   const { t } = useTranslation();
   const { tasks } = useScreenData('tasks');
+  const searchIndex = useMemo(() => buildSearchIndex(tasks), [tasks]);
   const sections = useMemo(
-    () => (query === '' ? [] : buildSearchSections(tasks, query)),
-    [query, tasks],
+    () => (query === '' ? [] : buildSearchSections(searchIndex, query)),
+    [query, searchIndex],
   );
   const emptyKey = query === '' ? 'search.blank' : 'search.noMatch';
   // The key starts each result at the top, with only the first rows mounted.

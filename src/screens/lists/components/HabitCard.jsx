@@ -1,7 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { HabitDay } from '../../../components/HabitDay';
@@ -19,12 +19,18 @@ import {
   formatWeekday,
 } from '../../../utils/formatting';
 
-const DAY_SIZE = 36;
+const MAX_DAY_SIZE = 38;
+// Keeps a gap between seven days on a narrow screen.
+const DAY_SIZE_PER_WINDOW_WIDTH = 0.1;
 
 /** A tap toggles done, and a long press toggles skipped. */
 const DayButton = ({ habit, date, status, onSetDay }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
+  const size = Math.min(
+    MAX_DAY_SIZE,
+    useWindowDimensions().width * DAY_SIZE_PER_WINDOW_WIDTH,
+  );
   const toggleStatus = toggledStatus =>
     onSetDay(habit, date, status === toggledStatus ? 'none' : toggledStatus);
   const skipLabel = t(
@@ -55,7 +61,7 @@ const DayButton = ({ habit, date, status, onSetDay }) => {
           ? t('dates.today')
           : formatWeekday(getWeekday(date), 'narrow')}
       </AppText>
-      <HabitDay status={status} label={Number(date.slice(8))} size={DAY_SIZE} />
+      <HabitDay status={status} label={Number(date.slice(8))} size={size} />
     </Touchable>
   );
 };
