@@ -9,6 +9,7 @@ import {
   getHabitDayStatus,
   getLastActiveDay,
   isHabit,
+  listRulePeriods,
 } from './schedule';
 
 const RECENT_DAY_COUNT = 7;
@@ -55,10 +56,17 @@ export function listRecentHabitDays(task, checkedDates, today) {
   );
 }
 
-/** A former habit counts as ended on the last day of its past schedules. */
+/**
+ * A former habit counts as ended with its past schedules.
+ * @returns {number} -Infinity for a task that never had a schedule
+ */
+export function getLastEditableDay(task, today) {
+  const endDays = isHabit(task)
+    ? [getLastActiveDay(task)]
+    : listRulePeriods(task).map(period => period.endDay);
+  return Math.min(toDayNumber(today), Math.max(...endDays));
+}
+
 export function canSetHabitDay(task, date, today) {
-  const isBeforeEnd = isHabit(task)
-    ? toDayNumber(date) <= getLastActiveDay(task)
-    : (task.pastSchedules ?? []).some(({ endDate }) => date <= endDate);
-  return date <= today && isBeforeEnd;
+  return toDayNumber(date) <= getLastEditableDay(task, today);
 }

@@ -1,5 +1,4 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGoBackWhen } from '../../components/hooks/useGoBackWhen';
@@ -8,7 +7,8 @@ import { PageHeader } from '../../components/PageHeader';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useScreenData } from '../../context/useScreenData';
-import { isHabit } from '../../domain/habits/schedule';
+import { getCheckedDates } from '../../domain/habits/checkIndex';
+import { hasHabitHistory } from '../../domain/habits/schedule';
 import { computeHabitHistory } from '../../domain/statistics/computeHabitHistory';
 import { findById } from '../../utils/collections';
 import { toLocalInstant } from '../../utils/dates';
@@ -25,17 +25,17 @@ export const HabitHistoryScreen = ({ navigation, route }) => {
     'settings',
     'today',
   );
-  const [pageIndex, setPageIndex] = useState(0);
   const habit = findById(tasks, taskId);
-  const hasHabit = habit !== undefined && isHabit(habit);
-  useGoBackWhen(!hasHabit);
+  const checkedDates = getCheckedDates(habitChecks, taskId);
+  const hasHistory =
+    habit !== undefined && hasHabitHistory(habit, checkedDates);
+  useGoBackWhen(!hasHistory);
 
-  if (!hasHabit) {
+  if (!hasHistory) {
     return <Screen />;
   }
 
   const history = computeHabitHistory(habit, habitChecks, {
-    pageIndex,
     now: toLocalInstant(today, '12:00'),
     weekStart: settings.weekStart,
   });
@@ -51,14 +51,12 @@ export const HabitHistoryScreen = ({ navigation, route }) => {
     <ScrollScreen
       header={<PageHeader title={habit.title} accessory={editButton} />}
     >
-      <View className="gap-3 pt-1">
+      <View className="gap-3">
         <StreakCard habit={habit} history={history} />
-        <MonthCard
-          calendar={history.calendar}
-          pageIndex={pageIndex}
-          onChangePage={setPageIndex}
-        />
-        <WeekdayCard taskId={taskId} history={history} />
+        <MonthCard key={taskId} habit={habit} checkedDates={checkedDates} />
+        {history.completionRate !== null && (
+          <WeekdayCard taskId={taskId} history={history} />
+        )}
       </View>
     </ScrollScreen>
   );

@@ -1,15 +1,82 @@
+import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faFire } from '@fortawesome/free-solid-svg-icons/faFire';
+import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
+import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { useTaskCommands } from '../../../components/tasks/useTaskCommands';
 import { useFormatOptions } from '../../../context/useFormatOptions';
-import { formatCount, formatRepeat } from '../../../utils/formatting';
+import {
+  getHabitStartDate,
+  isActiveHabit,
+  isFinishedHabit,
+  isHabit,
+  isPausedHabit,
+} from '../../../domain/habits/schedule';
+import {
+  formatCount,
+  formatInlineDate,
+  formatRepeat,
+} from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { MetricRow } from '../components/MetricRow';
 import { formatDayCount, joinPhrases } from '../headings';
+
+/** @returns {?{icon: object, key: string, date?: string}} null for a habit that just runs */
+function findMilestone(habit, today) {
+  if (!isHabit(habit)) {
+    return { icon: faFlagCheckered, key: 'noLongerHabit' };
+  }
+  if (isPausedHabit(habit)) {
+    return { icon: faPause, key: 'paused', date: habit.pausedOn };
+  }
+  const startDate = getHabitStartDate(habit);
+  if (startDate > today) {
+    return { icon: faCalendarDay, key: 'starts', date: startDate };
+  }
+  const key = isFinishedHabit(habit, today) ? 'finished' : 'ends';
+  return habit.endDate
+    ? { icon: faFlagCheckered, key, date: habit.endDate }
+    : null;
+}
+
+const MilestoneRow = ({ habit }) => {
+  const { t } = useTranslation();
+  const { resumeHabit } = useTaskCommands();
+  const formatOptions = useFormatOptions();
+  const { today } = formatOptions;
+  const milestone = findMilestone(habit, today);
+  if (!milestone) {
+    return null;
+  }
+  const date =
+    milestone.date && formatInlineDate(milestone.date, formatOptions);
+  return (
+    <>
+      <Divider />
+      <View className="flex-row flex-wrap items-center gap-2.5">
+        <Icon icon={milestone.icon} size={14} tone="foreground-muted" />
+        <AppText className="shrink grow basis-24">
+          {t(`habitHistory.${milestone.key}`, { date })}
+        </AppText>
+        {isHabit(habit) && !isActiveHabit(habit, today) && (
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('habitHistory.resume')}
+            onPress={() => resumeHabit(habit)}
+          />
+        )}
+      </View>
+    </>
+  );
+};
 
 export const StreakCard = ({ habit, history }) => {
   const { t } = useTranslation();
@@ -39,13 +106,14 @@ export const StreakCard = ({ habit, history }) => {
           <AppText variant="caption" tone="foreground-muted">
             {joinPhrases(
               t('habitHistory.currentStreak'),
-              formatRepeat(habit, formatOptions),
+              isHabit(habit) && formatRepeat(habit, formatOptions),
             )}
           </AppText>
         </View>
       </View>
       <Divider />
       <MetricRow metrics={metrics} />
+      <MilestoneRow habit={habit} />
     </Card>
   );
 };

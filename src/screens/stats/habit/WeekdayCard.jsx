@@ -7,15 +7,19 @@ import { createPeakSeries } from '../charts/createPeakSeries';
 import { listWeekdayLabelSets } from '../charts/labelSets';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { ChartCard } from '../components/ChartCard';
-import { describeProgress, formatSpokenHeading } from '../headings';
+import { formatSpokenHeading } from '../headings';
 import { useSelection } from '../useSelection';
 
 function describeWeekdays({ bestWeekday, completionRate }, selectedRow, t) {
   if (selectedRow) {
     const weekday = formatWeekday(selectedRow.weekday, 'long');
     return {
-      scope: t('stats.weekdays', { weekday }),
-      ...describeProgress(selectedRow, t),
+      scope: t('habitHistory.weekdays', { weekday }),
+      value: formatRate(selectedRow.completionRate),
+      detail:
+        selectedRow.plannedCount > 0
+          ? t('habitHistory.doneOfPlanned', selectedRow)
+          : t('habitHistory.notScheduled'),
     };
   }
   return bestWeekday === null
@@ -52,7 +56,7 @@ export const WeekdayCard = ({ taskId, history }) => {
         axis={RATE_AXIS}
         labelSets={listWeekdayLabelSets(weekdays)}
         series={createPeakSeries(
-          weekdayRates.map(row => row.completionRate ?? 0),
+          weekdayRates.map(row => row.completionRate),
           weekdays.indexOf(bestWeekday),
         )}
         summary={t('habitHistory.weekdaySummary', {
