@@ -3,12 +3,14 @@ import {
   createHabit,
   createTask,
   NOW,
+  TODAY,
 } from '../../../__tests__/support/records';
-import { hasPremium, isFeatureAllowed } from './limits';
+import { hasPremium, isFeatureAllowed, needsPremiumToResume } from './limits';
 
 function createState({ isPremium = false, habitCount = 0, categoryCount = 0 }) {
   return {
     isPremium,
+    today: TODAY,
     tasks: [
       createTask(),
       ...Array.from({ length: habitCount }, () => createHabit()),
@@ -51,5 +53,31 @@ test.each(['habits', 'categories', 'longRanges', 'backup'])(
     expect(
       isFeatureAllowed(feature, createState({ ...counts, isPremium: true })),
     ).toBe(true);
+  },
+);
+
+test.each([
+  ['paused habit', { pausedOn: TODAY }],
+  ['finished habit', { endDate: '2027-01-10' }],
+  [
+    'repeating task',
+    { repeatRule: 'none', recurrence: { unit: 'year', interval: 1 } },
+  ],
+])('does not count a %s towards the habit limit', (_, fields) => {
+  const state = createState({ habitCount: 2 });
+  const tasks = [...state.tasks, createHabit(fields)];
+
+  expect(isFeatureAllowed('habits', { ...state, tasks })).toBe(true);
+});
+
+test.each([
+  [3, false],
+  [4, true],
+])(
+  'needsPremiumToResume for one of %i free habits is %s',
+  (habitCount, expected) => {
+    const state = createState({ habitCount });
+
+    expect(needsPremiumToResume(state.tasks[1], state)).toBe(expected);
   },
 );

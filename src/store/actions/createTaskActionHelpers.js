@@ -12,20 +12,6 @@ export function createTaskActionHelpers({ getCurrentState, commitChanges }) {
     };
   }
 
-  /**
-   * An import or erase expires the returned function.
-   * @param undoChange takes the state at that time, and returns the action's
-   * result, or null when a later change conflicts with it
-   */
-  function createUndo({ replacementCount }, undoChange) {
-    return () => {
-      const state = getCurrentState();
-      const result =
-        state.replacementCount === replacementCount ? undoChange(state) : null;
-      return result ?? { error: 'undoExpired' };
-    };
-  }
-
   /** Validates `editedTask`, and stores it in place of `previousTask`. */
   function saveTask(editedTask, previousTask, state) {
     const task = { ...editedTask, updatedAt: createTimestamp(state.now) };
@@ -38,5 +24,5 @@ export function createTaskActionHelpers({ getCurrentState, commitChanges }) {
         );
   }
 
-  return { createTaskAction, createUndo, saveTask };
+  return { createTaskAction, saveTask };
 }

@@ -9,13 +9,13 @@ import { isActiveHabit, isHabit } from '../../domain/habits/schedule';
 import { pauseHabit, resumeHabit } from '../../domain/habits/scheduleChanges';
 import { findById } from '../../utils/collections';
 import { createTaskActionHelpers } from './createTaskActionHelpers';
+import { createUndo } from './createUndo';
 
 const DAY_STATUSES = ['done', 'skipped', 'none'];
 
 export function createHabitActions(context) {
-  const { commitChanges } = context;
-  const { createTaskAction, createUndo, saveTask } =
-    createTaskActionHelpers(context);
+  const { getCurrentState, commitChanges } = context;
+  const { createTaskAction, saveTask } = createTaskActionHelpers(context);
 
   const setHabitDay = createTaskAction((task, state, date, status) => {
     if (!DAY_STATUSES.includes(status)) {
@@ -31,7 +31,7 @@ export function createHabitActions(context) {
       date,
       now: state.now,
     });
-    const undo = createUndo(state, laterState => {
+    const undo = createUndo(getCurrentState, laterState => {
       const laterTask = findById(laterState.tasks, task.id);
       return (
         laterTask &&

@@ -26,6 +26,7 @@ import {
 import { findById } from '../../utils/collections';
 import { createTimestamp } from '../../utils/dates';
 import { createTaskActionHelpers } from './createTaskActionHelpers';
+import { createUndo } from './createUndo';
 
 /** @returns {?object} the changes, or null when a later change conflicts */
 function revertUpdates(state, updates, nextTask) {
@@ -42,7 +43,7 @@ function revertUpdates(state, updates, nextTask) {
 /** The actions that complete or move a task. */
 export function createOccurrenceActions(context) {
   const { getCurrentState, commitChanges } = context;
-  const { createTaskAction, createUndo } = createTaskActionHelpers(context);
+  const { createTaskAction } = createTaskActionHelpers(context);
 
   /** Replaces each of `tasks` by `changeTask(task)`, in one write with one Undo. */
   function changeTasks(state, tasks, changeTask, nextTask = null) {
@@ -52,7 +53,7 @@ export function createOccurrenceActions(context) {
       after: { ...changeTask(before), updatedAt },
     }));
     const changedTasks = updates.map(({ after }) => after);
-    const undo = createUndo(state, laterState => {
+    const undo = createUndo(getCurrentState, laterState => {
       const changes = revertUpdates(laterState, updates, nextTask);
       return changes && commitChanges(changes);
     });

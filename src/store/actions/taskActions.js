@@ -11,6 +11,7 @@ import { removeTask, restoreTask } from '../../domain/tasks/removeTask';
 import { createTask } from '../../domain/tasks/task';
 import { prepareCategory } from './categoryActions';
 import { createTaskActionHelpers } from './createTaskActionHelpers';
+import { createUndo } from './createUndo';
 import { findSaveError } from './findSaveError';
 
 /** The category may have been added while the draft waited behind a prompt. */
@@ -40,8 +41,7 @@ function isRestoreOverLimit(task, stateBefore, state) {
 
 export function createTaskActions(context) {
   const { getCurrentState, commitChanges } = context;
-  const { createTaskAction, createUndo, saveTask } =
-    createTaskActionHelpers(context);
+  const { createTaskAction, saveTask } = createTaskActionHelpers(context);
 
   /** Also creates the category `entry.newCategoryName`, when it is set. */
   function addTask(entry) {
@@ -74,7 +74,7 @@ export function createTaskActions(context) {
   /** Over the free limit, its `undo` restores a habit paused, and says so. */
   const deleteTask = createTaskAction((task, state) => {
     const { changes, removal } = removeTask(state, task.id);
-    const undo = createUndo(state, laterState => {
+    const undo = createUndo(getCurrentState, laterState => {
       const isPaused = isRestoreOverLimit(task, state, laterState);
       const restoredTask = isPaused ? pauseHabit(task, laterState.today) : task;
       return commitChanges(

@@ -5,6 +5,8 @@ import {
 } from '../../../__tests__/support/launchStore';
 import {
   createCheck,
+  createEntry,
+  createHabit,
   createSession,
   createTask,
 } from '../../../__tests__/support/records';
@@ -60,8 +62,58 @@ test.each([
 ])('Undo does not remove the date of a task that %s since', (_, changes) => {
   const store = openStoreWith(data);
   const { undo } = store.actions.postponeTask(task.id);
-  store.actions.updateTask(task.id, changes);
+  const { task: editedTask } = store.actions.updateTask(task.id, changes);
 
   expect(undo()).toEqual({ error: 'undoExpired' });
-  expect(store.getState().tasks[0].dueDate).toBe('2027-01-12');
+  expect(store.getState().tasks[0]).toEqual(editedTask);
+});
+
+test('a run of actions on one task is undone one step at a time', () => {
+  const store = openStoreWith(data);
+  const actionNames = [
+    'postponeTask',
+    'postponeTask',
+    'toggleTask',
+    'deleteTask',
+  ];
+  const steps = actionNames.map(actionName => ({
+    stateBefore: getStoredState(store),
+    undo: store.actions[actionName](task.id).undo,
+  }));
+
+  steps.reverse().forEach(({ stateBefore, undo }) => {
+    undo();
+    expect(getStoredState(store)).toEqual(stateBefore);
+  });
+});
+
+test('Undo of a change to a task that was deleted since expires', () => {
+  const store = openStoreWith(data);
+  const { undo } = store.actions.toggleTask(task.id);
+  store.actions.deleteTask(task.id);
+
+  expect(undo()).toEqual({ error: 'undoExpired' });
+});
+
+describe('Undo of a deleted habit', () => {
+  const createHabits = length => Array.from({ length }, () => createHabit());
+
+  test('restores it paused when a new habit has reached the free limit', () => {
+    const tasks = createHabits(3);
+    const store = openStoreWith({ tasks });
+    const { undo } = store.actions.deleteTask(tasks[0].id);
+    store.actions.addTask(createEntry({ repeatRule: 'daily' }));
+
+    expect(undo()).toEqual({ isPaused: true });
+    expect(store.getState().tasks[0].pausedOn).toBe('2027-01-11');
+  });
+
+  test('restores it as it was after a lapse', () => {
+    const tasks = createHabits(5);
+    const store = openStoreWith({ tasks });
+
+    store.actions.deleteTask(tasks[0].id).undo();
+
+    expect(store.getState().tasks).toEqual(tasks);
+  });
 });
