@@ -36,6 +36,13 @@ export function changeDayEntry(entry, status, { id, taskId, date, now }) {
     : { isSkipped: false, snooze: entry.snooze };
 }
 
+export function hasSameStatus(first, second) {
+  return (
+    first.isSkipped === second.isSkipped &&
+    Boolean(first.check) === Boolean(second.check)
+  );
+}
+
 function setSkipped(task, date, isSkipped) {
   const otherDates = (task.skippedDates ?? []).filter(other => other !== date);
   const skippedDates = isSkipped ? [...otherDates, date].sort() : otherDates;

@@ -1,6 +1,7 @@
 import { v4 as createId } from 'uuid';
 import {
   changeDayEntry,
+  hasSameStatus,
   readDayEntry,
   writeDayEntry,
 } from '../../domain/habits/dayEntry';
@@ -33,10 +34,15 @@ export function createHabitActions(context) {
     });
     const undo = createUndo(getCurrentState, laterState => {
       const laterTask = findById(laterState.tasks, task.id);
-      return (
+      const isUnchanged =
         laterTask &&
-        commitChanges(writeDayEntry(laterState, laterTask, date, oldEntry))
-      );
+        hasSameStatus(
+          readDayEntry(laterState.habitChecks, laterTask, date),
+          entry,
+        );
+      return isUnchanged
+        ? commitChanges(writeDayEntry(laterState, laterTask, date, oldEntry))
+        : null;
     });
     return commitChanges(writeDayEntry(state, task, date, entry), {
       result: { undo },

@@ -107,6 +107,15 @@ describe('setHabitDay', () => {
     expect(getStoredState(store)).toMatchObject(data);
   });
 
+  test('Undo of a skip does not remove a later check', () => {
+    const store = openStoreWith(data);
+    const { undo } = store.actions.setHabitDay(habit.id, TODAY, 'skipped');
+    store.actions.toggleTask(habit.id);
+
+    expect(undo()).toEqual({ error: 'undoExpired' });
+    expect(readStatus(store, TODAY)).toBe('done');
+  });
+
   test('Undo expires once the habit is deleted', () => {
     const store = openStoreWith(data);
     const { undo } = store.actions.setHabitDay(habit.id, TODAY, 'skipped');
