@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { getCheckedDates } from '../../src/domain/habits/checkIndex';
 import { getHabitStatusOn } from '../../src/domain/habits/days';
-import {
-  computeBestStreak,
-  computeCurrentStreak,
-} from '../../src/domain/habits/streaks';
+import { computeCurrentStreak } from '../../src/domain/habits/streaks';
+import { computeHabitHistory } from '../../src/domain/statistics/computeHabitHistory';
 import { addDays, countDaysBetween } from '../../src/utils/dates';
 import { installFakeTimers, openStoreWith } from '../support/launchStore';
 import { createEntry, NOW, TODAY } from '../support/records';
@@ -110,10 +108,15 @@ function expectSameDays(store, model) {
       getHabitStatusOn(habit, checkedDates, date, today),
     ]),
   ).toEqual(dates.map(date => [date, model.getStatus(date)]));
-  expect([
-    computeCurrentStreak(habit, checkedDates, today),
-    computeBestStreak(habit, checkedDates, today),
-  ]).toEqual([runLengths.at(-1), Math.max(...runLengths)]);
+  expect(computeCurrentStreak(habit, checkedDates, today)).toBe(
+    runLengths.at(-1),
+  );
+  expect(
+    computeHabitHistory(habit, habitChecks, { now: new Date(), weekStart: 1 }),
+  ).toMatchObject({
+    currentStreak: runLengths.at(-1),
+    bestStreak: Math.max(...runLengths),
+  });
 }
 
 test('every day and streak follows the habit table after any sequence of actions', () => {

@@ -93,19 +93,12 @@ export function listRulePeriods(task) {
 
 /** Everything that getHabitDayStatus reads. Build it once per habit. */
 export function buildSchedule(task, checkedDates) {
-  const periods = listRulePeriods(task);
-  // TRANSITION: an array as well, until every caller reads `periods`.
-  return Object.assign(
-    periods.length > 0
-      ? [...periods]
-      : [{ startDay: toDayNumber(getRuleStartDate(task)), endDay: -Infinity }],
-    {
-      periods,
-      checkedDates,
-      skippedDates: new Set(task.skippedDates),
-      isPaused: isPausedHabit(task),
-    },
-  );
+  return {
+    periods: listRulePeriods(task),
+    checkedDates,
+    skippedDates: new Set(task.skippedDates),
+    isPaused: isPausedHabit(task),
+  };
 }
 
 function findPeriod(periods, dayNumber) {
@@ -160,10 +153,6 @@ export function findNextPendingDay(schedule, firstDay, todayNumber) {
 
 // TRANSITION: the rest is deleted once its callers have moved.
 
-export function isNewHabit(task, previousTask) {
-  return isHabit(task) && !(previousTask && isHabit(previousTask));
-}
-
 export function isScheduledDay(schedule, dayNumber) {
   return Boolean(
     findPeriod(schedule.periods, dayNumber)?.weekdays.includes(
@@ -178,8 +167,4 @@ export function findNextScheduledDay(schedule, firstDay) {
     firstDay,
     firstDay,
   );
-}
-
-export function isScheduledOn(task, checkedDates, date) {
-  return isScheduledDay(buildSchedule(task, checkedDates), toDayNumber(date));
 }

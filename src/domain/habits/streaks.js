@@ -1,5 +1,5 @@
 import { toDayNumber } from '../../utils/dates';
-import { findEarliestDay, listHabitDayStatuses } from './days';
+import { findEarliestDay } from './days';
 import { buildSchedule, getHabitDayStatus } from './schedule';
 
 /**
@@ -20,18 +20,13 @@ export function measureStreaks(statuses) {
   return { currentStreak, bestStreak };
 }
 
-/** As of `lastDate`. Reads back only to the last missed day. */
-export function computeCurrentStreak(
-  habit,
-  checkedDates,
-  today,
-  lastDate = today,
-) {
+/** The current streak of measureStreaks, read back only to the last missed day. */
+export function computeCurrentStreak(habit, checkedDates, today) {
   const schedule = buildSchedule(habit, checkedDates);
   const todayNumber = toDayNumber(today);
   const firstDay = findEarliestDay(checkedDates);
   let streak = 0;
-  for (let day = toDayNumber(lastDate); day >= firstDay; day -= 1) {
+  for (let day = todayNumber; day >= firstDay; day -= 1) {
     const status = getHabitDayStatus(schedule, day, todayNumber);
     if (status === 'missed') {
       break;
@@ -41,20 +36,4 @@ export function computeCurrentStreak(
     }
   }
   return streak;
-}
-
-/** As of `lastDate`. */
-export function computeBestStreak(
-  habit,
-  checkedDates,
-  today,
-  lastDate = today,
-) {
-  const statuses = listHabitDayStatuses(
-    buildSchedule(habit, checkedDates),
-    findEarliestDay(checkedDates),
-    toDayNumber(lastDate),
-    toDayNumber(today),
-  );
-  return measureStreaks(statuses).bestStreak;
 }

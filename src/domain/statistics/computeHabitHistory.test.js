@@ -53,7 +53,7 @@ test('names the weekday with the highest rate', () => {
 });
 
 test.each([
-  ['a tie', HABIT_FIELDS, ['2027-01-05', '2027-01-06']],
+  ['a tie', HABIT_FIELDS, ['2027-01-06', '2027-01-07']],
   ['no checks', HABIT_FIELDS, []],
   [
     'one scheduled weekday',

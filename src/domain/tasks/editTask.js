@@ -115,8 +115,3 @@ export function editTask(task, changes, time) {
     !hasSameRule(task, edited);
   return isMoved ? omitFields(edited, ['snooze']) : edited;
 }
-
-// TRANSITION: deleted once the editor has moved.
-export function getNewStartDate({ dueDate }, today) {
-  return dueDate > today ? dueDate : today;
-}

@@ -13,12 +13,14 @@ import { useSelection } from '../useSelection';
 function describeWeekdays({ bestWeekday, completionRate }, selectedRow, t) {
   if (selectedRow) {
     const weekday = formatWeekday(selectedRow.weekday, 'long');
+    const { doneCount, missedCount } = selectedRow;
+    const plannedCount = doneCount + missedCount;
     return {
       scope: t('habitHistory.weekdays', { weekday }),
       value: formatRate(selectedRow.completionRate),
       detail:
-        selectedRow.plannedCount > 0
-          ? t('habitHistory.doneOfPlanned', selectedRow)
+        plannedCount > 0
+          ? t('habitHistory.doneOfPlanned', { doneCount, plannedCount })
           : t('habitHistory.notScheduled'),
     };
   }
