@@ -47,9 +47,9 @@ describe('editing a session', () => {
     typeText(MINUTES_LABEL, '90');
     await pressButton('Save');
 
-    expect(
-      screen.getByRole('button', { name: /7:55 – 9:25 AM.*1h 30m/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByTestId('session-row')).toHaveTextContent(
+      /7:55 – 9:25 AM.*1h 30m/,
+    );
   });
 
   test('links a completed task and keeps the exact seconds', async () => {

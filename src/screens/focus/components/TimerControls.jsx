@@ -9,7 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { useTaskPicker } from '../../../components/focus/useTaskPicker';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { useActions } from '../../../context/StoreContext';
+import { useActions, useAppStore } from '../../../context/StoreContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { getSessionDate } from '../../../domain/focus/totals';
@@ -56,17 +56,18 @@ const TaskButton = ({ task, onPick }) => {
 
 function useStopSession() {
   const { t } = useTranslation();
-  const { stopFocus } = useActions();
+  const { actions, getState } = useAppStore();
   const showToast = useShowToast();
   const formatOptions = useFormatOptions();
   return () => {
-    const { error, session } = stopFocus();
+    const { error, session } = actions.stopFocus();
     if (session) {
       const date = getSessionDate(session);
-      const isToday = date === formatOptions.today;
-      const message = t(isToday ? 'focus.saved' : 'focus.savedEarlier', {
+      // The action refreshes `today`, which may have changed since the render.
+      const { today } = getState();
+      const message = t(date === today ? 'focus.saved' : 'focus.savedEarlier', {
         duration: formatDuration(session.activeSeconds),
-        date: formatInlineDate(date, formatOptions),
+        date: formatInlineDate(date, { ...formatOptions, today }),
       });
       showToast({ message });
     } else if (!error) {
