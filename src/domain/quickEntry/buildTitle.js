@@ -34,19 +34,19 @@ function joinAroundToken(textBefore, textAfter) {
 }
 
 /**
- * Removes `tokens` and the punctuation that they leave dangling. If nothing
+ * Removes the ordered character `ranges` and the punctuation that they leave dangling. If nothing
  * remains, the whole text is the title.
  */
-export function buildTitle(text, tokens) {
-  if (tokens.length === 0) {
+export function buildTitle(text, ranges) {
+  if (ranges.length === 0) {
     return normalizeWhitespace(text);
   }
   // From right to left, so that each join sees the text that really follows it.
-  let tail = text.slice(tokens[tokens.length - 1].endIndex);
-  for (let index = tokens.length - 1; index >= 0; index -= 1) {
+  let tail = text.slice(ranges[ranges.length - 1].endIndex);
+  for (let index = ranges.length - 1; index >= 0; index -= 1) {
     const head = text.slice(
-      tokens[index - 1]?.endIndex ?? 0,
-      tokens[index].startIndex,
+      ranges[index - 1]?.endIndex ?? 0,
+      ranges[index].startIndex,
     );
     // Tokens with only separators between them are removed as one.
     if (index === 0 || trimSeparators(head.trim()) !== '') {

@@ -1,134 +1,227 @@
-import { LEADING_WORDS } from './lexicon/contextWords';
-import { matchAt } from './matchers';
-import { readDayPart, readPrecedingDayPart } from './readers/readDayPart';
-import { isAfterApproximation } from './readers/readWords';
-import { isPunctuation } from './splitWords';
+import { createWordMap, WEEKDAYS } from './lexicon/calendarWords';
+import {
+  DANGLING_WORDS,
+  FUNCTION_WORDS,
+  LEADING_WORDS,
+} from './lexicon/contextWords';
+import { APPLIED, SUGGESTED, TEXT } from './outcomes';
+import { NAMED_DATE, OFFSET } from './phrases/dates';
+import { NAMES } from './phrases/names';
+import { REPEAT } from './phrases/repeats';
+import { matchTag } from './phrases/tags';
+import { TIMES } from './phrases/times';
+import { isUnambiguous } from './phrases/timesOfDay';
+import { UNSUPPORTED_REPEATS } from './phrases/unsupportedRepeats';
+import { joinReaders } from './phraseTable';
+import { isPunctuation, startsWithDigit } from './splitWords';
 
-const SCHEDULE_TYPES = ['date', 'time', 'repeat'];
-const OUTER_LEADING_WORDS = ['due', 'starting'];
-const END_DATE_WORDS = ['until', 'through'];
+const PRIORITY = createWordMap({
+  '! !low': { type: 'priority', priority: 1 },
+  '!! !med !medium': { type: 'priority', priority: 2 },
+  '!!! !high': { type: 'priority', priority: 3 },
+});
+const PHRASE = joinReaders([
+  NAMES,
+  UNSUPPORTED_REPEATS,
+  REPEAT,
+  NAMED_DATE,
+  OFFSET,
+  TIMES,
+  PRIORITY,
+]);
+
+const SCHEDULE_TYPES = ['date', 'time', 'timeList', 'repeat'];
+const APPROXIMATION_WORDS = ['about', 'around', 'exactly', 'like'];
+const OUTER_LEADING_WORDS = ['due', 'starting', 'beginning', 'starts'];
+const PARTICLE_PATTERN = /^(?:stop|drop|swing|pop|come) by$|^(?:log|try) on$/;
+const EMOJI_PATTERN = /^[\u2190-\u2BFF\uD83C-\uD83E]/;
 
 // Takes one preposition only, so that "turn lights on at 5pm" keeps its "on".
-function skipLeadingWords(words, index, minIndex) {
-  let startIndex = index;
-  if (isAfterApproximation(words, index)) {
-    startIndex -= 2;
-  } else if (
-    LEADING_WORDS.has(words[index - 1]) &&
-    !(words[index - 1] === 'on' && words[index] === 'in')
-  ) {
-    startIndex -= 1;
+function readLeadingWords(words, index, { type, isRelative }) {
+  const isTime = type === 'time';
+  const isApproximate =
+    isTime &&
+    APPROXIMATION_WORDS.includes(words[index - 1]) &&
+    words[index - 2] === 'at';
+  let startIndex = index - (isApproximate ? 2 : 1);
+  const word = words[startIndex];
+  const isLeading = LEADING_WORDS.has(word) || (isTime && word === 'after');
+  const isParticle =
+    PARTICLE_PATTERN.test(`${words[index - 2]} ${word}`) ||
+    (word === 'on' &&
+      (words[index] === 'in' || (isRelative && words.includes('turn'))));
+  if (!isLeading || isParticle) {
+    return { startIndex: index, preposition: null };
   }
   if (OUTER_LEADING_WORDS.includes(words[startIndex - 1])) {
     startIndex -= 1;
   }
-  return Math.max(startIndex, minIndex);
+  // "rent is due friday"
+  if (words[startIndex - 1] === 'is' && word !== 'for' && word !== 'from') {
+    startIndex -= 1;
+  }
+  return { startIndex, preposition: word };
 }
 
-// A part of day beside a date or repeat gets its own range, `dayPartMatch`,
-// because it is a time token when the line has no clock time.
-function attachDayPart(words, match, minIndex) {
-  const following = match.type !== 'time' && readDayPart(words, match.endIndex);
-  if (following) {
-    match.dayPart = following.dayPart;
-    match.dayPartMatch = {
-      type: 'time',
-      startIndex: match.endIndex,
-      endIndex: following.endIndex,
-    };
-    return;
+function readPhrase(line, index) {
+  const word = line.words[index];
+  if (word[0] !== '#') {
+    return PHRASE.read(line, index);
   }
-  const preceding = readPrecedingDayPart(words, match.startIndex);
-  if (!preceding || preceding.startIndex < minIndex) {
-    return;
-  }
-  const startIndex = skipLeadingWords(words, preceding.startIndex, minIndex);
-  match.dayPart = preceding.dayPart;
-  if (match.type === 'time') {
-    match.startIndex = startIndex;
-  } else {
-    match.dayPartMatch = {
-      type: 'time',
-      startIndex,
-      endIndex: match.startIndex,
-    };
-  }
+  const value = matchTag(word, line.options.categories);
+  return value && { value, endIndex: index + 1 };
 }
 
-/** The word range of `match` together with its part of day. */
-export function getFullRange({ startIndex, endIndex, dayPartMatch }) {
-  return dayPartMatch
-    ? {
-        startIndex: Math.min(startIndex, dayPartMatch.startIndex),
-        endIndex: Math.max(endIndex, dayPartMatch.endIndex),
-      }
-    : { startIndex, endIndex };
-}
-
-function scanWords(words, options) {
+function scanLine(line) {
   const matches = [];
   let minIndex = 0;
-  let hasRepeat = false;
   let index = 0;
-  while (index < words.length) {
-    const match = matchAt(words, index, options);
-    if (match === null) {
+  while (index < line.words.length) {
+    const phrase = readPhrase(line, index);
+    if (phrase === null) {
       index += 1;
       continue;
     }
-    match.startIndex = index;
-    if (SCHEDULE_TYPES.includes(match.type)) {
-      match.startIndex = skipLeadingWords(words, index, minIndex);
-      attachDayPart(words, match, minIndex);
+    const { value } = phrase;
+    const leading =
+      SCHEDULE_TYPES.includes(value.type) && index > minIndex
+        ? readLeadingWords(line.words, index, value)
+        : { startIndex: index, preposition: null };
+    const endIndex = value.wordCount
+      ? index + value.wordCount
+      : phrase.endIndex;
+    if (value.type !== 'text') {
+      matches.push({
+        ...value,
+        index,
+        startIndex: Math.max(leading.startIndex, minIndex),
+        endIndex,
+        preposition: leading.preposition,
+      });
     }
-    // A habit has no end date, so "until friday" must not become its start.
-    const isEndDate =
-      hasRepeat &&
-      match.type === 'date' &&
-      END_DATE_WORDS.includes(words[index - 1]);
-    if (match.type !== 'text' && !isEndDate) {
-      matches.push(match);
-    }
-    hasRepeat = hasRepeat || match.type === 'repeat';
-    index = getFullRange(match).endIndex;
-    minIndex = index;
+    index = endIndex;
+    minIndex = endIndex;
   }
   return matches;
 }
 
-// Runs from right to left, because a condition depends on the matches after it.
-function applyConditions(words, matches) {
-  const accepted = [];
-  let nextStartIndex = words.length;
-  let isTitleEnd = true;
-  for (let matchIndex = matches.length - 1; matchIndex >= 0; matchIndex -= 1) {
-    const match = matches[matchIndex];
-    const { startIndex, endIndex } = getFullRange(match);
-    const previous = matches[matchIndex - 1];
-    isTitleEnd =
-      isTitleEnd && words.slice(endIndex, nextStartIndex).every(isPunctuation);
-    const isAccepted =
-      !match.condition ||
-      match.condition({
-        nextWord: words[endIndex],
-        previousMatch:
-          previous && getFullRange(previous).endIndex === startIndex
-            ? previous
-            : null,
-        nextMatch:
-          (endIndex === nextStartIndex && accepted[accepted.length - 1]) ||
-          null,
-        isTitleEnd,
-      });
-    if (isAccepted) {
-      accepted.push(match);
-      nextStartIndex = startIndex;
-    }
-  }
-  return accepted.reverse();
+/** Whether nothing but a comma stands between the two matches. */
+export function isAdjacent(words, first, second) {
+  const gap = second?.startIndex - first?.endIndex;
+  return gap === 0 || (gap === 1 && words[first.endIndex] === ',');
 }
 
-/** Returns every match in `words`, in order and without overlap. */
-export function findMatches(words, options) {
-  return applyConditions(words, scanWords(words, options));
+function isOrdinaryWord(word) {
+  return !(
+    word === undefined ||
+    FUNCTION_WORDS.has(word) ||
+    isPunctuation(word) ||
+    EMOJI_PATTERN.test(word)
+  );
+}
+
+// The index of the title's first word, after any tags and "remind me".
+function findLineStart(words, matches) {
+  const prefixLength = words[0] === 'please' ? 3 : 2;
+  let index =
+    words[prefixLength - 2] === 'remind' && words[prefixLength - 1] === 'me'
+      ? prefixLength
+      : 0;
+  matches.forEach(({ type, startIndex, endIndex }) => {
+    if (startIndex === index && (type === 'priority' || type === 'category')) {
+      index = endIndex;
+    }
+  });
+  return index;
+}
+
+/**
+ * @typedef {object} Context
+ * @property {?object} previousMatch the adjacent match; its outcome is still open
+ * @property {?object} nextMatch the adjacent match, if it is applied
+ * @property {boolean} isComplete no ordinary word follows
+ * @property {boolean} isTitleEnd only applied matches and punctuation follow
+ */
+function createContext(words, match, previous, next) {
+  const nextWord = words[match.endIndex];
+  const nextMatch = isAdjacent(words, match, next) ? next : null;
+  return {
+    words,
+    index: match.index,
+    endIndex: match.endIndex,
+    preposition: match.preposition,
+    previousWord: words[match.index - 1],
+    nextWord,
+    previousMatch: isAdjacent(words, previous, match) ? previous : null,
+    nextMatch,
+    // "sunday morning paper" runs into an ordinary word, as "sunday paper" does.
+    isComplete: nextMatch
+      ? !nextMatch.isDayPart || nextMatch.isComplete
+      : !isOrdinaryWord(nextWord),
+    isBeforeNumber: startsWithDigit(nextWord),
+    isTitleEnd:
+      (next?.isTitleEnd ?? true) &&
+      words
+        .slice(match.endIndex, next?.startIndex)
+        .every(word => isPunctuation(word) || EMOJI_PATTERN.test(word)),
+  };
+}
+
+// "move it to friday" and "notes from friday" may not say when the task is due.
+function isReferenceDate(words, match, hasRepeat) {
+  const previousWord = words[match.index - 1];
+  return (
+    match.type === 'date' &&
+    (previousWord === 'to' ||
+      (previousWord === 'from' &&
+        !hasRepeat &&
+        match.startIndex === match.index - 1) ||
+      (!match.isRelative &&
+        (previousWord === 'about' || previousWord === 're')))
+  );
+}
+
+/**
+ * Returns the matches of `line`, in order and without overlap. Each has the
+ * word indexes `startIndex` (with its leading words), `index` and `endIndex`,
+ * and an `outcome` of APPLIED or SUGGESTED.
+ */
+export function findMatches(line) {
+  const { words } = line;
+  const matches = scanLine(line);
+  if (matches.length === 0) {
+    return matches;
+  }
+  const lineStartIndex = findLineStart(words, matches);
+  const hasRepeat = matches.some(({ type }) => type === 'repeat');
+  const hasWeekday = words.some(word => WEEKDAYS.has(word));
+  let hasTime = matches.some(
+    ({ timeOfDay }) => timeOfDay && isUnambiguous(timeOfDay),
+  );
+  let next;
+  // From right to left, because an outcome depends on the matches after it.
+  for (let matchIndex = matches.length - 1; matchIndex >= 0; matchIndex -= 1) {
+    const match = matches[matchIndex];
+    const context = createContext(words, match, matches[matchIndex - 1], next);
+    context.isLineStart = match.startIndex <= lineStartIndex;
+    context.hasTime = hasTime;
+    context.hasWeekday = hasWeekday;
+    match.outcome = match.getOutcome?.(context) ?? APPLIED;
+    match.isComplete = context.isComplete;
+    match.isTitleEnd = context.isTitleEnd;
+    match.isLineStart = context.isLineStart;
+    match.staysInTitle ||=
+      SCHEDULE_TYPES.includes(match.type) &&
+      (match.preposition === null
+        ? DANGLING_WORDS.has(context.previousWord) && !context.previousMatch
+        : match.preposition === 'for' && !context.isComplete);
+    if (match.outcome === APPLIED) {
+      next = match;
+      hasTime ||= match.type === 'time';
+      if (isReferenceDate(words, match, hasRepeat)) {
+        match.outcome = SUGGESTED;
+      }
+    }
+  }
+  return matches.filter(({ outcome }) => outcome !== TEXT);
 }

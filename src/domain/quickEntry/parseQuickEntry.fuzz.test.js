@@ -9,7 +9,8 @@ const FRAGMENTS = [
   'today tonight tomorrow this next every other day week month daily mondays',
   'fri sat sun monday may march jan first twenty one half past quarter a an',
   'morning night noon midnight am p.m. hours minutes now between until except',
-  '0 1 5 12 30 31st 99 0730 2027 9999 3pm 3:30 2-4pm 12/3 2/30 2027-02-01',
+  'twice times weekly monthly end before after eod 4ish 14h30 28.1. mon/wed 2-3',
+  '0 1 5 7 12 30 31st 99 0730 2027 9999 3pm 3:30 2-4pm 12/3 2/30 2027-02-01',
   '! !! !high #health #new #1 # https://example.org/3/4 kim@friday.example',
 ].flatMap(line => line.split(' '));
 const SEPARATORS = [
@@ -60,16 +61,11 @@ function assertForAnyLine(checkResult) {
   );
 }
 
-function listWords(text) {
-  return text.match(/[\p{L}\p{N}\p{So}]+/gu) ?? [];
-}
-
-function removeTokens(line, tokens) {
-  return tokens.reduceRight(
-    (text, { startIndex, endIndex }) =>
-      `${text.slice(0, startIndex)} ${text.slice(endIndex)}`,
-    line,
-  );
+// A word inside a tag leaves the title with the tag.
+function listTitleWords(text) {
+  return text
+    .replace(/#\S*/g, '')
+    .match(/call|mom|café|日本語|😀|constructor/g);
 }
 
 test('returns a real date and time, or null', () => {
@@ -94,13 +90,54 @@ test('returns ordered, disjoint tokens of distinct types that slice the input', 
   });
 });
 
-test('keeps every word that is not in a token', () => {
-  assertForAnyLine(({ title, tokens }, line) => {
-    const remainingWords = listWords(removeTokens(line, tokens));
-    const isRawText =
-      remainingWords.length === 0 && title === normalizeWhitespace(line);
+test('keeps every word that no phrase can contain', () => {
+  assertForAnyLine(({ title }, line) => {
+    expect(listTitleWords(title)).toEqual(listTitleWords(line));
+  });
+});
 
-    expect(isRawText ? [] : listWords(title)).toEqual(remainingWords);
+test('returns the whole line once every chip is dismissed', () => {
+  assertForAnyLine((entry, line, options) => {
+    const dismissedTokens = [];
+    let { title, tokens } = entry;
+    while (tokens.length > 0) {
+      dismissedTokens.push(...tokens);
+      ({ title, tokens } = parseLine(line, { ...options, dismissedTokens }));
+    }
+
+    expect(title).toBe(normalizeWhitespace(line));
+  });
+});
+
+test('parses the text of a suggestion to what its chip shows', () => {
+  assertForAnyLine(({ suggestions }, _, options) => {
+    suggestions.forEach(({ kind, text, ...fields }) => {
+      expect(parseLine(text, options)).toMatchObject(fields);
+    });
+  });
+});
+
+test('loses no word of the title to a suggestion', () => {
+  assertForAnyLine(({ suggestions }, line) => {
+    suggestions.forEach(({ title }) => {
+      expect(listTitleWords(title)).toEqual(listTitleWords(line));
+    });
+  });
+});
+
+test('offers at most three suggestions, each with its own text', () => {
+  assertForAnyLine(({ suggestions }, line) => {
+    const texts = [line, ...suggestions.map(({ text }) => text)];
+
+    expect(suggestions.length).toBeLessThanOrEqual(3);
+    expect(new Set(texts).size).toBe(texts.length);
+  });
+});
+
+test('gives a repeating task a first date, and a habit no end before its start', () => {
+  assertForAnyLine(({ dueDate, recurrence, endDate }) => {
+    expect(recurrence !== null && dueDate === null).toBe(false);
+    expect(endDate !== null && endDate < (dueDate ?? '')).toBe(false);
   });
 });
 

@@ -1,23 +1,115 @@
 import { buildTitle } from './buildTitle';
 import { findMatches } from './findMatches';
+import { linkDates } from './linkDates';
+import { listEdits } from './listEdits';
+import { removeDismissedMatches } from './removeDismissedMatches';
 import { resolveSchedule } from './resolveSchedule';
 import { selectMatches } from './selectMatches';
-import { splitWords } from './splitWords';
+import { sliceLine, splitWords } from './splitWords';
 
-function createTokens(text, winners, startOffsets, endOffsets) {
-  return Object.values(winners)
-    .filter(Boolean)
-    .map(match => {
-      const startIndex = startOffsets[match.startIndex];
-      const endIndex = endOffsets[match.endIndex - 1];
-      return {
-        type: match.type,
-        text: text.slice(startIndex, endIndex),
-        startIndex,
-        endIndex,
-      };
-    })
+const TOKEN_TYPES = ['date', 'time', 'repeat', 'end', 'priority', 'category'];
+const MAX_SUGGESTION_COUNT = 3;
+// Bounds the number of parses for a long paste.
+const MAX_EDIT_COUNT = 6;
+const REMINDER_PREFIX_PATTERN = /^(?:please )?remind me to (?=\S)/i;
+
+// What a suggestion's chip shows, by kind; null when there is nothing to show.
+const CHIP_VALUE_GETTERS = {
+  date: entry => entry.dueDate,
+  time: entry => entry.dueTime && `${entry.dueDate} ${entry.dueTime}`,
+  category: entry => entry.categoryId,
+  repeat: ({ repeatRule, repeatDays, recurrence }) =>
+    recurrence || repeatRule !== 'none'
+      ? JSON.stringify([repeatRule, repeatDays, recurrence])
+      : null,
+};
+
+function getCharacterRanges(line, matches) {
+  return matches
+    .map(({ type, startIndex, endIndex }) => ({
+      type,
+      text: sliceLine(line, { startIndex, endIndex }),
+      startIndex: line.startOffsets[startIndex],
+      endIndex: line.endOffsets[endIndex - 1],
+    }))
     .sort((first, second) => first.startIndex - second.startIndex);
+}
+
+function findNotice({ unsupportedRepeat, timeList }) {
+  if (unsupportedRepeat) {
+    return 'unsupportedRepeat';
+  }
+  return timeList ? 'severalTimes' : null;
+}
+
+function createEntry(line, selection, schedule) {
+  const { date, time, repeat, priority, category } = selection;
+  const matches = TOKEN_TYPES.map(type => selection[type]).filter(
+    match => match && (match.type !== 'end' || schedule.endDate !== null),
+  );
+  const removedMatches = matches
+    .flatMap(match => [match, ...(match.detachedMatches ?? [])])
+    .filter(match => !match.staysInTitle);
+  const title = buildTitle(line.text, getCharacterRanges(line, removedMatches));
+  return {
+    title:
+      date || time || repeat
+        ? title.replace(REMINDER_PREFIX_PATTERN, '')
+        : title,
+    dueDate: schedule.dueDate,
+    dueTime: schedule.dueTime,
+    priority: priority?.priority ?? 0,
+    categoryId: category?.categoryId ?? null,
+    newCategoryName:
+      category?.categoryId === null ? sliceLine(line, category).slice(1) : null,
+    repeatRule: schedule.repeatRule,
+    repeatDays: schedule.repeatDays,
+    recurrence: schedule.recurrence,
+    endDate: schedule.endDate,
+    notice: findNotice(selection),
+    tokens: getCharacterRanges(line, matches),
+  };
+}
+
+function readLine(text, options) {
+  const { words, startOffsets, endOffsets } = splitWords(text);
+  const line = {
+    text,
+    options,
+    words,
+    startOffsets,
+    endOffsets,
+    resultCaches: [],
+  };
+  const matches = linkDates(line, findMatches(line));
+  const selection = selectMatches(
+    line,
+    removeDismissedMatches(line, matches),
+    matches,
+  );
+  const schedule = resolveSchedule(line, selection);
+  return {
+    line,
+    selection,
+    schedule,
+    entry: createEntry(line, selection, schedule),
+  };
+}
+
+// Each suggestion holds the parse of its own text, so its chip cannot differ
+// from the result of accepting it.
+function listSuggestions(entry, edits, options) {
+  const suggestions = [];
+  edits.slice(0, MAX_EDIT_COUNT).forEach(({ kind, text }) => {
+    const suggestion = { ...readLine(text, options).entry, kind, text };
+    const getChipValue = CHIP_VALUE_GETTERS[kind];
+    const value = getChipValue(suggestion);
+    const shown = [entry, ...suggestions.filter(other => other.kind === kind)];
+    if (value !== null && shown.every(other => getChipValue(other) !== value)) {
+      suggestions.push(suggestion);
+    }
+  });
+  return suggestions.slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /**
@@ -26,84 +118,22 @@ function createTokens(text, winners, startOffsets, endOffsets) {
  * @param {string} text
  * @param {{ now: Date, dateOrder: 'MDY' | 'DMY', uses24HourClock: boolean,
  *   weekStart: number, categories: { id: string, name: string }[],
- *   dismissedTokens: { type: string, text: string }[] }} options
+ *   dismissedTokens: { type: string, text: string }[], hasDefaultDay?: boolean
+ *   }} options With `hasDefaultDay`, the caller supplies the day of a bare time.
  * @returns {{ title: string, dueDate: ?string, dueTime: ?string,
  *   priority: number, categoryId: ?string, newCategoryName: ?string,
- *   repeatRule: string, repeatDays: number[], tokens: { type: 'date' | 'time' |
- *   'priority' | 'category' | 'repeat', text: string, startIndex: number,
- *   endIndex: number }[] }} `tokens` holds the winning token of each type, in
- *   text order; `endIndex` is exclusive. `title` is never truncated.
+ *   repeatRule: string, repeatDays: number[], endDate: ?string,
+ *   recurrence: ?{ unit: string, interval: number, dayOfMonth?: number },
+ *   notice: ?('unsupportedRepeat' | 'severalTimes'),
+ *   tokens: { type: string, text: string, startIndex: number, endIndex: number }[],
+ *   suggestions: { kind: 'date' | 'time' | 'repeat' | 'category', text: string }[]
+ *   }} `tokens` holds at most one token of each type, in text order. A suggestion's
+ *   `text` is the whole line once it is accepted; it also has the fields that
+ *   this text parses to. `title` is never truncated.
  */
-function parseLine(text, options) {
-  const { words, startOffsets, endOffsets } = splitWords(text);
-  const matches = findMatches(words, options);
-  const { winners, dayPart } = selectMatches(
-    words,
-    matches,
-    options.dismissedTokens,
-  );
-  const tokens = createTokens(text, winners, startOffsets, endOffsets);
-  const schedule = resolveSchedule(winners, dayPart, options);
-  const newCategoryToken =
-    winners.category?.categoryId === null &&
-    tokens.find(({ type }) => type === 'category');
-  return {
-    title: buildTitle(text, tokens),
-    dueDate: schedule.dueDate,
-    dueTime: schedule.dueTime,
-    priority: winners.priority?.priority ?? 0,
-    categoryId: winners.category?.categoryId ?? null,
-    newCategoryName: newCategoryToken ? newCategoryToken.text.slice(1) : null,
-    repeatRule: schedule.repeatRule,
-    repeatDays: schedule.repeatDays,
-    recurrence: null,
-    endDate: null,
-    notice: null,
-    tokens,
-  };
-}
-
-function listEdits(text, { tokens, dueTime, newCategoryName }, { categories }) {
-  const replaceToken = (kind, replacement) => {
-    const token = tokens.find(({ type }) => type === kind);
-    return {
-      kind,
-      text:
-        text.slice(0, token.startIndex) +
-        replacement(token.text) +
-        text.slice(token.endIndex),
-    };
-  };
-  const edits = [];
-  if (
-    tokens.some(
-      token =>
-        token.type === 'time' &&
-        /\b(?:[5-9]|1[01])(?::\d\d)?$/.test(token.text) &&
-        !/\b(?:0|1[2-9]|2\d)\d?:/.test(token.text),
-    )
-  ) {
-    edits.push(
-      replaceToken('time', typed => typed + (dueTime < '12:00' ? 'pm' : 'am')),
-    );
-  }
-  categories
-    .filter(
-      ({ name }) =>
-        newCategoryName &&
-        name.toLowerCase().startsWith(newCategoryName.toLowerCase()),
-    )
-    .forEach(({ name }) =>
-      edits.push(replaceToken('category', () => `#${name.replace(/ /g, '-')}`)),
-    );
-  return edits.slice(0, 3);
-}
-
 export function parseQuickEntry(text, options) {
-  const entry = parseLine(text, options);
-  const suggestions = listEdits(text, entry, options).map(edit => ({
-    ...parseLine(edit.text, options),
-    ...edit,
-  }));
-  return { ...entry, suggestions };
+  const { line, selection, schedule, entry } = readLine(text, options);
+  const edits = listEdits(line, selection, schedule);
+  entry.suggestions = listSuggestions(entry, edits, options);
+  return entry;
 }

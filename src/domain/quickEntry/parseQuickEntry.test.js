@@ -1,4 +1,4 @@
-import { createTextResult } from './testSupport/expectations';
+import { createTextResult, expectEntry } from './testSupport/expectations';
 import { parseLine } from './testSupport/parseLine';
 
 test('reads every kind of token from one line', () => {
@@ -103,4 +103,39 @@ test.each([
   'constructor __proto__',
 ])('reads whole words only: %s', line => {
   expect(parseLine(line)).toEqual(createTextResult(line));
+});
+
+test.each([
+  ['remind me to call school at 3', 'call school', '2027-01-11', '15:00'],
+  ['Remind me tomorrow to call school', 'call school', '2027-01-12', null],
+])(
+  'removes a leading "remind me to" from a scheduled line: %s',
+  (line, title, dueDate, dueTime) => {
+    expectEntry(line, { title, dueDate, dueTime });
+  },
+);
+
+test('keeps "remind me to" on a line with no schedule', () => {
+  expectEntry('remind me to call school', {});
+});
+
+test.each([
+  ['rent is due friday', 'rent', '2027-01-15', null],
+  [
+    "Sam's birthday is march 3",
+    "Sam's birthday is march 3",
+    '2027-03-03',
+    null,
+  ],
+  ['stop by tomorrow', 'stop by', '2027-01-12', null],
+  ['turn heating on tomorrow', 'turn heating on', '2027-01-12', null],
+  [
+    'prep for the 3pm meeting tomorrow',
+    'prep for the 3pm meeting',
+    '2027-01-12',
+    '15:00',
+  ],
+  ['keep offer until friday', 'keep offer until friday', '2027-01-15', null],
+])('never leaves a broken title: %s', (line, title, dueDate, dueTime) => {
+  expectEntry(line, { title, dueDate, dueTime });
 });

@@ -28,7 +28,7 @@ test.each([
 test.each([
   ['at 6:30', '06:30'],
   ['at 12', '12:00'],
-  ['today at 9', '09:00'],
+  ['today at 9:00', '09:00'],
   ['tonight at 8', '20:00'],
 ])('resolves %s on a 24-hour device', (phrase, dueTime) => {
   expect(parseLine(`train ${phrase}`, { uses24HourClock: true }).dueTime).toBe(

@@ -1,82 +1,124 @@
-import { getFullRange } from './findMatches';
-import { splitWords } from './splitWords';
+import { isAdjacent } from './findMatches';
+import { joinMatches } from './linkDates';
+import { APPLIED, isDay, SUGGESTED } from './outcomes';
 
-function joinWords(words, { startIndex, endIndex }) {
-  return ` ${words.slice(startIndex, endIndex).join(' ')}`;
-}
+const START_PREPOSITIONS = ['from', 'starting', 'beginning'];
 
-// A dismissal names the matches with its text. If there is none, the user has
-// typed on ("jan 1" to "jan 15"), and it names the matches that contain its text.
-function findDismissedMatches(words, matches, dismissedTokens) {
-  const dismissed = new Set();
-  dismissedTokens.forEach(({ type, text }) => {
-    const phrase = ` ${splitWords(text).words.join(' ')}`;
-    const candidates = matches
-      .flatMap(match =>
-        match.dayPartMatch ? [match, match.dayPartMatch] : [match],
-      )
-      .filter(match => match.type === type);
-    const joinFullRange = match => joinWords(words, getFullRange(match));
-    const equalMatches = candidates.filter(
-      match =>
-        joinWords(words, match) === phrase || joinFullRange(match) === phrase,
-    );
-    const namedMatches =
-      equalMatches.length > 0
-        ? equalMatches
-        : candidates.filter(
-            match =>
-              joinFullRange(match).includes(phrase) ||
-              phrase.includes(joinWords(words, match)),
-          );
-    namedMatches.forEach(match => dismissed.add(match));
-  });
-  return dismissed;
-}
-
-// Beside a clock time, a part of day joins the token of its date or repeat.
-// Without one, it is the time token.
-function assignDayPart(winners, dismissed) {
-  const owner = [winners.date, winners.repeat].find(
-    match => match?.dayPartMatch && !dismissed.has(match.dayPartMatch),
+/** Whether `date` is a weekday that says on which day a repeat falls, not when it starts. */
+export function isRepeatWeekday(date) {
+  return (
+    date?.weekday !== undefined &&
+    !START_PREPOSITIONS.includes(date.preposition)
   );
-  if (owner && winners.time) {
-    winners[owner.type] = { ...owner, ...getFullRange(owner) };
-  } else if (owner) {
-    winners.time = { ...owner.dayPartMatch, dayPart: owner.dayPart };
+}
+
+// "weekly review friday" repeats on Fridays; "daily except sunday" skips them.
+function completeRepeat(selection) {
+  const { repeat, date, exception } = selection;
+  if (
+    repeat?.weekdays?.length === 0 &&
+    isRepeatWeekday(date) &&
+    !date.staysInTitle
+  ) {
+    selection.repeat = {
+      ...joinMatches(repeat, date),
+      weekdays: [date.weekday],
+    };
+    selection.date = undefined;
+  } else if (repeat && exception) {
+    const weekdays = repeat.weekdays?.filter(
+      day => !exception.weekdays.includes(day),
+    );
+    const isSupported = weekdays?.length > 0;
+    selection.repeat = isSupported
+      ? { ...joinMatches(repeat, exception), weekdays }
+      : undefined;
+    selection.unsupportedRepeat ??= isSupported ? undefined : exception;
+  }
+  if (!selection.repeat?.weekdays) {
+    selection.end = undefined;
+  }
+}
+
+// With a time, a day that is only suggested must not be replaced by an inferred one.
+function settleSuggestedDate(words, selection, suggestedDates) {
+  const { time, date, repeat, unreadDate } = selection;
+  if (!time || time.resolveDate || date || repeat) {
+    return;
+  }
+  const likelyDate = suggestedDates.find(
+    match =>
+      match.weekday !== undefined ||
+      words[match.index - 1] === 'to' ||
+      time.endIndex === match.startIndex,
+  );
+  if (likelyDate) {
+    selection.date = { ...likelyDate, staysInTitle: true };
+  } else if (suggestedDates.length > 0 || unreadDate) {
+    selection.undatedTime = time;
+    selection.time = undefined;
+  }
+}
+
+// A part of day is the time when the line has no other. Beside a time it decides
+// am or pm, and joins the token of its date or repeat.
+function assignDayPart(words, selection, matches) {
+  const dayPart = matches.filter(match => match.isDayPart).pop();
+  if (!dayPart) {
+    return;
+  }
+  const isOwner = match =>
+    isDay(match) &&
+    (isAdjacent(words, match, dayPart) || isAdjacent(words, dayPart, match));
+  const owner = [selection.date, selection.repeat].find(isOwner);
+  if (!owner && selection.days.some(isOwner)) {
+    return;
+  }
+  selection.dayPartMatch = dayPart;
+  const joinedType = owner?.type ?? 'time';
+  if (!selection.time) {
+    selection.time = {
+      ...dayPart,
+      staysInTitle: owner?.staysInTitle || dayPart.staysInTitle,
+    };
+  } else if (!dayPart.staysInTitle) {
+    selection[joinedType] = joinMatches(selection[joinedType], dayPart);
   }
 }
 
 /**
- * Picks the last match of each type that is not dismissed.
+ * Picks the last applied match of each type among `matches`, which excludes the
+ * dismissed ones among `allMatches`, and settles the conflicts between types.
  *
- * @returns {{ winners: object, dayPart?: string }} `winners` is keyed by type.
- *   `dayPart` decides between am and pm.
+ * @returns {object} the selected match by type, and `suggestedMatches`, last first
  */
-export function selectMatches(words, matches, dismissedTokens) {
-  const dismissed = findDismissedMatches(words, matches, dismissedTokens);
-  const winners = {};
-  let dismissedDayPart;
+export function selectMatches({ words }, matches, allMatches) {
+  const selection = { days: allMatches.filter(isDay) };
   matches.forEach(match => {
-    if (!dismissed.has(match)) {
-      winners[match.type] = match;
-    } else if (match.type !== 'time') {
-      // Dismissing "tonight" must not turn "at 8" into the morning.
-      dismissedDayPart = match.dayPart;
+    if (match.outcome === APPLIED && !match.isDayPart) {
+      selection[match.type] = match;
     }
   });
+  const suggestedMatches = matches
+    .filter(({ outcome }) => outcome === SUGGESTED)
+    .reverse();
   // "in 20 minutes" sets the date too, so it also replaces an earlier date.
   if (
-    winners.time?.resolveDate &&
-    winners.date?.startIndex < winners.time.startIndex
+    selection.time?.resolveDate &&
+    selection.date?.index < selection.time.index
   ) {
-    winners.date = undefined;
+    selection.date = undefined;
   }
-  assignDayPart(winners, dismissed);
-  const dayPart =
-    winners.time?.dayPart ??
-    winners.date?.dayPart ??
-    winners.repeat?.dayPart ??
-    dismissedDayPart;
-  return { winners, dayPart };
+  completeRepeat(selection);
+  assignDayPart(words, selection, matches);
+  if (selection.unsupportedRepeat || selection.timeList) {
+    selection.time = undefined;
+  }
+  settleSuggestedDate(
+    words,
+    selection,
+    suggestedMatches.filter(({ type }) => type === 'date'),
+  );
+  selection.suggestedMatches = suggestedMatches;
+  return selection;
 }

@@ -1,78 +1,96 @@
-function indexSpellings(spellingLists, firstValue) {
+/** Maps each word of `spellingLists[index]` to `firstValue + index * step`. */
+function indexSpellings(spellingLists, firstValue, step = 1) {
+  return spellingLists
+    .split(', ')
+    .flatMap((spellings, index) =>
+      spellings.split(' ').map(word => [word, firstValue + index * step]),
+    );
+}
+
+/** Maps each word of a key to that key's value. */
+export function createWordMap(valueByWords) {
   return new Map(
-    spellingLists.flatMap((spellings, index) =>
-      spellings.split(' ').map(word => [word, firstValue + index]),
+    Object.entries(valueByWords).flatMap(([words, value]) =>
+      words.split(' ').map(word => [word, value]),
     ),
   );
 }
 
 /** 0 is Sunday. */
-export const WEEKDAYS = indexSpellings(
-  [
-    'sunday sun',
-    'monday mon',
-    'tuesday tue tues teusday tusday',
-    'wednesday wed weds wensday wednsday wendsday wedensday',
-    'thursday thu thur thurs thrusday thurday',
-    'friday fri firday',
-    'saturday sat saterday satuday',
-  ],
-  0,
+export const WEEKDAYS = new Map(
+  indexSpellings(
+    'sunday sun, monday mon, tuesday tue tues, wednesday wed weds, thursday thu thur thurs, friday fri, saturday sat',
+    0,
+  ),
 );
 
-export const PLURAL_WEEKDAYS = indexSpellings(
-  'sundays mondays tuesdays wednesdays thursdays fridays saturdays'.split(' '),
-  0,
+export const PLURAL_WEEKDAYS = new Map(
+  indexSpellings(
+    'sundays, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays',
+    0,
+  ),
 );
 
 /** 1 is January. */
-export const MONTHS = indexSpellings(
-  [
-    'january jan',
-    'february feb febuary feburary',
-    'march mar',
-    'april apr',
-    'may',
-    'june jun',
-    'july jul',
-    'august aug',
-    'september sep sept',
-    'october oct',
-    'november nov',
-    'december dec',
-  ],
-  1,
-);
-
-/** The time that a part of day means when the line has no clock time. */
-export const DAY_PART_TIMES = new Map([
-  ['morning', '09:00'],
-  ['afternoon', '15:00'],
-  ['evening', '18:00'],
-  ['night', '20:00'],
-]);
-
-const VARIANTS_BY_WORD = {
-  today: '2day',
-  tonight: 'tonite tonght 2nite',
-  tomorrow:
-    'tmr tmrw tmrrw tomoz tomorow tommorow tommorrow tomorro tomorrw tomrrow tomrw tomarrow tommarow tommarrow tomorroe tomoorow tommrow tomorrrow tomorroww 2moro 2morrow',
-  morning: 'mornin moring morining',
-  evening: 'evning',
-  night: 'nite',
-  noon: 'midday mid-day',
-  midnight: 'midnite mid-night',
-  every: 'each',
-  at: '@',
-  and: '&',
-  until: 'till til untill',
-  through: 'thru',
-  '-': '– —',
-};
-
-/** Maps abbreviations and frequent misspellings to the word that matchers test. */
-export const CANONICAL_WORDS = new Map(
-  Object.entries(VARIANTS_BY_WORD).flatMap(([word, variants]) =>
-    variants.split(' ').map(variant => [variant, word]),
+export const MONTHS = new Map(
+  indexSpellings(
+    'january jan, february feb, march mar, april apr, may, june jun, july jul, august aug, september sep sept, october oct, november nov, december dec',
+    1,
   ),
 );
+
+export const CARDINALS = new Map([
+  ...indexSpellings(
+    'one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen, fourteen, fifteen, sixteen, seventeen, eighteen, nineteen',
+    1,
+  ),
+  ...indexSpellings(
+    'twenty, thirty, forty fourty, fifty, sixty, seventy, eighty, ninety',
+    20,
+    10,
+  ),
+]);
+
+export const ORDINALS = new Map([
+  ...indexSpellings(
+    'first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh, twelfth, thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth, nineteenth',
+    1,
+  ),
+  ...indexSpellings('twentieth, thirtieth', 20, 10),
+]);
+
+export const DAY_PARTS = createWordMap({
+  'morning mornings am': 'morning',
+  'afternoon afternoons arvo pm': 'afternoon',
+  'evening evenings eve': 'evening',
+  'night nights': 'night',
+});
+
+/** Maps abbreviations and frequent misspellings to the word that phrases name. */
+export const CANONICAL_WORDS = createWordMap({
+  '2day tdy': 'today',
+  'tonite tonght 2nite': 'tonight',
+  'tmr tmrw tmw tmrrw tmro tmrow tomo tomoz tomorow tommorow tommorrow tomorro tomorrw tomrrow tomrw tomarrow tommarow tommarrow tomorroe tomoorow tommrow tomorrrow tomorroww 2moro 2morrow':
+    'tomorrow',
+  'teusday tusday': 'tuesday',
+  'wensday wednsday wendsday wedensday': 'wednesday',
+  'thrusday thurday': 'thursday',
+  firday: 'friday',
+  'saterday satuday': 'saturday',
+  'febuary feburary': 'february',
+  'morn mornin moring morining': 'morning',
+  evning: 'evening',
+  nite: 'night',
+  'midday mid-day': 'noon',
+  'midnite mid-night': 'midnight',
+  wk: 'week',
+  'wknd wkend': 'weekend',
+  nxt: 'next',
+  each: 'every',
+  b4: 'before',
+  '@': 'at',
+  '& +': 'and',
+  'till til untill': 'until',
+  thru: 'through',
+  '– —': '-',
+});

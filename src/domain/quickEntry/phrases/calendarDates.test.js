@@ -1,4 +1,8 @@
-import { createTextResult, expectDue } from '../testSupport/expectations';
+import {
+  createTextResult,
+  expectDue,
+  expectEntry,
+} from '../testSupport/expectations';
 import { parseLine } from '../testSupport/parseLine';
 
 test.each([
@@ -154,3 +158,49 @@ test.each([
 ])('keeps ordinary words and numbers as text: %s', line => {
   expect(parseLine(line)).toEqual(createTextResult(line));
 });
+
+test.each([
+  ['pay card 27th', 'pay card', '2027-01-27', null],
+  ['dentist 21st 10am', 'dentist', '2027-01-21', '10:00'],
+  ['pay insurance the 23rd', 'pay insurance', '2027-01-23', null],
+  ['on the 15th pay rent', 'pay rent', '2027-01-15', null],
+])(
+  'reads an ordinal at the end or before a time: %s',
+  (line, title, dueDate, dueTime) => {
+    expectEntry(line, { title, dueDate, dueTime });
+  },
+);
+
+test.each(["plan Jo's 21st", 'plan my 21st'])(
+  'keeps an ordinal after a possessive as text: %s',
+  line => {
+    expectEntry(line, {});
+  },
+);
+
+test.each([
+  ['exam 28.1. 9:00', 'exam', '2027-01-28', '09:00'],
+  ['exam 28. jan', 'exam', '2027-01-28', null],
+  ['exam on 28.1', 'exam', '2027-01-28', null],
+  ['exam 28.01.27', 'exam', '2027-01-28', null],
+])('reads a date with full stops: %s', (line, title, dueDate, dueTime) => {
+  expectEntry(
+    line,
+    { title, dueDate, dueTime },
+    { uses24HourClock: true, dateOrder: 'DMY' },
+  );
+});
+
+test.each(['read section 3.1.', 'update to 2.1'])(
+  'keeps a section number as text: %s',
+  line => {
+    expectEntry(line, {}, { uses24HourClock: true, dateOrder: 'DMY' });
+  },
+);
+
+test.each(['party 28/1 9pm', 'party 2/30 9pm', 'review in march at 3pm'])(
+  'infers no day for a time beside a date that it cannot read: %s',
+  line => {
+    expectEntry(line, {});
+  },
+);

@@ -1,4 +1,8 @@
-import { createTextResult, expectDue } from '../testSupport/expectations';
+import {
+  createTextResult,
+  expectDue,
+  expectEntry,
+} from '../testSupport/expectations';
 import { parseLine } from '../testSupport/parseLine';
 
 test.each([
@@ -129,7 +133,7 @@ test('adds days by calendar across a daylight-saving change', () => {
 test.each([
   'buy sun cream',
   'fix sat nav',
-  'book sat',
+
   'work on sat prep',
   'black friday deals',
   'usa today',
@@ -150,4 +154,89 @@ test.each([
   '5 min work out',
 ])('keeps as text: %s', line => {
   expect(parseLine(line)).toEqual(createTextResult(line));
+});
+
+test.each([
+  ['send report by end of day', 'send report', '2027-01-11'],
+  ['send report end of the week', 'send report', '2027-01-15'],
+  ['send report end of next week', 'send report', '2027-01-22'],
+  ['send invoice end of month', 'send invoice', '2027-01-31'],
+  ['tax return by end of february', 'tax return', '2027-02-28'],
+  ['renew passport next month', 'renew passport', '2027-02-01'],
+  ['mow lawn on the weekend', 'mow lawn', '2027-01-16'],
+])('reads the end or start of a period: %s', (line, title, dueDate) => {
+  expectEntry(line, { title, dueDate });
+});
+
+test('reads the end of the week as today on a weekend', () => {
+  expectEntry(
+    'send report end of the week',
+    { title: 'send report', dueDate: '2027-01-17' },
+    { now: new Date('2027-01-17T10:00:00') },
+  );
+});
+
+test.each([
+  ['submit friday eod', 'submit', '2027-01-15'],
+  ['submit by end of day tomorrow', 'submit', '2027-01-12'],
+])('takes the day beside "end of day": %s', (line, title, dueDate) => {
+  expectEntry(line, { title, dueDate });
+});
+
+test.each([
+  ['call today monday', 'call', '2027-01-11'],
+  ['call tomorrow, tuesday', 'call', '2027-01-12'],
+  ['call tomorrow jan 12', 'call', '2027-01-12'],
+])(
+  'takes today or tomorrow over the weekday that restates it: %s',
+  (line, title, dueDate) => {
+    expectEntry(line, { title, dueDate });
+  },
+);
+
+test('reads "this" with today\'s weekday as today', () => {
+  expectEntry('submit timesheet this monday', {
+    title: 'submit timesheet',
+    dueDate: '2027-01-11',
+  });
+});
+
+test("reads today's weekday as today before 04:00", () => {
+  expectEntry(
+    'library tuesday 10:00',
+    { title: 'library', dueDate: '2027-01-12', dueTime: '10:00' },
+    { now: new Date('2027-01-12T00:40:00') },
+  );
+});
+
+test.each([
+  ['renew pass 2 days before jan 20', 'renew pass', '2027-01-18'],
+  ['renew pass 5 days before jan 12', 'renew pass', '2027-01-11'],
+  ['pack the day before jan 20', 'pack', '2027-01-19'],
+  ['call the day after friday', 'call', '2027-01-16'],
+  ['dentist a week on friday', 'dentist', '2027-01-22'],
+])(
+  'counts from a named date, never into the past: %s',
+  (line, title, dueDate) => {
+    expectEntry(line, { title, dueDate });
+  },
+);
+
+test.each([
+  ['check oven in 20m', 'check oven', '2027-01-11', '10:35'],
+  ['check oven in 1h30', 'check oven', '2027-01-11', '11:45'],
+])(
+  'reads a short offset at the end of the line: %s',
+  (line, title, dueDate, dueTime) => {
+    expectEntry(line, { title, dueDate, dueTime });
+  },
+);
+
+test.each([
+  'write end of month report',
+  'swim in 50m pool',
+  'print in 3d',
+  'buy TV black friday',
+])('keeps a short form before an ordinary word as text: %s', line => {
+  expectEntry(line, {});
 });

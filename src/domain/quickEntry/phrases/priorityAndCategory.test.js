@@ -1,4 +1,4 @@
-import { createTextResult } from '../testSupport/expectations';
+import { createTextResult, expectEntry } from '../testSupport/expectations';
 import { parseLine } from '../testSupport/parseLine';
 
 test.each([
@@ -85,4 +85,16 @@ test.each([
   'send #️⃣',
 ])('keeps as text: %s', line => {
   expect(parseLine(line)).toEqual(createTextResult(line));
+});
+
+test('matches a category ignoring emoji and punctuation', () => {
+  expectEntry(
+    'fix tap #home',
+    { title: 'fix tap', categoryId: 'home' },
+    { categories: [{ id: 'home', name: '🏠 Home!' }] },
+  );
+});
+
+test('proposes no category named Inbox', () => {
+  expectEntry('sort mail #inbox', {});
 });

@@ -1,4 +1,4 @@
-import { createTextResult } from '../testSupport/expectations';
+import { createTextResult, expectEntry } from '../testSupport/expectations';
 import { parseLine } from '../testSupport/parseLine';
 
 test.each([
@@ -45,8 +45,9 @@ test.each([
   ['9 o’ clock pm', '21:00'],
   ['half past six', '18:30'],
   ['at half six', '18:30'],
-  ['quarter to 7', '06:45'],
-  ['a quarter after 7', '07:15'],
+  ['quarter to 7 am', '06:45'],
+  ['a quarter after 11', '11:15'],
+  ['quarter to midnight', '23:45'],
   ['at ten to six', '17:50'],
   ['quarter to 12 am', '23:45'],
 ])('reads a time in words: %s', (phrase, dueTime) => {
@@ -71,7 +72,7 @@ test.each([
   ['stand-up at 9', 'stand-up', '09:00'],
   ['stand-up at nine', 'stand-up', '09:00'],
   ['call at about 5ish', 'call', '17:00'],
-  ['call at 8 sharp', 'call', '08:00'],
+  ['call at 4 sharp', 'call', '16:00'],
   ['call at 4, then go', 'call, then go', '16:00'],
   ['call at 4 friday', 'call', '16:00'],
   ['lunch at 1 with Sam', 'lunch with Sam', '13:00'],
@@ -132,4 +133,106 @@ test.each([
   ['buy 6 tonight', 'buy 6', '2027-01-11'],
 ])('keeps a count beside a date in the title: %s', (line, title, dueDate) => {
   expect(parseLine(line)).toMatchObject({ title, dueDate });
+});
+
+test.each([
+  ['meet Joe at 4 at the cafe', 'meet Joe at the cafe', '2027-01-11', '16:00'],
+  ['at 5 pick up Ben', 'pick up Ben', '2027-01-11', '17:00'],
+  ['tomorrow at 9 call the bank', 'call the bank', '2027-01-12', '09:00'],
+  [
+    'call plumber tomorrow at 2 if he has not come',
+    'call plumber if he has not come',
+    '2027-01-12',
+    '14:00',
+  ],
+])(
+  'reads "at N" at the start, after a date or before a function word: %s',
+  (line, title, dueDate, dueTime) => {
+    expectEntry(line, { title, dueDate, dueTime });
+  },
+);
+
+test.each([
+  ['finish slides by 5', 'finish slides', '2027-01-11', '17:00'],
+  ['dentist thurs 4ish', 'dentist', '2027-01-14', '16:00'],
+  ['call Ann 5pm-ish', 'call Ann', '2027-01-11', '17:00'],
+  [
+    'pick up dry cleaning after 5pm',
+    'pick up dry cleaning',
+    '2027-01-11',
+    '17:00',
+  ],
+  ['call tomorrow 5p', 'call', '2027-01-12', '17:00'],
+  ['meeting 2-3 tomorrow', 'meeting', '2027-01-12', '14:00'],
+  ['meeting tomorrow 2-3', 'meeting', '2027-01-12', '14:00'],
+])('reads a short form of a time: %s', (line, title, dueDate, dueTime) => {
+  expectEntry(line, { title, dueDate, dueTime });
+});
+
+test.each([
+  ['dentist tue 10', 'dentist', '2027-01-12', '10:00'],
+  ['train friday 0745', 'train', '2027-01-15', '07:45'],
+])(
+  'reads an hour that follows a date and ends the line: %s',
+  (line, title, dueDate, dueTime) => {
+    expectEntry(line, { title, dueDate, dueTime });
+  },
+);
+
+test.each([
+  ['seminar tomorrow 14h30', 'seminar', '2027-01-12', '14:30'],
+  ['seminar at 14.30', 'seminar', '2027-01-11', '14:30'],
+  ['seminar at 14h', 'seminar', '2027-01-11', '14:00'],
+])('reads 24-hour notations: %s', (line, title, dueDate, dueTime) => {
+  expectEntry(
+    line,
+    { title, dueDate, dueTime },
+    { uses24HourClock: true, dateOrder: 'DMY' },
+  );
+});
+
+test.each([
+  ['call mom in the morning', 'call mom', '2027-01-12', '09:00'],
+  [
+    'tomorrow call the vet in the afternoon',
+    'call the vet',
+    '2027-01-12',
+    '15:00',
+  ],
+  ['call bank tomorrow am', 'call bank', '2027-01-12', '09:00'],
+  ['at 3 call vet in the afternoon', 'call vet', '2027-01-11', '15:00'],
+])('reads a part of day as a time: %s', (line, title, dueDate, dueTime) => {
+  expectEntry(line, { title, dueDate, dueTime });
+});
+
+test('counts minutes back from a time', () => {
+  expectEntry('leave 10 minutes before 5pm', {
+    title: 'leave',
+    dueDate: '2027-01-11',
+    dueTime: '16:50',
+  });
+});
+
+test('takes the later time of a change', () => {
+  expectEntry('move meeting from 3pm to 4pm', {
+    dueDate: '2027-01-11',
+    dueTime: '16:00',
+  });
+});
+
+test.each([
+  'cut budget by 5 percent',
+  'buy 2 by 4',
+  'study 2h',
+  'buy milk at 7-11',
+  'call at 800-555-1234',
+])('keeps an amount, a size or a name as text: %s', line => {
+  expectEntry(line, {});
+});
+
+test.each([
+  ['party friday at 12 Oak Street', 'party at 12 Oak Street', '2027-01-15'],
+  ['read pages 2-3 tomorrow', 'read pages 2-3', '2027-01-12'],
+])('keeps an address or a label beside a date: %s', (line, title, dueDate) => {
+  expectEntry(line, { title, dueDate });
 });

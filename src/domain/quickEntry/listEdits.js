@@ -1,0 +1,161 @@
+import { getLocalDate, getWeekday, padTwoDigits } from '../../utils/dates';
+import { listTagCompletions } from './phrases/tags';
+import { isLateNight } from './phrases/weekdays';
+import { resolveSchedule } from './resolveSchedule';
+import { sliceLine } from './splitWords';
+
+function appendText(line, text) {
+  return `${line.text.trimEnd()} ${text}`;
+}
+
+function replaceWords(line, { startIndex, endIndex }, text) {
+  const head = line.text.slice(0, line.startOffsets[startIndex]);
+  return head + text + line.text.slice(line.endOffsets[endIndex - 1]);
+}
+
+function slicePhrase(line, { index, endIndex }) {
+  return sliceLine(line, { startIndex: index, endIndex });
+}
+
+function getListItemPrefix(item, { timeList, date, repeat }) {
+  if (item.isDayPart) {
+    return date || repeat ? '' : 'every ';
+  }
+  return item.timeOfDay.isExplicit || item.hasDate || timeList.preposition
+    ? ''
+    : 'at ';
+}
+
+// Accepting one of several times removes the others.
+function listSingleTimeEdits(line, selection) {
+  const { index, endIndex, items = [] } = selection.timeList ?? {};
+  return items.map(item =>
+    replaceWords(
+      line,
+      { startIndex: index, endIndex },
+      getListItemPrefix(item, selection) + sliceLine(line, item),
+    ),
+  );
+}
+
+function listDateEdits(line, { date, time, repeat, suggestedMatches }) {
+  if (date || repeat || time?.resolveDate) {
+    return [];
+  }
+  return suggestedMatches
+    .filter(({ type }) => type === 'date')
+    .map(match => {
+      const phrase = slicePhrase(line, match);
+      const isFinalWord =
+        match.isTitleEnd &&
+        match.startIndex === match.index &&
+        !match.staysInTitle;
+      const text = match.isRelative ? phrase : `on ${phrase.toLowerCase()}`;
+      return isFinalWord
+        ? replaceWords(line, match, text)
+        : appendText(line, text);
+    });
+}
+
+function listTimeEdits(line, selection) {
+  const { time, timeList, undatedTime, suggestedMatches } = selection;
+  if (undatedTime) {
+    const { dueDate } = resolveSchedule(line, { time: undatedTime });
+    const isToday = dueDate === getLocalDate(line.options.now);
+    return [appendText(line, isToday ? 'today' : 'tomorrow')];
+  }
+  return suggestedMatches
+    .filter(({ type }) => type === 'time' && !time && !timeList)
+    .map(match => {
+      const { hour, minute, is24Hour } = match.timeOfDay;
+      const hourText = is24Hour ? padTwoDigits(hour) : hour;
+      return replaceWords(
+        line,
+        match,
+        `at ${hourText}:${padTwoDigits(minute)}`,
+      );
+    });
+}
+
+function listMeridiemEdits(line, { time }, { otherMeridiem }) {
+  if (!otherMeridiem) {
+    return [];
+  }
+  const range = {
+    startIndex: time.timeOfDay.endIndex - 1,
+    endIndex: time.timeOfDay.endIndex,
+  };
+  const word = sliceLine(line, range).replace(/-?ish$/i, '');
+  return [
+    replaceWords(
+      line,
+      range,
+      `${word}${/\d$/.test(word) ? '' : ' '}${otherMeridiem}`,
+    ),
+  ];
+}
+
+// "monday" on a Monday, and "tomorrow" before 04:00, may mean today.
+function listTodayEdits(line, { date, repeat }, { dueDate }) {
+  if (!date || repeat) {
+    return [];
+  }
+  const { now } = line.options;
+  const today = getLocalDate(now);
+  const mayBeToday = date.isTomorrow
+    ? isLateNight(now)
+    : date.weekday === getWeekday(today);
+  if (!mayBeToday || dueDate === today) {
+    return [];
+  }
+  const startIndex = date.preposition === 'on' ? date.index - 1 : date.index;
+  return date.staysInTitle
+    ? [appendText(line, 'today')]
+    : [replaceWords(line, { startIndex, endIndex: date.index + 1 }, 'today')];
+}
+
+function listRepeatEdits(
+  line,
+  { date, repeat, unsupportedRepeat, suggestedMatches },
+) {
+  if (repeat || unsupportedRepeat) {
+    return [];
+  }
+  const edits = suggestedMatches
+    .filter(({ type }) => type === 'repeat')
+    .map(({ explicitText }) => appendText(line, explicitText));
+  return date?.isWorkWeek
+    ? [replaceWords(line, date, 'every weekday'), ...edits]
+    : edits;
+}
+
+function listTagEdits(line, { category }) {
+  if (category?.categoryId !== null) {
+    return [];
+  }
+  const prefix = sliceLine(line, category).slice(1);
+  return listTagCompletions(prefix, line.options.categories).map(tag =>
+    replaceWords(line, category, tag),
+  );
+}
+
+const EDIT_SOURCES = [
+  ['time', listSingleTimeEdits],
+  ['date', listDateEdits],
+  ['time', listTimeEdits],
+  ['time', listMeridiemEdits],
+  ['date', listTodayEdits],
+  ['repeat', listRepeatEdits],
+  ['category', listTagEdits],
+];
+
+/** Returns `{ kind, text }` for each other way to read the line, likeliest first. */
+export function listEdits(line, selection, schedule) {
+  const edits = [];
+  EDIT_SOURCES.forEach(([kind, listTexts]) => {
+    listTexts(line, selection, schedule).forEach(text =>
+      edits.push({ kind, text }),
+    );
+  });
+  return edits;
+}

@@ -1,0 +1,134 @@
+import {
+  getLaterDate,
+  getLocalDate,
+  getLocalTime,
+  MILLISECONDS_PER_MINUTE,
+} from '../../../utils/dates';
+import { WEEKDAYS } from '../lexicon/calendarWords';
+import {
+  ALARM_WORDS,
+  createWordSet,
+  PHRASAL_VERBS,
+} from '../lexicon/contextWords';
+import { getShortFormOutcome } from '../outcomes';
+import { createPhraseTable, joinReaders } from '../phraseTable';
+import { CALENDAR_DATE } from './calendarDates';
+import { DAY_OF_MONTH } from './daysOfMonth';
+import { addDuration, DURATION, isCalendarDuration } from './numbers';
+import { RELATIVE_DAY, TODAY, TOMORROW } from './relativeDays';
+import { WEEKDAY_DATE } from './weekdays';
+
+// "put in 2 weeks notice", "after 2 hours of work", "in 30 minutes before class"
+const NON_OFFSET_WORDS = createWordSet(
+  'notice of before prior after ago early',
+);
+const ONE_DAY = { unit: 'day', amount: 1 };
+
+const DAY = joinReaders([
+  WEEKDAY_DATE,
+  RELATIVE_DAY,
+  CALENDAR_DATE,
+  DAY_OF_MONTH,
+]);
+
+const END_OF_DAY = createPhraseTable({}, [
+  ['the? end of the? day', true],
+  ['eod', true],
+]);
+
+/** Any date without an offset. */
+export const NAMED_DATE = createPhraseTable(
+  { day: DAY, date: CALENDAR_DATE, weekday: WEEKDAYS, end: END_OF_DAY },
+  [
+    ['{day}', ({ day }) => day],
+    ['{end}', { ...TODAY, getOutcome: getShortFormOutcome }],
+    ['{end} on|of? {day}', ({ day }) => day],
+    ['{day} by|at? {end}', ({ day }) => day],
+    ['today|tomorrow ,? {weekday}? ,? {date}', ({ date }) => date],
+    ['today ,? {weekday}', TODAY],
+    ['tomorrow ,? {weekday}', TOMORROW],
+  ],
+);
+
+function matchFromNow({ duration }) {
+  if (duration.unit !== 'minute') {
+    return isCalendarDuration(duration)
+      ? {
+          type: 'date',
+          isRelative: true,
+          resolveDate: ({ today }) => addDuration(today, duration),
+        }
+      : { type: 'text' };
+  }
+  const offsetMs = Math.round(duration.amount) * MILLISECONDS_PER_MINUTE;
+  const getInstant = now => new Date(now.getTime() + offsetMs);
+  return {
+    type: 'time',
+    resolveDate: ({ now }) => getLocalDate(getInstant(now)),
+    resolveTime: ({ now }) => getLocalTime(getInstant(now)),
+  };
+}
+
+function matchAfterPreposition(values, position) {
+  const { words, index, endIndex, previousWord, nextWord } = position;
+  // "Bible in a year" is more often a title than a date.
+  const isTitle = words[endIndex - 1] === 'year' && words[index + 1] !== '1';
+  if (isTitle || NON_OFFSET_WORDS.has(nextWord)) {
+    return null;
+  }
+  const isShortForm =
+    values.duration.isShortForm ||
+    words[index] === 'for' ||
+    PHRASAL_VERBS.has(previousWord);
+  return {
+    ...matchFromNow(values),
+    getOutcome: isShortForm ? getShortFormOutcome : undefined,
+  };
+}
+
+/** `sign` is -1 for a date before `origin`, which is never earlier than today. */
+function matchFromOrigin({ duration = ONE_DAY, origin }, sign) {
+  if (origin.type !== 'date' || !isCalendarDuration(duration)) {
+    return null;
+  }
+  return {
+    type: 'date',
+    isRelative: true,
+    resolveDate: context =>
+      getLaterDate(
+        addDuration(origin.resolveDate(context), duration, sign),
+        context.today,
+      ),
+  };
+}
+
+/** "in 20 minutes", "a week from friday", "2 days before jan 20" */
+export const OFFSET = createPhraseTable(
+  { duration: DURATION, origin: NAMED_DATE },
+  [
+    ['in|after|within about|around|exactly? {duration}', matchAfterPreposition],
+    ["in {duration} '|’? time", matchFromNow],
+    ['in? {duration} from now', matchFromNow],
+    [
+      'for {duration}',
+      (values, position) =>
+        ALARM_WORDS.has(position.previousWord) &&
+        values.duration.unit === 'minute' &&
+        position.nextWord !== 'from'
+          ? matchAfterPreposition(values, position)
+          : null,
+    ],
+    [
+      'in? {duration} from|after {origin}',
+      values => matchFromOrigin(values, 1),
+    ],
+    ['{duration} before {origin}', values => matchFromOrigin(values, -1)],
+    ['the day after {origin}', values => matchFromOrigin(values, 1)],
+    ['the day before {origin}', values => matchFromOrigin(values, -1)],
+    [
+      'a week on? {origin}',
+      ({ origin }) =>
+        matchFromOrigin({ origin, duration: { unit: 'day', amount: 7 } }, 1),
+    ],
+  ],
+);

@@ -1,0 +1,62 @@
+import {
+  getIndexInWeek,
+  listWeekdays,
+  WEEKEND_DAYS,
+  WORK_DAYS,
+} from '../../../utils/dates';
+import {
+  createWordMap,
+  PLURAL_WEEKDAYS,
+  WEEKDAYS,
+} from '../lexicon/calendarWords';
+import { createPhraseTable } from '../phraseTable';
+
+const DAY_NAMES = new Map([...WEEKDAYS, ...PLURAL_WEEKDAYS]);
+
+const ITEM = createPhraseTable(
+  {
+    first: DAY_NAMES,
+    last: DAY_NAMES,
+    group: createWordMap({
+      'weekday weekdays workday workdays weeknight weeknights': WORK_DAYS,
+      'weekend weekends': WEEKEND_DAYS,
+    }),
+  },
+  [
+    ['{first}', ({ first }) => [first]],
+    [
+      '{first} -|to|through {last}',
+      ({ first, last }) =>
+        listWeekdays(first).slice(0, getIndexInWeek(last, first) + 1),
+    ],
+    ['{group}', ({ group }) => group],
+    ['week|work|working|business|school day|days', WORK_DAYS],
+  ],
+);
+
+const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
+  [',|/? and? every? {item}', ({ item }) => item],
+]);
+
+/**
+ * "mon, wed and fri", "mon/wed", "monday to friday", "weekends". Its value is
+ * `{ weekdays, itemCount }`, with `weekdays` ascending.
+ */
+export const WEEKDAY_LIST = {
+  firstKeys: ITEM.firstKeys,
+  read(line, index) {
+    const items = [];
+    let endIndex = index;
+    let result = ITEM.read(line, index);
+    while (result) {
+      items.push(result.value);
+      endIndex = result.endIndex;
+      result = NEXT_ITEM.read(line, endIndex);
+    }
+    if (items.length === 0) {
+      return null;
+    }
+    const weekdays = Array.from(new Set(items.flat())).sort();
+    return { value: { weekdays, itemCount: items.length }, endIndex };
+  },
+};
