@@ -6,7 +6,7 @@ import {
   createTask,
   TODAY,
 } from '../support/records';
-import { getCard, readHeading, renderStats } from '../support/statistics';
+import { getCard, readFooter, renderStats } from '../support/statistics';
 
 test('4. a streak of 3 becomes 4 when the habit is checked today', async () => {
   const habit = createHabit({ title: 'Stretch' });
@@ -30,6 +30,6 @@ test('7. three of four tasks due today show a 75% completion rate', async () => 
 
   await renderStats({ tasks: [...doneTasks, createTask({ dueDate: TODAY })] });
 
-  expect(readHeading('completed')).toBe('Completed · Today 3 of 4 75%');
+  expect(readFooter('completed')).toBe('Today 3 of 4 · 75%');
   expect(getCard('summary').getByText('75%')).toBeOnTheScreen();
 });

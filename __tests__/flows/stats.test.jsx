@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openTab, pressButton, pressControl } from '../support/interactions';
 import {
   createCheck,
@@ -9,7 +9,13 @@ import {
   TODAY,
 } from '../support/records';
 import { returnToForeground, suspendApp } from '../support/renderApp';
-import { getCard, readHeading, renderStats } from '../support/statistics';
+import {
+  getCard,
+  listCardNames,
+  readFooter,
+  readHeading,
+  renderStats,
+} from '../support/statistics';
 
 function createTasksDoneOn(date, count) {
   return Array.from({ length: count }, () =>
@@ -31,9 +37,7 @@ test('without a completion or a session, Stats offers to start focus', async () 
 test('an idle week shows zeros', async () => {
   await renderStats({ tasks: createTasksDoneOn('2027-01-02', 2) });
 
-  expect(readHeading('completed')).toBe(
-    'Completed · Today 0 done nothing planned',
-  );
+  expect(readHeading('completed')).toBe('Completed 0 0 a day');
 });
 
 test('the pager runs from today back to the first record', async () => {
@@ -58,20 +62,94 @@ test('focus alone shows its time and no rate', async () => {
   expect(readHeading('focus')).toBe('Focus 25m 25m a day');
 });
 
-test('focus alone shows no card that needs completions', async () => {
+test('focus alone shows no card that needs a plan, a habit or an insight', async () => {
   await renderStats({ focusSessions: [createSession()] });
 
-  expect(
-    screen.getAllByTestId(/-card$/).map(card => card.props.testID),
-  ).toEqual(['summary-card', 'completed-card', 'focus-card', 'insights-card']);
+  expect(listCardNames()).toEqual([
+    'summary',
+    'completed',
+    'focus',
+    'categories',
+    'hours',
+  ]);
 });
 
-test('more completions than planned are not shown as a fraction', async () => {
+test('insights are the third card', async () => {
   await renderStats({
-    tasks: [createDoneTask(), createDoneTask({ dueDate: TODAY })],
+    tasks: [...createTasksDoneOn(TODAY, 10), createHabit()],
   });
 
-  expect(readHeading('completed')).toBe('Completed · Today 2 done 1 planned');
+  expect(listCardNames()).toEqual([
+    'summary',
+    'completed',
+    'insights',
+    'focus',
+    'categories',
+    'hours',
+    'habits',
+    'trend',
+  ]);
+});
+
+test('the pager names the range once the range control has scrolled away', async () => {
+  await renderStats({ tasks: [createDoneTask()] });
+  const layout = { width: 350, height: 120 };
+  fireEvent(screen.getByTestId('stats-header'), 'layout', {
+    nativeEvent: { layout },
+  });
+
+  fireEvent.scroll(screen.getByTestId('stats-cards'), {
+    nativeEvent: {
+      contentOffset: { y: 500 },
+      contentSize: { width: 390, height: 2000 },
+      layoutMeasurement: { width: 390, height: 800 },
+    },
+  });
+
+  expect(screen.getByText('7 days · Jan 5 – 11')).toBeOnTheScreen();
+});
+
+describe('with two planned tasks open and two undated ones done', () => {
+  const tasks = [1, 2].flatMap(() => [
+    createTask({ dueDate: TODAY }),
+    createDoneTask(),
+  ]);
+
+  test('the summary separates planned from extra', async () => {
+    await renderStats({ tasks });
+
+    expect(getCard('summary').getByText('0 of 2 planned')).toBeOnTheScreen();
+    expect(getCard('summary').getByText('2 extra')).toBeOnTheScreen();
+  });
+
+  test('today reads the same way', async () => {
+    await renderStats({ tasks });
+
+    expect(readFooter('completed')).toBe(
+      'Today 0 of 2 planned · 2 extra · 100%',
+    );
+  });
+});
+
+test('the summary names planned tasks that were finished before the period', async () => {
+  const completedAt = '2027-01-02T09:00:00-05:00';
+  await renderStats({
+    tasks: [createDoneTask({ dueDate: TODAY, completedAt })],
+  });
+
+  expect(getCard('summary').getByText('1 finished earlier')).toBeOnTheScreen();
+});
+
+test('the trend makes no comparison with a barely started period', async () => {
+  const createdAt = '2027-01-04T08:00:00-05:00';
+  await renderStats({
+    tasks: [
+      createTask({ dueDate: '2027-01-04', createdAt }),
+      createDoneTask({ dueDate: TODAY, createdAt }),
+    ],
+  });
+
+  expect(readHeading('trend')).toBe('Completion trend 100% 1 of 1 planned');
 });
 
 test('the summary compares the rate with the previous period', async () => {
@@ -88,25 +166,12 @@ test('the summary compares the rate with the previous period', async () => {
   expect(readHeading('trend')).toBe('Completion trend 100% was 50%');
 });
 
-test('ten completions yield insights in place of the stated minimum', async () => {
-  await renderStats({ tasks: createTasksDoneOn(TODAY, 10) });
-
-  const card = getCard('insights');
-  expect(
-    card.getByText('You get 100% of things done before noon.'),
-  ).toBeOnTheScreen();
-  expect(
-    card.getByText('10 of 10 dated tasks were done on time.'),
-  ).toBeOnTheScreen();
-  expect(card.queryByText(/at least 10 completions/)).toBeNull();
-});
-
 test('a long list of habits is collapsed until asked for', async () => {
   const tasks = Array.from({ length: 8 }, () => createHabit());
   await renderStats({ tasks, habitChecks: [createCheck(tasks[0], TODAY)] });
   expect(getCard('habits').getAllByText('Habit')).toHaveLength(5);
 
-  await pressButton('Show all 8');
+  await pressButton('Show 3 more');
 
   expect(getCard('habits').getAllByText('Habit')).toHaveLength(8);
 });
@@ -134,9 +199,7 @@ test('the period advances on the next day', async () => {
   await returnToForeground();
 
   expect(screen.getByText('Jan 6 – 12')).toBeOnTheScreen();
-  expect(readHeading('completed')).toBe(
-    'Completed · Today 0 done nothing planned',
-  );
+  expect(readFooter('completed')).toBe('Today Nothing planned');
 });
 
 test('a hidden Stats tab is not recomputed', async () => {

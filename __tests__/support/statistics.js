@@ -47,19 +47,27 @@ export function getCard(name) {
   return within(screen.getByTestId(`${name}-card`));
 }
 
-/** The text of a card's heading, with a space between its parts. */
-export function readHeading(name) {
-  const [heading] = getCard(name).getAllByRole('heading');
-  return within(heading)
+function readTexts(element) {
+  return within(element)
     .getAllByText(/./)
     .map(text => text.props.children)
     .join(' ');
 }
 
-export function measureChart(testId, width) {
-  fireEvent(screen.getByTestId(testId), 'layout', {
-    nativeEvent: { layout: { width } },
-  });
+/** The text of a card's heading, with a space between its parts. */
+export function readHeading(name) {
+  return readTexts(getCard(name).getAllByRole('heading')[0]);
+}
+
+/** The text of a card's last row, which describes one day or month. */
+export function readFooter(name) {
+  return readTexts(getCard(name).getByTestId('card-footer'));
+}
+
+export function listCardNames() {
+  return screen
+    .getAllByTestId(/-card$/)
+    .map(card => card.props.testID.replace('-card', ''));
 }
 
 async function fireChartGesture(gestureId, events) {
@@ -68,16 +76,20 @@ async function fireChartGesture(gestureId, events) {
   act(() => fireGestureHandler(getByGestureTestId(gestureId), events));
 }
 
+// Charts clamp a point to their nearest item.
+export const LEFT_EDGE = { x: 0, y: 0 };
+export const RIGHT_EDGE = { x: 10000, y: 0 };
+
 export function tapChart(testId, point) {
   return fireChartGesture(`${testId}-tap`, [{ state: State.ACTIVE, ...point }]);
 }
 
-export function dragChart(testId, startX, endX) {
+export function dragChart(testId, start, end) {
   return fireChartGesture(`${testId}-drag`, [
-    { state: State.BEGAN, x: startX },
-    { state: State.ACTIVE, x: startX },
-    { state: State.ACTIVE, x: endX },
-    { state: State.END, x: endX },
+    { state: State.BEGAN, ...start },
+    { state: State.ACTIVE, ...start },
+    { state: State.ACTIVE, ...end },
+    { state: State.END, ...end },
   ]);
 }
 

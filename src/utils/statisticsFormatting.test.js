@@ -2,9 +2,11 @@ import {
   formatAverage,
   formatBucket,
   formatHour,
+  formatHourBounds,
   formatHourRange,
   formatPeriod,
   formatRate,
+  formatShare,
 } from './statisticsFormatting';
 
 const today = '2027-01-11';
@@ -56,3 +58,22 @@ test('distinguishes no rate from a rate of 0', () => {
 test('keeps one decimal of an average below 10', () => {
   expect([4.26, 5, 12.6].map(formatAverage)).toEqual(['4.3', '5', '13']);
 });
+
+test('never shows a positive average as 0', () => {
+  expect([0, 0.01].map(formatAverage)).toEqual(['0', '<0.1']);
+});
+
+test('never shows a positive share as 0%', () => {
+  expect(formatShare(1, 500)).toBe('<1%');
+});
+
+test.each([
+  [9, false, { start: '9', end: '11 AM' }],
+  [23, false, { start: '11 PM', end: '1 AM' }],
+  [23, true, { start: '23:00', end: '01:00' }],
+])(
+  'bounds two hours from %i with uses24HourClock %s',
+  (hour, uses24HourClock, expected) => {
+    expect(formatHourBounds(hour, 2, { uses24HourClock })).toEqual(expected);
+  },
+);

@@ -11,7 +11,9 @@ import { getCompletionDate, getPlannedDate } from './recordDates';
  * @property {string} date
  * @property {number} weekday 0 is Sunday
  * @property {object[]} doneTasks one-off tasks completed on `date`
- * @property {object[]} dueTasks one-off tasks due on `date`, open or done
+ * @property {number} dueAndDoneCount those of `doneTasks` that were due on `date`
+ * @property {object[]} otherDueTasks one-off tasks due on `date` that are open or
+ * were completed on another day
  * @property {object[]} checks
  * @property {object[]} openHabits habits that are missed or pending on `date`
  * @property {object[]} sessions finished sessions that ended on `date`
@@ -33,6 +35,17 @@ function createTimeline(task, habitChecks, { startDate, endDate }, today) {
     toDayNumber(today),
   );
   return { task, statuses };
+}
+
+function addOneOffTask(dayByDate, task) {
+  const doneDay = dayByDate.get(getCompletionDate(task));
+  const dueDay = dayByDate.get(getPlannedDate(task));
+  doneDay?.doneTasks.push(task);
+  if (dueDay && dueDay === doneDay) {
+    dueDay.dueAndDoneCount += 1;
+  } else {
+    dueDay?.otherDueTasks.push(task);
+  }
 }
 
 function addOpenHabitDays(days, { task, statuses }) {
@@ -60,7 +73,8 @@ export function collectDays(data, period, today) {
         date,
         weekday,
         doneTasks: [],
-        dueTasks: [],
+        dueAndDoneCount: 0,
+        otherDueTasks: [],
         checks: [],
         openHabits: [],
         sessions: [],
@@ -72,8 +86,7 @@ export function collectDays(data, period, today) {
 
   const timelines = [];
   tasks.forEach(task => {
-    dayByDate.get(getCompletionDate(task))?.doneTasks.push(task);
-    dayByDate.get(getPlannedDate(task))?.dueTasks.push(task);
+    addOneOffTask(dayByDate, task);
     if (hasSchedule(task)) {
       timelines.push(createTimeline(task, habitChecks, period, today));
     }

@@ -34,7 +34,7 @@ function sortByTimestamp(entries) {
  */
 export function listDayRecords(data, date, today) {
   const { days } = collectDays(data, { startDate: date, endDate: date }, today);
-  const [{ doneTasks, dueTasks, checks, openHabits }] = days;
+  const [{ doneTasks, otherDueTasks, checks, openHabits }] = days;
   const taskById = indexById(data.tasks);
   const checkEntries = checks.map(check => ({
     id: check.id,
@@ -48,19 +48,18 @@ export function listDayRecords(data, date, today) {
     task,
     timestamp: null,
   }));
-  const otherTasks = dueTasks.filter(task => getCompletionDate(task) !== date);
   const isOpen = task => getCompletionDate(task) === null;
   return {
     ...summarizeDays(days),
     done: sortByTimestamp([...doneTasks.map(createTaskEntry), ...checkEntries]),
     notDone: [
-      ...otherTasks
+      ...otherDueTasks
         .filter(isOpen)
         .map(task => ({ ...createTaskEntry(task), timestamp: null })),
       ...openHabitEntries,
     ],
     doneOnOtherDay: sortByTimestamp(
-      otherTasks.filter(task => !isOpen(task)).map(createTaskEntry),
+      otherDueTasks.filter(task => !isOpen(task)).map(createTaskEntry),
     ),
   };
 }

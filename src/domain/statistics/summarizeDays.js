@@ -43,13 +43,19 @@ export function summarizeDays(days) {
   let earlyCount = 0;
   let focusSeconds = 0;
   let sessionCount = 0;
-  days.forEach(({ doneTasks, dueTasks, checks, openHabits, sessions }) => {
-    taskCount += doneTasks.length;
+  days.forEach(day => {
+    const { dueAndDoneCount, otherDueTasks, checks, sessions } = day;
+    taskCount += day.doneTasks.length;
     checkCount += checks.length;
-    plannedCount += dueTasks.length + checks.length + openHabits.length;
+    plannedCount +=
+      dueAndDoneCount +
+      otherDueTasks.length +
+      checks.length +
+      day.openHabits.length;
+    plannedTaskCount += dueAndDoneCount;
     focusSeconds += sumFocusSeconds(sessions);
     sessionCount += sessions.length;
-    dueTasks.forEach(task => {
+    otherDueTasks.forEach(task => {
       const date = getCompletionDate(task);
       if (date !== null && date < startDate) {
         earlyCount += 1;

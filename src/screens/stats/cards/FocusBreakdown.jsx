@@ -19,7 +19,7 @@ const COLLAPSED_ROW_COUNT = 3;
 const TaskBar = ({ title, focusSeconds, color, share }) => (
   <View accessible testID="task-focus" className="gap-1">
     <View className="flex-row items-baseline justify-between gap-3">
-      <AppText className="shrink" numberOfLines={1}>
+      <AppText className="flex-1" numberOfLines={1}>
         {title}
       </AppText>
       <AppText variant="caption" tone="foreground-muted">

@@ -10,88 +10,92 @@ import { createPeakSeries } from '../charts/createPeakSeries';
 import { HeatGrid } from '../charts/HeatGrid';
 import { listHourLabelSets } from '../charts/labelSets';
 import { PLOT_HEIGHTS } from '../charts/Plot';
+import { CardFooter } from '../components/CardFooter';
 import { ChartCard, TitledCard } from '../components/ChartCard';
-import { formatSpokenHeading } from '../headings';
+import { formatSpokenHeading, joinPhrases } from '../headings';
 import { useSelection } from '../useSelection';
 import { NoDataMessage, useMeasure } from './useMeasure';
 
 const GRID_ROW_HEIGHT = 19;
 
-const HourBarsCard = ({ hours, measure, formatHours, chartProps }) => {
-  const { t } = useTranslation();
-  const { values, peakHour } = hours;
-  const hour = chartProps.selectedIndex ?? peakHour;
-  const heading = {
-    title: t(`stats.hours.${hour === peakHour ? 'title' : 'selectedTitle'}`),
-    value: formatHours(hour),
-    detail: measure.formatTotal(values[hour]),
-  };
-  return (
-    <ChartCard
-      testID="hours-card"
-      heading={heading}
-      accessory={measure.control}
-    >
-      <BarChart
-        {...chartProps}
-        height={PLOT_HEIGHTS.short}
-        axis={measure.createAxis(values)}
-        series={createPeakSeries(values, peakHour, measure.tone)}
-        valueText={formatSpokenHeading(heading)}
-      />
-    </ChartCard>
-  );
-};
+function formatWeekdays(weekday, t) {
+  return t('stats.weekdays', { weekday: formatWeekday(weekday, 'long') });
+}
 
-const HourGridCard = ({ hours, measure, formatHours, chartProps }) => {
+/** Bars by hour or, with `isGrid`, a cell for each weekday and hour. */
+const HoursChartCard = ({ hours, measure, isGrid, periodKey }) => {
   const { t } = useTranslation();
+  const formatOptions = useFormatOptions();
+  const selection = useSelection(periodKey);
   const { rows, values, peakHour, peakWeekday } = hours;
-  const cells = useMemo(() => listHourCells(rows), [rows]);
-  const cell = cells[chartProps.selectedIndex];
-  const formatWeekdays = weekday =>
-    t('stats.weekdays', { weekday: formatWeekday(weekday, 'long') });
-  const heading = cell
-    ? {
-        scope: formatWeekdays(cell.weekday),
-        value: formatHours(cell.column),
-        detail: measure.formatTotal(cell.value),
-      }
-    : {
-        title: t('stats.hours.title'),
-        value: formatHours(peakHour),
-        detail:
-          peakWeekday === null
-            ? measure.formatTotal(values[peakHour])
-            : t('stats.hours.peakWeekday', {
-                weekdays: formatWeekdays(peakWeekday),
-              }),
-      };
+  const items = useMemo(
+    () =>
+      isGrid
+        ? listHourCells(rows)
+        : values.map((value, column) => ({ value, column })),
+    [isGrid, rows, values],
+  );
+  const heading = {
+    title: t('stats.hours.title'),
+    value: formatHourRange(peakHour, formatOptions),
+    detail:
+      isGrid && peakWeekday !== null
+        ? t('stats.hours.peakWeekday', {
+            weekdays: formatWeekdays(peakWeekday, t),
+          })
+        : measure.formatTotal(values[peakHour]),
+  };
+  const item = items[selection.selectedIndex];
+  const itemHeading = item && {
+    scope: joinPhrases(
+      isGrid && formatWeekdays(item.weekday, t),
+      formatHourRange(item.column, formatOptions),
+    ),
+    value: measure.formatTotal(item.value),
+  };
+  const chartProps = {
+    ...selection,
+    testID: 'hours-chart',
+    labelSets: listHourLabelSets(formatOptions),
+    summary: t('stats.hours.summary', { hours: heading.value }),
+    valueText: formatSpokenHeading(itemHeading ?? heading),
+  };
+
   return (
     <ChartCard
       testID="hours-card"
       heading={heading}
       accessory={measure.control}
     >
-      <View className="mt-3">
-        <HeatGrid
+      {isGrid ? (
+        <View className="mt-3">
+          <HeatGrid
+            {...chartProps}
+            hasLabelsBelow
+            cells={items}
+            tone={measure.tone}
+            rowHeight={GRID_ROW_HEIGHT}
+            rowLabels={rows.map(row => formatWeekday(row.weekday, 'short'))}
+          />
+        </View>
+      ) : (
+        <BarChart
           {...chartProps}
-          hasLabelsBelow
-          cells={cells}
-          tone={measure.tone}
-          rowHeight={GRID_ROW_HEIGHT}
-          rowLabels={rows.map(row => formatWeekday(row.weekday, 'short'))}
-          valueText={formatSpokenHeading(heading)}
+          height={PLOT_HEIGHTS.short}
+          axis={measure.createAxis(values)}
+          series={createPeakSeries(values, peakHour, measure.tone)}
         />
-      </View>
+      )}
+      {item && (
+        <CardFooter title={itemHeading.scope} detail={itemHeading.value} />
+      )}
     </ChartCard>
   );
 };
 
 export const HoursCard = memo(({ statistics, range, periodKey }) => {
   const { t } = useTranslation();
-  const formatOptions = useFormatOptions();
   const title = t('stats.hours.title');
-  const selection = useSelection(periodKey);
   const measure = useMeasure(
     title,
     periodKey,
@@ -111,22 +115,12 @@ export const HoursCard = memo(({ statistics, range, periodKey }) => {
     );
   }
 
-  const hours = statistics.hours[measure.name];
-  const formatHours = hour => formatHourRange(hour, formatOptions);
-  const RangeCard = range === '7d' ? HourBarsCard : HourGridCard;
   return (
-    <RangeCard
-      hours={hours}
+    <HoursChartCard
+      hours={statistics.hours[measure.name]}
       measure={measure}
-      formatHours={formatHours}
-      chartProps={{
-        ...selection,
-        testID: 'hours-chart',
-        labelSets: listHourLabelSets(formatOptions),
-        summary: t('stats.hours.summary', {
-          hours: formatHours(hours.peakHour),
-        }),
-      }}
+      isGrid={range !== '7d'}
+      periodKey={periodKey}
     />
   );
 });

@@ -9,6 +9,7 @@ import { useFormatOptions } from '../../../context/useFormatOptions';
 import { formatDate } from '../../../utils/formatting';
 import { DaySheet } from './DaySheet';
 
+/** From a chart of focus time, the day's sessions are listed first. */
 export const DayDetailsButton = ({ date, tone = 'primary' }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
@@ -19,7 +20,9 @@ export const DayDetailsButton = ({ date, tone = 'primary' }) => {
         date: formatDate(date, 'long', formatOptions),
       })}
       className="min-h-touch flex-row items-center gap-2 pl-2"
-      onPress={() => presentOverlay(DaySheet, { date })}
+      onPress={() =>
+        presentOverlay(DaySheet, { date, hasSessionsFirst: tone === 'focus' })
+      }
     >
       <AppText variant="control" tone={tone}>
         {t('stats.day.open')}
@@ -29,7 +32,7 @@ export const DayDetailsButton = ({ date, tone = 'primary' }) => {
   );
 };
 
-/** The last row of a chart card: one day or month. A `date` adds the link to its records. */
+/** The last row of a chart card: one day, month or hour. A `date` adds the link to its records. */
 export const CardFooter = ({ title, detail, date, tone }) => (
   <View className="-mb-3 mt-3 min-h-12 flex-row items-center border-t border-border">
     <View

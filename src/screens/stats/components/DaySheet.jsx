@@ -41,7 +41,7 @@ function listSections(day, isToday, t) {
 }
 
 /** What was done and left on `date`, and its sessions, which can be corrected. */
-export const DaySheet = ({ date, onClose }) => {
+export const DaySheet = ({ date, hasSessionsFirst, onClose }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
   const scrollProps = useSheetScrollProps();
@@ -53,6 +53,15 @@ export const DaySheet = ({ date, onClose }) => {
   );
   const sections = listSections(day, date === today, t);
   const rowCount = sections.flatMap(section => section.data).length;
+  const sessions = (
+    <>
+      <SectionHeader
+        title={t('stats.focus.title')}
+        detail={formatDuration(day.focusSeconds)}
+      />
+      <SessionRows date={date} />
+    </>
+  );
 
   return (
     <Sheet
@@ -84,19 +93,14 @@ export const DaySheet = ({ date, onClose }) => {
         stickySectionHeadersEnabled={false}
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={
-          <Card testID="day-summary" className="p-4">
-            <RateSummary totals={day} ringSize={RING_SIZE} />
-          </Card>
-        }
-        ListFooterComponent={
           <>
-            <SectionHeader
-              title={t('stats.focus.title')}
-              detail={formatDuration(day.focusSeconds)}
-            />
-            <SessionRows date={date} />
+            <Card className="p-4">
+              <RateSummary totals={day} ringSize={RING_SIZE} />
+            </Card>
+            {hasSessionsFirst && sessions}
           </>
         }
+        ListFooterComponent={hasSessionsFirst ? null : sessions}
       />
     </Sheet>
   );
