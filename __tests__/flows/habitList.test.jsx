@@ -103,3 +103,28 @@ test('Resume at the free limit continues after a purchase', async () => {
 
   expect(screen.queryByText('Paused and finished')).toBeNull();
 });
+
+describe('Pause', () => {
+  async function pauseBeside(otherHabitCount) {
+    const otherHabits = Array.from({ length: otherHabitCount }, () =>
+      createHabit(),
+    );
+    await renderApp({ data: { tasks: [habit, ...otherHabits] } });
+    await pressButton(/^Read/);
+    await pressButton('Pause');
+  }
+
+  test('asks nothing when Resume would be free', async () => {
+    await pauseBeside(2);
+
+    expect(screen.getByText('Habit paused')).toBeOnTheScreen();
+  });
+
+  test('warns when Resume would need Premium', async () => {
+    await pauseBeside(3);
+
+    expect(
+      screen.getByText(/^Resuming it will need Premium/),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import {
   listRowTitles,
   openTab,
@@ -6,6 +6,7 @@ import {
   pressControl,
   submitEntry,
   typeText,
+  waitForAnimations,
 } from '../support/interactions';
 import {
   createCategory,
@@ -212,6 +213,17 @@ describe('the category editor', () => {
     await pressButton('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('asks before a notification drops a typed name', async () => {
+    const { notifier } = await openLists(DATA, 'New category');
+    typeText('Name', 'Garden');
+
+    act(() => notifier.press('focus'));
+    await waitForAnimations();
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Garden');
   });
 
   test('says where the tasks and the habits of a category go', async () => {

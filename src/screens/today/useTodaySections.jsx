@@ -24,7 +24,7 @@ const HeaderWithButton = ({ title, tone, children, ...touchableProps }) => (
       {title}
     </AppText>
     <Touchable
-      className="min-h-touch min-w-touch flex-row items-center justify-end gap-1.5 pt-2"
+      className="min-h-touch min-w-touch flex-row items-center justify-end gap-1.5 pb-2 pt-4"
       {...touchableProps}
     >
       {children}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
 import { useScrollProps } from '../../../components/hooks/useScrollProps';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -20,15 +21,16 @@ import { HabitCard } from './HabitCard';
 const InactiveHabitRow = ({ habit, onOpen, onResume }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
+  const hasLargeText = useHasLargeText();
   const { icon, text } = describeHabitState(habit, { formatOptions, t });
   return (
-    <View className="flex-row items-center">
+    <View className={hasLargeText ? 'items-end' : 'flex-row items-center'}>
       <ListRow
         icon={icon}
         label={habit.title}
         aria-label={`${habit.title}, ${text}`}
         hasChevron={false}
-        className="flex-1"
+        className={hasLargeText ? 'w-full' : 'flex-1'}
         onPress={() => onOpen(habit)}
       />
       <Button
