@@ -11,7 +11,9 @@ export function createFakeNotifier({
   const deliveredById = new Map();
   const openedSettings = [];
   const { publishPress, subscribeToPress } = createPressChannel();
+  let handleEvent;
   let countdown = null;
+  let wereExactAlarmsExplained = false;
   let permissionRequestCount = 0;
 
   const isFuture = epochMs => epochMs > clock.getNow().getTime();
@@ -44,6 +46,11 @@ export function createFakeNotifier({
     return listPending();
   }
 
+  function getDelivered() {
+    deliverDueNotifications();
+    return Array.from(deliveredById.values());
+  }
+
   return {
     getPermission: async () => system.permission,
 
@@ -55,11 +62,15 @@ export function createFakeNotifier({
       return system.permission;
     },
 
-    async schedule({ id, at, title, body }) {
+    async schedule(notification) {
       deliverDueNotifications();
-      if (isGranted() && isFuture(at)) {
-        pendingById.set(id, { id, at, title, body });
+      if (isGranted() && isFuture(notification.at)) {
+        pendingById.set(notification.id, notification);
       }
+    },
+
+    async display(notification) {
+      deliveredById.set(notification.id, notification);
     },
 
     async cancel(id) {
@@ -67,8 +78,14 @@ export function createFakeNotifier({
       pendingById.delete(id);
     },
 
+    async withdraw(id) {
+      deliveredById.delete(id);
+    },
+
     pendingCount: async () => getPending().length,
     getPendingIds: async () => getPending().map(({ id }) => id),
+    listPending: async () => getPending().map(({ id, at }) => ({ id, at })),
+    listDeliveredIds: async () => getDelivered().map(({ id }) => id),
 
     async clearDelivered() {
       deliverDueNotifications();
@@ -77,7 +94,17 @@ export function createFakeNotifier({
     },
 
     subscribeToPress,
+
+    setEventHandler(handler) {
+      handleEvent = handler;
+    },
+
     canScheduleExactly: async () => system.canScheduleExactly,
+    wereExactAlarmsExplained: async () => wereExactAlarmsExplained,
+
+    async markExactAlarmsExplained() {
+      wereExactAlarmsExplained = true;
+    },
 
     async openExactAlarmSettings() {
       openedSettings.push('exactAlarms');
@@ -100,10 +127,7 @@ export function createFakeNotifier({
     /** Ascending by `at`. */
     getPending,
 
-    getDelivered() {
-      deliverDueNotifications();
-      return Array.from(deliveredById.values());
-    },
+    getDelivered,
 
     getCountdown: () =>
       countdown && isFuture(countdown.endsAt) ? countdown : null,
@@ -114,6 +138,13 @@ export function createFakeNotifier({
       deliverDueNotifications();
       deliveredById.delete(id);
       publishPress(id);
+    },
+
+    /** @param {'done' | 'snooze'} actionId */
+    pressAction(notificationId, actionId) {
+      deliverDueNotifications();
+      deliveredById.delete(notificationId);
+      return handleEvent({ notificationId, actionId });
     },
 
     setPermission(value) {

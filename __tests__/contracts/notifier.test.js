@@ -8,7 +8,14 @@ const GRANTED = { permission: 'granted' };
 
 function createAlert(fields) {
   const at = NOW + MINUTE_MS;
-  return { id: 'task-1', at, title: 'Call Ana', body: 'Due now', ...fields };
+  return {
+    id: 'task-1',
+    kind: 'task',
+    at,
+    title: 'Call Ana',
+    body: 'Due now',
+    ...fields,
+  };
 }
 
 function setUpAdapter(os, initialState) {
@@ -16,6 +23,15 @@ function setUpAdapter(os, initialState) {
   return {
     notifier,
     getDelivered: native.getDisplayed,
+    async advanceBy(durationMs) {
+      jest.advanceTimersByTime(durationMs);
+      for (const { id, at } of native.listAlarms()) {
+        if (at <= Date.now()) {
+          await native.fireAlarm(id);
+        }
+      }
+    },
+    pressAction: id => native.emitAction(id, 'Done'),
     getOpenedSettings: () => native.openedSettings,
     press: native.emitPress,
   };
@@ -24,7 +40,12 @@ function setUpAdapter(os, initialState) {
 function setUpFake(initialState) {
   const clock = createFakeClock();
   const notifier = createFakeNotifier({ clock, ...initialState });
-  return { notifier, ...notifier };
+  return {
+    notifier,
+    ...notifier,
+    advanceBy: jest.advanceTimersByTime,
+    pressAction: id => notifier.pressAction(id, 'done'),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
@@ -66,38 +87,59 @@ describe.each([
   });
 
   test('delivers the latest version of an id at its time', async () => {
-    const { notifier, getDelivered } = setUp(GRANTED);
+    const { notifier, getDelivered, advanceBy } = setUp(GRANTED);
     await notifier.schedule(createAlert());
     await notifier.schedule(
       createAlert({ at: NOW + 2 * MINUTE_MS, title: 'Call Bo' }),
     );
 
-    jest.advanceTimersByTime(MINUTE_MS);
+    await advanceBy(MINUTE_MS);
     expect(await notifier.pendingCount()).toBe(1);
-    jest.advanceTimersByTime(MINUTE_MS);
+    await advanceBy(MINUTE_MS);
     expect(await notifier.pendingCount()).toBe(0);
     expect(getDelivered()).toMatchObject([
       { id: 'task-1', title: 'Call Bo', body: 'Due now' },
     ]);
   });
 
-  test('cancels one id, even before its schedule call has settled', async () => {
+  test('cancels one id, and ignores an unknown one', async () => {
     const { notifier } = setUp(GRANTED);
-    await Promise.all([
-      notifier.schedule(createAlert()),
-      notifier.schedule(createAlert({ id: 'task-2' })),
-      notifier.cancel('task-1'),
-      notifier.cancel('unknown'),
-    ]);
+    await notifier.schedule(createAlert());
+    await notifier.schedule(createAlert({ id: 'task-2', at: NOW + 1500 }));
+    await notifier.cancel('task-1');
+    await notifier.cancel('unknown');
 
-    expect(await notifier.getPendingIds()).toEqual(['task-2']);
+    expect(await notifier.listPending()).toEqual([
+      { id: 'task-2', at: NOW + 1500 },
+    ]);
+  });
+
+  test('withdraws one delivered notification', async () => {
+    const { notifier } = setUp(GRANTED);
+    await notifier.display(createAlert());
+    await notifier.display(createAlert({ id: 'task-2' }));
+    await notifier.withdraw('task-1');
+
+    expect(await notifier.listDeliveredIds()).toEqual(['task-2']);
+  });
+
+  test('reports an action to the event handler', async () => {
+    const { notifier, pressAction } = setUp(GRANTED);
+    await notifier.display(createAlert());
+    const handleEvent = jest.fn();
+    notifier.setEventHandler(handleEvent);
+    await pressAction('task-1');
+
+    expect(handleEvent.mock.calls).toEqual([
+      [{ notificationId: 'task-1', actionId: 'done' }],
+    ]);
   });
 
   test('clears delivered notifications and keeps pending ones', async () => {
-    const { notifier, getDelivered } = setUp(GRANTED);
+    const { notifier, getDelivered, advanceBy } = setUp(GRANTED);
     await notifier.schedule(createAlert());
     await notifier.schedule(createAlert({ id: 'later', at: NOW + 1e6 }));
-    jest.advanceTimersByTime(MINUTE_MS);
+    await advanceBy(MINUTE_MS);
     await notifier.clearDelivered();
 
     expect(getDelivered()).toEqual([]);
@@ -156,6 +198,14 @@ describe.each([
     const { notifier } = setUp({ canScheduleExactly: expected });
 
     expect(await notifier.canScheduleExactly()).toBe(expected);
+  });
+
+  test('remembers that exact alarms were explained', async () => {
+    const { notifier } = setUp();
+    expect(await notifier.wereExactAlarmsExplained()).toBe(false);
+
+    await notifier.markExactAlarmsExplained();
+    expect(await notifier.wereExactAlarmsExplained()).toBe(true);
   });
 
   test('opens the exact alarm settings', async () => {

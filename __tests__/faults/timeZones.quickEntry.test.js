@@ -1,13 +1,13 @@
 /** @jest-environment ./__tests__/faults/support/timeZoneEnvironment.js */
 /* global setTimeZone */
 import { parseLine } from '../../src/domain/quickEntry/testSupport/parseLine';
-import { WEEKENDS } from './support/weekends';
+import { OFFSET_TRANSITIONS } from './support/offsetTransitions';
 
 function parseAt(timestamp, text) {
   return parseLine(text, { now: new Date(timestamp) });
 }
 
-describe.each(WEEKENDS)(
+describe.each(OFFSET_TRANSITIONS)(
   'in %s from %s to %s',
   (timeZone, oldOffset, newOffset, saturday, sunday, monday) => {
     const saturdayNight = `${saturday}T23:30:00${oldOffset}`;

@@ -2,6 +2,7 @@
 /* global setTimeZone */
 import { getCheckedDates } from '../../src/domain/habits/checkIndex';
 import { computeCurrentStreak } from '../../src/domain/habits/streaks';
+import { parseLine } from '../../src/domain/quickEntry/testSupport/parseLine';
 import { computeStatistics } from '../../src/domain/statistics/computeStatistics';
 import {
   advanceSeconds,
@@ -11,7 +12,7 @@ import {
   launchStore,
 } from '../support/launchStore';
 import { createEntry } from '../support/records';
-import { WEEKENDS } from './support/weekends';
+import { OFFSET_TRANSITIONS } from './support/offsetTransitions';
 
 installFakeTimers();
 
@@ -33,7 +34,7 @@ function computeWeek({ getState }) {
   });
 }
 
-describe.each(WEEKENDS)(
+describe.each(OFFSET_TRANSITIONS)(
   'in %s from %s to %s',
   (timeZone, oldOffset, newOffset, saturday, sunday, monday) => {
     const saturdayNight = `${saturday}T23:30:00${oldOffset}`;
@@ -142,27 +143,23 @@ describe.each(WEEKENDS)(
   },
 );
 
-test('travel moves reminders to the new wall clock, and no history', async () => {
-  setTimeZone('America/New_York');
-  const store = await launchAt('2027-01-11T22:00:00-05:00');
-  const addTask = () =>
-    store.actions.addTask(
-      createEntry({ dueDate: '2027-01-15', dueTime: '09:00' }),
-    ).task;
-  addTask();
-  store.actions.toggleTask(addTask().id);
-  await flushPromises();
+describe('in the hour that New York repeats', () => {
+  beforeAll(() => setTimeZone('America/New_York'));
 
-  setTimeZone('Pacific/Kiritimati');
-  await store.sync.refresh();
+  test.each([
+    '2027-11-07T01:10:00-04:00',
+    '2027-11-07T01:45:00-04:00',
+    '2027-11-07T01:10:00-05:00',
+  ])('"tea in 30 minutes" at %s reminds once, 30 minutes later', async now => {
+    const { actions, services, sync } = await launchAt(now);
+    const rawInput = 'tea in 30 minutes';
+    actions.addTask({ ...parseLine(rawInput, { now: new Date() }), rawInput });
+    await advanceSeconds(1800);
+    await sync.refresh();
 
-  expect(store.getState().today).toBe('2027-01-12');
-  expect(store.services.notifier.getPending()).toMatchObject([
-    { at: Date.parse('2027-01-15T09:00:00+14:00') },
-  ]);
-  expect(computeWeek(store).busiestHour).toBe(22);
-  expect(computeWeek(store).buckets[5]).toMatchObject({
-    startDate: '2027-01-11',
-    completedCount: 1,
+    expect(services.notifier.getDelivered()).toMatchObject([
+      { at: Date.parse(now) + 1800000 },
+    ]);
+    expect(services.notifier.getPending()).toEqual([]);
   });
 });

@@ -73,6 +73,18 @@ test('resource shrinking keeps the notification icon', () => {
   );
 });
 
+test('a change of time zone starts the task that JavaScript registers', () => {
+  const readTaskName = path =>
+    findCaptures(readProjectFile(path), /TASK_NAME = ['"](\w+)/g)[0];
+
+  expect(manifest).toMatch(
+    /<receiver[^>]*\.TimeZoneReceiver.*TIMEZONE_CHANGED/s,
+  );
+  expect(
+    readTaskName(`${ANDROID_MAIN}/java/app/sorrel/tasks/TimeZoneReceiver.kt`),
+  ).toBe(readTaskName('src/adapters/notificationEvents.js'));
+});
+
 test('the manifest leaves Back handling to ReactActivity', () => {
   expect(manifest).not.toContain('enableOnBackInvokedCallback');
 });

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { useEffect, useState } from 'react';
+import { parseReminderId } from '../../src/domain/reminders/notificationIds';
 import { BILLING_MODES } from '../billing.fake';
 import { SCENARIOS } from '../sampleData/scenarios';
 
@@ -30,19 +31,22 @@ const Choice = ({ label, value, options, onChange }) => (
   </select>
 );
 
-const Notifications = ({ title, notifications, actionLabel, onAction }) => (
+/** @param listCommands maps a notification to `{ [label]: onClick }` */
+const Notifications = ({ title, notifications, listCommands }) => (
   <>
     <h2>
       {title} ({notifications.length})
     </h2>
-    {notifications
-      .slice(0, SHOWN_NOTIFICATION_COUNT)
-      .map(({ id, at, title: text }) => (
-        <p key={id}>
-          <button onClick={() => onAction(id)}>{actionLabel}</button>
-          {moment(at).format('ddd HH:mm')} {text}
-        </p>
-      ))}
+    {notifications.slice(0, SHOWN_NOTIFICATION_COUNT).map(notification => (
+      <p key={notification.id}>
+        {Object.entries(listCommands(notification)).map(([label, onClick]) => (
+          <button key={label} onClick={onClick}>
+            {label}
+          </button>
+        ))}
+        {moment(notification.at).format('ddd HH:mm')} {notification.title}
+      </p>
+    ))}
   </>
 );
 
@@ -102,14 +106,18 @@ export const ControlPanel = ({ preview }) => {
       <Notifications
         title="Pending"
         notifications={notifier.getPending()}
-        actionLabel="Fire"
-        onAction={notifier.fire}
+        listCommands={({ id }) => ({ Fire: () => notifier.fire(id) })}
       />
       <Notifications
         title="Delivered"
         notifications={notifier.getDelivered().reverse()}
-        actionLabel="Tap"
-        onAction={notifier.press}
+        listCommands={({ id }) => ({
+          Tap: () => notifier.press(id),
+          ...(parseReminderId(id) && {
+            Done: () => notifier.pressAction(id, 'done'),
+            'In 1 hour': () => notifier.pressAction(id, 'snooze'),
+          }),
+        })}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import { Linking, Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
-  EventType,
   TriggerType,
 } from 'react-native-notify-kit';
 import {
@@ -10,9 +10,14 @@ import {
   buildAlertChannel,
   buildCountdown,
   buildCountdownChannel,
+  buildReminderCategory,
   COUNTDOWN_ID,
 } from './notificationContent';
-import { createPressChannel } from './pressChannel';
+import { listenForEvents } from './notificationEvents';
+
+// Outside the MMKV directory, which Android copies to a new phone without the
+// permission that this file refers to.
+const EXPLAINED_MARKER_PATH = `${RNFS.DocumentDirectoryPath}/exactAlarmsExplained`;
 
 function isAuthorized(authorizationStatus) {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -32,18 +37,46 @@ async function requestPermission() {
   return isAuthorized(authorizationStatus) ? 'granted' : 'denied';
 }
 
+/** Each call does nothing on the other platform. */
+function registerAlertKind(kind) {
+  return Promise.all([
+    notifee.createChannel(buildAlertChannel(kind)),
+    notifee.setNotificationCategories([buildReminderCategory()]),
+  ]);
+}
+
 async function scheduleAlert(alert) {
   if ((await getPermission()) !== 'granted') {
     return;
   }
-  await notifee.createChannel(buildAlertChannel());
+  await registerAlertKind(alert.kind);
   // Checked after the last await: the library throws for a past timestamp.
   if (alert.at > Date.now()) {
     await notifee.createTriggerNotification(buildAlert(alert), {
       type: TriggerType.TIMESTAMP,
-      timestamp: alert.at,
+      // iOS drops the milliseconds, and would deliver before the timer ends.
+      timestamp: Math.ceil(alert.at / 1000) * 1000,
     });
   }
+}
+
+async function displayAlert(alert) {
+  await registerAlertKind(alert.kind);
+  await notifee.displayNotification(buildAlert(alert));
+}
+
+async function listPending() {
+  const requests = await notifee.getTriggerNotifications();
+  return requests.map(({ notification, trigger }) => ({
+    id: notification.id,
+    // The trigger's timestamp is rounded, and format version 1 set no `data`.
+    at: Number(notification.data?.at ?? trigger.timestamp),
+  }));
+}
+
+async function listDeliveredIds() {
+  const displayed = await notifee.getDisplayedNotifications();
+  return displayed.map(({ id }) => id);
 }
 
 async function showCountdown({ title, endsAt }) {
@@ -71,55 +104,29 @@ function openSettings() {
     : Linking.openSettings();
 }
 
-/**
- * Both systems emit one event for each press, and hold the press that launches
- * the app until these handlers exist. `getInitialNotification` would report
- * that press a second time, and on Android again after each relaunch.
- */
-function listenForPresses(publishPress) {
-  async function handleEvent({ type, detail }) {
-    if (type === EventType.PRESS) {
-      publishPress(detail.notification.id);
-    }
-  }
-  notifee.onBackgroundEvent(handleEvent);
-  notifee.onForegroundEvent(handleEvent);
-}
-
-/** Call it in the entry file: Android delivers events before any screen mounts. */
+/** Call it in the entry file: events arrive before any screen mounts. */
 export function createNotifier() {
-  const { publishPress, subscribeToPress } = createPressChannel();
-  listenForPresses(publishPress);
-
-  // Scheduling takes several native calls, which a later cancellation would
-  // otherwise overtake.
-  let lastOperation = Promise.resolve();
-  function enqueueOperation(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
-
-  function getPendingIds() {
-    return enqueueOperation(() => notifee.getTriggerNotificationIds());
-  }
+  const getPendingIds = () => notifee.getTriggerNotificationIds();
 
   return {
+    ...listenForEvents(),
     getPermission,
     requestPermission,
-    schedule: alert => enqueueOperation(() => scheduleAlert(alert)),
-    cancel: id => enqueueOperation(() => notifee.cancelTriggerNotification(id)),
+    schedule: scheduleAlert,
+    display: displayAlert,
+    cancel: id => notifee.cancelTriggerNotification(id),
+    withdraw: id => notifee.cancelDisplayedNotification(id),
+    clearDelivered: () => notifee.cancelDisplayedNotifications(),
     pendingCount: async () => (await getPendingIds()).length,
     getPendingIds,
-    clearDelivered: () =>
-      enqueueOperation(() => notifee.cancelDisplayedNotifications()),
-    subscribeToPress,
+    listPending,
+    listDeliveredIds,
+    showCountdown,
+    hideCountdown: () => notifee.cancelDisplayedNotification(COUNTDOWN_ID),
     canScheduleExactly,
+    wereExactAlarmsExplained: () => RNFS.exists(EXPLAINED_MARKER_PATH),
+    markExactAlarmsExplained: () => RNFS.writeFile(EXPLAINED_MARKER_PATH, ''),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     openSettings,
-    showCountdown: countdown =>
-      enqueueOperation(() => showCountdown(countdown)),
-    hideCountdown: () =>
-      enqueueOperation(() => notifee.cancelDisplayedNotification(COUNTDOWN_ID)),
   };
 }

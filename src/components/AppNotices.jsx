@@ -1,12 +1,10 @@
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePresentOverlay } from '../context/OverlayContext';
-import { useServices } from '../context/ServicesContext';
 import { useActions, useAppState } from '../context/StoreContext';
 import { useShowToast } from '../context/ToastContext';
-import { useConfirm } from './hooks/useConfirm';
 import { RecoveryDialog } from './RecoveryDialog';
+import { useExactAlarmNotice } from './useExactAlarmNotice';
 
 function describeFailure(t, { kind, cause }) {
   if (kind !== 'invalidValue') {
@@ -41,34 +39,6 @@ function useRecoveryNotice() {
       showNotice();
     }
   }, [acknowledgeRecovery, notice, presentOverlay]);
-}
-
-function useExactAlarmNotice() {
-  const { t } = useTranslation();
-  const { notifier } = useServices();
-  const askConfirmation = useConfirm();
-  const { updateSettings } = useActions();
-  const isDue = useAppState(
-    state => state.needsExactAlarms && !state.settings.exactAlarmsExplained,
-  );
-  useEffect(() => {
-    if (!isDue) {
-      return;
-    }
-    askConfirmation({
-      icon: faClock,
-      tone: 'focus',
-      title: t('exactAlarms.title'),
-      message: t('exactAlarms.message'),
-      confirmLabel: t('exactAlarms.allow'),
-      cancelLabel: t('common.notNow'),
-    }).then(isAccepted => {
-      updateSettings({ exactAlarmsExplained: true });
-      if (isAccepted) {
-        notifier.openExactAlarmSettings();
-      }
-    });
-  }, [askConfirmation, isDue, notifier, t, updateSettings]);
 }
 
 /** Tells the user what the store reports, whichever screen is open. */

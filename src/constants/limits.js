@@ -12,9 +12,11 @@ export const FREE_HABIT_LIMIT = 3;
 export const FREE_CATEGORY_LIMIT = 5;
 
 export const MAX_PENDING_NOTIFICATIONS = 60;
+export const SNOOZE_MINUTES = 60;
 export const MAX_BACKUP_MEGABYTES = 50;
 
 export const TOAST_DURATION_MS = 5000;
+export const NOTIFIER_TIMEOUT_MS = 5000;
 export const BILLING_TIMEOUT_MS = 15000;
 
 // Streaks and histories visit every day since a habit's start, and adding a day

@@ -20,6 +20,8 @@ export const StoreProvider = ({ store: existingStore, children }) => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         sync.refresh();
+      } else if (appState === 'background') {
+        sync.suspend();
       }
     });
     return () => {

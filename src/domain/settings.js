@@ -7,7 +7,6 @@ export function createDefaultSettings(weekStart) {
     defaultFocusMin: DEFAULT_FOCUS_MINUTES,
     remindersOn: true,
     theme: 'system',
-    exactAlarmsExplained: false,
     premiumActive: false,
     premiumExpiresAt: null,
     premiumPlan: null,

@@ -14,6 +14,8 @@ import { createRecoveryActions } from './actions/recoveryActions';
 import { createSettingsActions } from './actions/settingsActions';
 import { createTaskActions } from './actions/taskActions';
 import { createPersistence } from './persistence/createPersistence';
+import { createNotificationEventHandler } from './sync/notificationEvents';
+import { createNotificationSync } from './sync/notificationSync';
 
 function deriveTimeState(settings, now) {
   return { today: getLocalDate(now), isPremium: hasPremium(settings, now) };
@@ -47,6 +49,8 @@ function createInitialState(persistence, services) {
     isPlanSuspended: false,
     // Imports and erasures since launch.
     replacementCount: 0,
+    // True while a screen is showing; see startSync.
+    isForeground: false,
     notificationPermission: 'undetermined',
     needsExactAlarms: false,
     canScheduleExactly: true,
@@ -58,6 +62,7 @@ function createInitialState(persistence, services) {
 /**
  * Loads the stored data and returns a zustand store with named `actions`.
  * An action returns an object, with an `error` code when it changed nothing.
+ * The store becomes the notifier's event handler, which needs no screen.
  */
 export function createAppStore(services) {
   const persistence = createPersistence(services);
@@ -112,8 +117,10 @@ export function createAppStore(services) {
     return { error: cause.code };
   }
 
+  const syncNotifications = createNotificationSync(store, services);
   const context = {
     services,
+    syncNotifications,
     persistence,
     getCurrentState,
     setState,
@@ -130,6 +137,10 @@ export function createAppStore(services) {
     ...createPremiumActions(context),
     ...createBackupActions(context),
     ...createRecoveryActions(context),
+    syncNotifications,
   };
+  services.notifier.setEventHandler(
+    createNotificationEventHandler(context, actions),
+  );
   return { ...store, actions };
 }

@@ -1,15 +1,20 @@
+import { createNativeFileSystem } from './fileSystem';
 import { createNativeNotifications } from './notifications';
 import { loadPlatform } from './platform';
 
 export function loadNotifier(os, initialState) {
-  let native;
-  const { Linking } = loadPlatform(os, reactNative => {
-    native = createNativeNotifications(reactNative, initialState);
-    return { NotifeeApiModule: native.module };
-  });
+  const native = createNativeNotifications(os, initialState);
+  const fileSystem = createNativeFileSystem();
+  fileSystem.module.mkdir(fileSystem.module.RNFSDocumentDirectoryPath);
+  const { Linking } = loadPlatform(os, reactNative => ({
+    NotifeeApiModule: native.connect(reactNative),
+    RNFSManager: fileSystem.module,
+  }));
   Linking.openSettings.mockImplementation(async () =>
     native.openedSettings.push('notifications'),
   );
   const { createNotifier } = require('../../../src/adapters/notifier');
-  return { notifier: createNotifier(), native };
+  const notifier = createNotifier();
+  notifier.setEventHandler(async () => {});
+  return { notifier, native, fileSystem };
 }

@@ -22,15 +22,13 @@ function coversWeekday({ repeatRule, repeatDays }, weekday) {
 }
 
 function listHabitDates(habit, habitChecks, days) {
-  const checkedDates = habitChecks
+  const excludedDates = habitChecks
     .filter(check => check.taskId === habit.id)
-    .map(check => check.date);
+    .map(check => check.date)
+    .concat(habit.skippedDates ?? []);
   const pastRules = habit.pastSchedules ?? [];
   const lastEndDate = pastRules.at(-1)?.endDate ?? '';
-  const [startDate] = [
-    habit.dueDate ?? habit.createdAt.slice(0, 10),
-    ...checkedDates.filter(date => date > lastEndDate),
-  ].sort();
+  const startDate = habit.dueDate ?? habit.createdAt.slice(0, 10);
   const isScheduled = ({ date, weekday }) =>
     date > lastEndDate
       ? date >= startDate && coversWeekday(habit, weekday)
@@ -41,9 +39,35 @@ function listHabitDates(habit, habitChecks, days) {
             coversWeekday(rule, weekday),
         );
   return days
-    .filter(day => isScheduled(day) && !checkedDates.includes(day.date))
-    .slice(0, SLOT_COUNT + 1)
+    .filter(day => isScheduled(day) && !excludedDates.includes(day.date))
+    .filter(day => !habit.pausedOn && day.date <= (habit.endDate ?? day.date))
+    .slice(0, SLOT_COUNT + 2)
     .map(day => day.date);
+}
+
+/** The date `stepCount` intervals after the anchor of a series. */
+function getSeriesDate({ unit, interval, anchorDate, dayOfMonth }, stepCount) {
+  const [year, month, day] = anchorDate.split('-').map(Number);
+  const count = interval * stepCount;
+  const monthIndex = month - 1 + count * (unit === 'year' ? 12 : 1);
+  const epochMs = ['day', 'week'].includes(unit)
+    ? Date.UTC(year, month - 1, day + count * (unit === 'week' ? 7 : 1))
+    : Math.min(
+        Date.UTC(year, monthIndex, dayOfMonth),
+        Date.UTC(year, monthIndex + 1, 0),
+      );
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
+
+function listTaskDates({ dueDate, recurrence }, today) {
+  const dates = [dueDate];
+  for (let step = 1; recurrence && dates.length < SLOT_COUNT + 3; step += 1) {
+    const date = getSeriesDate(recurrence, step);
+    if (date > dueDate && date >= today) {
+      dates.push(date);
+    }
+  }
+  return dates;
 }
 
 function listReminders({ tasks, habitChecks, settings }, now) {
@@ -57,10 +81,10 @@ function listReminders({ tasks, habitChecks, settings }, now) {
   const days = remindedTasks.length > 0 ? listDays(now) : [];
   return remindedTasks.flatMap(task =>
     (task.repeatRule === 'none'
-      ? [task.dueDate]
+      ? listTaskDates(task, days[0].date)
       : listHabitDates(task, habitChecks, days)
     ).map(date => ({
-      id: `task:${date}:${task.id}`,
+      id: `task:${date}T${task.dueTime}:${task.id}`,
       at: Date.parse(`${date}T${task.dueTime}:00`),
       title: task.title,
     })),
@@ -102,5 +126,9 @@ export function computeExpectedNotifications(state, now) {
     .slice(0, SLOT_COUNT)
     .map(({ at }) => at)
     .sort((first, second) => first - second);
+  if (candidates.length > SLOT_COUNT) {
+    const { at } = candidates[SLOT_COUNT - 1];
+    candidates.push({ id: 'refill', at, title: 'Keep your reminders coming' });
+  }
   return { times, candidates };
 }

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';
-import { getReminderTaskId } from '../../domain/reminders/notificationIds';
+import {
+  parseReminderId,
+  REFILL_ID,
+} from '../../domain/reminders/notificationIds';
 import { findById } from '../../utils/collections';
 import { useDismissOverlays } from '../overlays/useDismissOverlays';
 
-/** Opens the task or the timer of a tapped notification, once `isReady`. */
+/** Opens the task, the timer or Today for a tapped notification, once `isReady`. */
 export function useNotificationPresses(navigationRef, isReady) {
   const { t } = useTranslation();
   const { notifier } = useServices();
@@ -23,9 +26,10 @@ export function useNotificationPresses(navigationRef, isReady) {
       if (!(await dismissOverlays())) {
         return;
       }
-      const taskId = getReminderTaskId(notificationId);
-      if (taskId === null) {
-        navigationRef.navigate('Tabs', { screen: 'Focus' }, { pop: true });
+      const taskId = parseReminderId(notificationId)?.taskId;
+      if (taskId === undefined) {
+        const screen = notificationId === REFILL_ID ? 'Today' : 'Focus';
+        navigationRef.navigate('Tabs', { screen }, { pop: true });
       } else if (findById(store.getState().tasks, taskId)) {
         navigationRef.navigate('TaskEditor', { taskId });
       } else {

@@ -1,6 +1,5 @@
-import { toLocalInstant } from '../../utils/dates';
-import { isHabit } from '../habits/schedule';
-import { hasReminder } from '../tasks/filters';
+import { listReminders } from './listReminders';
+import { hasReminder } from './openReminders';
 
 /**
  * True when `task` has a reminder after `now` that the system may deliver.
@@ -12,8 +11,6 @@ export function canReminderFire(task, state, now) {
     state.settings.remindersOn &&
     state.notificationPermission !== 'denied' &&
     hasReminder(task) &&
-    (isHabit(task) ||
-      (task.dueDate !== null &&
-        toLocalInstant(task.dueDate, task.dueTime) > now))
+    listReminders([task], state.habitChecks, now, 1).length > 0
   );
 }

@@ -33,7 +33,7 @@ test('reminds of a task at its due time', () => {
 
   expect(deriveFrom({ tasks: [task] })).toEqual([
     {
-      id: `task:${TODAY}:${task.id}`,
+      id: `task:${TODAY}T15:00:${task.id}`,
       kind: 'task',
       at: Date.parse('2027-01-11T15:00:00-05:00'),
       title: 'Call',
@@ -56,13 +56,26 @@ test.each([
   ).toEqual([]);
 });
 
-test('keeps the nearest 60 reminders', () => {
-  const dates = Array.from({ length: 70 }, (_, index) => addDays(TODAY, index));
-  const tasks = dates
-    .map(dueDate => createTask({ ...REMINDER, dueDate }))
-    .reverse();
+describe('the 60 slots', () => {
+  const listDays = length =>
+    Array.from({ length }, (_, index) => addDays(TODAY, index));
+  const createTasks = dates =>
+    dates.map(dueDate => createTask({ ...REMINDER, dueDate })).reverse();
 
-  expect(listDates({ tasks })).toEqual(dates.slice(0, 60));
+  test('hold 60 reminders with no notice', () => {
+    const notifications = deriveFrom({ tasks: createTasks(listDays(60)) });
+
+    expect(notifications.map(({ kind }) => kind)).toEqual(
+      Array(60).fill('task'),
+    );
+  });
+
+  test('hold the nearest 59 of more, and a notice at the first left out', () => {
+    const tasks = createTasks(listDays(61));
+
+    expect(listDates({ tasks })).toEqual(listDays(60));
+    expect(deriveFrom({ tasks })[59]).toMatchObject({ kind: 'refill' });
+  });
 });
 
 describe('a habit', () => {
@@ -89,6 +102,18 @@ describe('a habit', () => {
         habitChecks: [createCheck(habit, TODAY)],
       })[0],
     ).toBe('2027-01-12');
+  });
+
+  test('gets none on a skipped day', () => {
+    const tasks = [createHabit({ ...REMINDER, skippedDates: [TODAY] })];
+
+    expect(listDates({ tasks })[0]).toBe('2027-01-12');
+  });
+
+  test('gets none after its end date', () => {
+    const tasks = [createHabit({ ...REMINDER, endDate: '2027-01-12' })];
+
+    expect(listDates({ tasks })).toEqual([TODAY, '2027-01-12']);
   });
 
   test('gets none before its start', () => {
@@ -124,12 +149,76 @@ describe('a habit', () => {
   });
 
   test.each([
-    ['no valid day', { repeatRule: 'weekly', repeatDays: [9] }],
-    ['an invalid start date', { dueDate: 'soon' }],
-  ])('with %s gets none, and the search ends', (_, fields) => {
+    ['paused', { pausedOn: TODAY }],
+    ['finished', { endDate: '2027-01-10' }],
+  ])('that is %s gets none', (_, fields) => {
     expect(
       deriveFrom({ tasks: [createHabit({ ...REMINDER, ...fields })] }),
     ).toEqual([]);
+  });
+});
+
+describe('a repeating task', () => {
+  function createRent(dueDate, anchorDate = dueDate) {
+    const recurrence = {
+      unit: 'month',
+      interval: 1,
+      anchorDate,
+      dayOfMonth: 1,
+    };
+    return createTask({ ...REMINDER, dueDate, recurrence });
+  }
+
+  test("that is overdue reminds on the series' later dates", () => {
+    const tasks = [createRent('2026-12-01')];
+
+    expect(listDates({ tasks }).slice(0, 2)).toEqual([
+      '2027-02-01',
+      '2027-03-01',
+    ]);
+  });
+
+  test("that is postponed reminds on its new date, then on the series'", () => {
+    const tasks = [createRent('2027-02-03', '2027-01-01')];
+
+    expect(listDates({ tasks }).slice(0, 2)).toEqual([
+      '2027-02-03',
+      '2027-03-01',
+    ]);
+  });
+
+  test('marks only the later dates as overdue', () => {
+    const [first, second] = deriveFrom({ tasks: [createRent('2027-02-01')] });
+
+    expect([first.isOverdue, second.isOverdue]).toEqual([undefined, true]);
+  });
+});
+
+describe('a snooze', () => {
+  const snooze = { date: TODAY, until: '2027-01-11T11:00:00-05:00' };
+
+  test('replaces the reminder of its date', () => {
+    const tasks = [createHabit({ ...REMINDER, snooze })];
+
+    expect(
+      deriveFrom({ tasks })
+        .slice(0, 2)
+        .map(({ at }) => at),
+    ).toEqual([
+      Date.parse(snooze.until),
+      Date.parse('2027-01-12T15:00:00-05:00'),
+    ]);
+  });
+
+  test('that has passed reminds no more', () => {
+    const task = createTask({
+      ...REMINDER,
+      dueDate: TODAY,
+      dueTime: '10:00',
+      snooze,
+    });
+
+    expect(deriveFrom({ tasks: [task] }, new Date(snooze.until))).toEqual([]);
   });
 });
 

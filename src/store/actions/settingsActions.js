@@ -20,6 +20,13 @@ export function createSettingsActions(context) {
     setState({ recoveryNotice: {}, hasRecoveryCopies: false });
   }
 
+  async function clearNotifications() {
+    const { error } = await context.syncNotifications();
+    if (error) {
+      throw new Error('syncNotifications left notifications in place');
+    }
+  }
+
   /** 'eraseIncomplete' means that the records are gone, but a copy may remain. */
   async function eraseAllData() {
     const emptyData = {
@@ -37,7 +44,7 @@ export function createSettingsActions(context) {
     const outcomes = await Promise.allSettled([
       purgeStorage(),
       services.backupFiles.deleteCachedFiles(),
-      services.notifier.clearDelivered(),
+      clearNotifications(),
     ]);
     const failures = outcomes.filter(({ status }) => status === 'rejected');
     failures.forEach(({ reason }) => logError('eraseAllData', reason));

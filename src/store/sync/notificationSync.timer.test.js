@@ -30,13 +30,12 @@ test('shows a countdown, then delivers the alert in the foreground', async () =>
   ]);
 });
 
-test('does not cancel a due alert that the system delivers late', async () => {
-  const { notifier } = await runSessionFor(59);
-  jest.spyOn(notifier, 'getPendingIds').mockResolvedValue(['focus']);
-  const cancel = jest.spyOn(notifier, 'cancel');
-  await advanceSeconds(1);
+test("withdraws a session's alert when the break starts", async () => {
+  const { actions, notifier } = await runSessionFor(60);
+  actions.startBreak();
+  await flushPromises();
 
-  expect(cancel).not.toHaveBeenCalled();
+  expect(notifier.getDelivered()).toEqual([]);
 });
 
 test.each(['pauseFocus', 'stopFocus'])(

@@ -2,7 +2,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getCompletionExpiryMs } from '../../domain/focus/completion';
 import { deriveTimerAlert } from '../../domain/reminders/deriveNotifications';
 import { addDays, toLocalInstant } from '../../utils/dates';
-import { createNotificationSync } from './notificationSync';
 
 const WATCHED_KEYS = [
   'tasks',
@@ -27,19 +26,20 @@ function findNextDeadline(state, afterMs) {
 function canRequestPermission(state, previousState) {
   return (
     state.tasks !== previousState.tasks ||
-    state.focusSessions.length > previousState.focusSessions.length ||
+    (deriveTimerAlert(state) !== null && !deriveTimerAlert(previousState)) ||
     (state.settings.remindersOn && !previousState.settings.remindersOn)
   );
 }
 
 /**
  * Keeps `store` in step with the clock, the device's settings, the notifier and
- * billing. Call `refresh` when the app returns to the foreground.
+ * billing. Call `refresh` when the app returns to the foreground, and `suspend`
+ * when it leaves.
  */
 export function startSync(store, services) {
   const { clock, deviceLocale, billing } = services;
   const { advanceTimer, refreshPremium, applyPremiumStatus } = store.actions;
-  const syncNotifications = createNotificationSync(store, services);
+  const { syncNotifications } = store.actions;
   let deadlineTimeoutId;
   let refreshedAtMs;
 
@@ -63,7 +63,16 @@ export function startSync(store, services) {
     advanceTimer();
     refreshPremium();
     scheduleNextRefresh();
-    return syncNotifications({ canPrompt: false });
+    return syncNotifications();
+  }
+
+  function enterForeground() {
+    store.setState({ isForeground: true });
+    return refreshState();
+  }
+
+  function leaveForeground() {
+    store.setState({ isForeground: false });
   }
 
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
@@ -75,13 +84,14 @@ export function startSync(store, services) {
     }
   });
   const unsubscribeFromBilling = billing.subscribeToStatus(applyPremiumStatus);
-  refreshState();
+  enterForeground();
 
   function stopSync() {
+    leaveForeground();
     clearTimeout(deadlineTimeoutId);
     unsubscribeFromStore();
     unsubscribeFromBilling();
   }
 
-  return { refresh: refreshState, stop: stopSync };
+  return { refresh: enterForeground, suspend: leaveForeground, stop: stopSync };
 }

@@ -2,10 +2,15 @@ import {
   createServicesWith,
   launchStore,
 } from '../../../../__tests__/support/launchStore';
-import { createTask, TODAY } from '../../../../__tests__/support/records';
+import {
+  createHabit,
+  createTask,
+  TODAY,
+} from '../../../../__tests__/support/records';
 
 export const REMINDER = { title: 'Call', dueDate: TODAY, dueTime: '15:00' };
 export const remindedTask = createTask({ ...REMINDER, reminderOn: true });
+export const remindedHabit = createHabit({ ...REMINDER, reminderOn: true });
 
 export async function launchWithTasks({
   tasks = [],

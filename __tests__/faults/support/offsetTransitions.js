@@ -6,7 +6,7 @@ const NOVEMBER = ['2027-11-06', '2027-11-07', '2027-11-08'];
 
 // [timeZone, oldOffset, newOffset, saturday, sunday, monday]. The UTC offset
 // changes between Saturday 23:59 and Sunday 04:00.
-export const WEEKENDS = [
+export const OFFSET_TRANSITIONS = [
   ['America/New_York', '-05:00', '-04:00', ...MARCH],
   ['America/New_York', '-04:00', '-05:00', ...NOVEMBER],
   ['America/Santiago', '-03:00', '-04:00', ...APRIL],
