@@ -12,7 +12,7 @@ import {
 } from './sampleContent';
 
 // Chosen so that 7 and 30 days improve on every weekday; a test checks it.
-const SEED = 979;
+const SEED = 166;
 
 // Indexed by weekday, Sunday first.
 const MEAN_TASK_COUNTS = [1.2, 3, 3.8, 3.1, 2.8, 2.2, 1.4];
