@@ -7,7 +7,7 @@ import {
   resizeSession,
 } from '../../domain/focus/session';
 import { findById, removeById, replaceRecord } from '../../utils/collections';
-import { createTaskActionHelpers } from './createTaskActionHelpers';
+import { createUndo } from './createUndo';
 
 /** @returns `taskId`, or null when no such task exists */
 export function resolveTaskId({ tasks }, taskId) {
@@ -15,10 +15,7 @@ export function resolveTaskId({ tasks }, taskId) {
 }
 
 /** The corrections of focus sessions. */
-export function createSessionActions(context) {
-  const { getCurrentState, commitChanges } = context;
-  const { createUndo } = createTaskActionHelpers(context);
-
+export function createSessionActions({ getCurrentState, commitChanges }) {
   /** @param {{taskId: ?string, minutes: number, endInstant: Date}} fields */
   function addSession({ taskId, minutes, endInstant }) {
     const state = getCurrentState();
@@ -80,7 +77,7 @@ export function createSessionActions(context) {
     if (!session || isLiveSession(session)) {
       return { error: 'sessionMissing' };
     }
-    const undo = createUndo(state, laterState =>
+    const undo = createUndo(getCurrentState, laterState =>
       restoreSession(session, laterState),
     );
     return commitChanges(
