@@ -4,9 +4,12 @@ import {
   pressElement,
   submitEntry,
   typeText,
+  waitForAnimations,
 } from '../support/interactions';
 import { createCategory } from '../support/records';
 import { readStored, relaunchApp, renderApp } from '../support/renderApp';
+
+const getButton = name => screen.getByRole('button', { name });
 
 function getEntryInput() {
   return screen.getByLabelText('New task');
@@ -21,6 +24,10 @@ describe('the preview', () => {
     ['report #WORK', 'Work'],
     ['report #bills', 'bills · new'],
     ['report every mon and thu', 'Mon, Thu'],
+    ['rent every month', 'Every month from today'],
+    ['rent friday every month', 'Every month'],
+    ['stretch every day until friday', 'Until Fri, Jan 15'],
+    ['report #inbox', 'Inbox'],
   ])('"%s" shows the chip "%s"', async (text, label) => {
     await renderApp({ data: { categories: [createCategory()] } });
 
@@ -56,6 +63,43 @@ describe('the preview', () => {
     expect(screen.queryByText('Fri, Jan 15')).toBeNull();
   });
 
+  test('keeps a chip dismissed when the word before it is deleted', async () => {
+    await renderApp();
+    typeText('New task', 'call on friday');
+    await pressButton('Remove Fri, Jan 15');
+
+    typeText('New task', 'call friday');
+
+    expect(screen.queryByText('Fri, Jan 15')).toBeNull();
+  });
+
+  test('forgets a dismissed chip when the line is replaced', async () => {
+    await renderApp();
+    typeText('New task', 'buy snacks friday');
+    await pressButton('Remove Fri, Jan 15');
+
+    typeText('New task', 'call vet friday');
+
+    expect(getButton('Remove Fri, Jan 15')).toBeOnTheScreen();
+  });
+
+  test('does not repeat a title that equals the line', async () => {
+    await renderApp();
+
+    typeText('New task', ' buy  milk ');
+
+    expect(screen.queryByText('buy milk')).toBeNull();
+  });
+
+  test('shows the title after a dismissal', async () => {
+    await renderApp();
+    typeText('New task', 'print friday');
+
+    await pressButton('Remove Fri, Jan 15');
+
+    expect(screen.getByText('print friday')).toBeOnTheScreen();
+  });
+
   test('forgets a dismissed chip once the line is emptied', async () => {
     await renderApp();
     typeText('New task', 'print friday');
@@ -76,6 +120,31 @@ describe('Return', () => {
 
     expect(getEntryInput()).toHaveDisplayValue('');
     expect(getEntryInput()).toHaveProp('submitBehavior', 'submit');
+  });
+
+  test.each(['buy milk\n', 'buy\n milk'])(
+    'saves when the keyboard sends it as the text %j',
+    async text => {
+      const services = await renderApp();
+      typeText('New task', 'buy milk');
+
+      typeText('New task', text);
+      await waitForAnimations();
+
+      expect(readStored(services, 'tasks')).toMatchObject([
+        { rawInput: 'buy milk' },
+      ]);
+    },
+  );
+
+  test('is not triggered by pasted line breaks, which become spaces', async () => {
+    const services = await renderApp();
+
+    typeText('New task', 'buy milk\r\n\r\nand eggs\n');
+    await waitForAnimations();
+
+    expect(getEntryInput().props.value).toBe('buy milk and eggs ');
+    expect(readStored(services, 'tasks')).toEqual([]);
   });
 
   test('saves a task that survives a restart', async () => {
@@ -132,6 +201,16 @@ describe('the category prompt', () => {
     ]);
   });
 
+  test('is skipped for #inbox, which means no category', async () => {
+    const services = await renderApp();
+
+    await submitEntry('pay rent #Inbox');
+
+    expect(readStored(services, 'tasks')).toMatchObject([
+      { title: 'pay rent', categoryId: null },
+    ]);
+  });
+
   test('returns to the unsaved line when dismissed', async () => {
     const services = await renderApp();
     await submitEntry('pay rent #bills');
@@ -142,23 +221,5 @@ describe('the category prompt', () => {
 
     expect(readStored(services, 'tasks')).toEqual([]);
     expect(getEntryInput()).toHaveDisplayValue('pay rent #bills');
-  });
-});
-
-describe('a task that Today does not list', () => {
-  test.each([
-    ['report', 'Added to Inbox', 'Inbox'],
-    ['report friday', 'Added for Fri, Jan 15', 'Upcoming'],
-    ['report #work', 'Added to Work', 'Work'],
-    ['report every friday', 'Added to Habits', 'Habits'],
-  ])('"%s" says "%s", and View opens %s', async (text, message, listTitle) => {
-    await renderApp({ data: { categories: [createCategory()] } });
-    await submitEntry(text);
-    expect(screen.getByText(message)).toBeOnTheScreen();
-
-    await pressButton('View');
-
-    expect(screen.getByRole('heading', { name: listTitle })).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: 'report' })).toBeOnTheScreen();
   });
 });

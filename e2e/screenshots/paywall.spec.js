@@ -8,7 +8,9 @@ async function openPaywall(app, billingMode) {
 }
 
 async function subscribeToPlan(app, billingMode) {
-  await openPaywall(app, billingMode);
+  await openPaywall(app, 'ok');
+  await app.getControl('radio', /^Yearly/).waitFor();
+  await app.callService('billing', 'setMode', billingMode);
   await app.pressButton('Subscribe');
 }
 
@@ -20,6 +22,19 @@ captureStates({
   },
   'paywall-loading': app => openPaywall(app, 'silent'),
   'paywall-unavailable': app => openPaywall(app, 'offline'),
+  'paywall-purchasing': app => subscribeToPlan(app, 'silent'),
+  'paywall-refused': app => subscribeToPlan(app, 'refuse'),
+  'paywall-suspended': app => openPaywall(app, 'suspended'),
   'paywall-pending': app => subscribeToPlan(app, 'pending'),
   'paywall-subscribed': app => subscribeToPlan(app, 'ok'),
+  'paywall-terms': async app => {
+    await openPaywall(app, 'ok');
+    await app.pressButton('Terms');
+    await app.getControl('link', /^Contact/).scrollIntoViewIfNeeded();
+  },
+  'settings-pending-purchase': async app => {
+    await subscribeToPlan(app, 'pending');
+    await app.pressButton('Done');
+    await app.getText('Manage subscription').scrollIntoViewIfNeeded();
+  },
 });

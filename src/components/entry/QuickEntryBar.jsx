@@ -1,17 +1,15 @@
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppTextInput } from '../AppTextInput';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { useAnnounceDestination } from '../tasks/useAnnounceDestination';
 import { Touchable } from '../Touchable';
 import { applyExample, createDraft, dismissToken, setDraftText } from './draft';
+import { EntryInput } from './EntryInput';
 import { EntryPreview } from './EntryPreview';
-import { useAnnounceEntry } from './useAnnounceEntry';
-import { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';
 import { useEntryParser } from './useEntryParser';
 import { useSaveEntry } from './useSaveEntry';
 
@@ -32,11 +30,9 @@ const SubmitButton = ({ onPress }) => {
 
 /**
  * Holds its own draft, so a keystroke renders nothing outside it. Its `ref` has
- * `focusInput(exampleText?)`. Props other than `placeholder` and `onSaved(task)`
- * are the list's defaults; see ListDefaults.
+ * `focusInput(exampleText?)`. The props other than `placeholder` are ListDefaults.
  */
-export const QuickEntryBar = memo(props => {
-  const { ref, placeholder, onSaved, ...listDefaults } = props;
+export const QuickEntryBar = memo(({ ref, placeholder, ...listDefaults }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [draft, setDraft] = useState(createDraft);
@@ -45,9 +41,9 @@ export const QuickEntryBar = memo(props => {
   const submittedDraft = useRef(null);
   const parseEntry = useEntryParser(listDefaults);
   const saveEntry = useSaveEntry(parseEntry);
-  const announceEntry = useAnnounceEntry(listDefaults.categoryId ?? null);
+  const { announceAdded } = useAnnounceDestination();
   const entry = parseEntry(draft);
-  useBlurOnKeyboardHide(inputRef);
+  const changeText = text => setDraft(current => setDraftText(current, text));
 
   useImperativeHandle(ref, () => ({
     focusInput(exampleText) {
@@ -63,6 +59,7 @@ export const QuickEntryBar = memo(props => {
       inputRef.current.blur();
       return;
     }
+    // Two Returns can arrive before the emptied draft renders.
     if (submittedDraft.current === draft) {
       return;
     }
@@ -70,7 +67,7 @@ export const QuickEntryBar = memo(props => {
     const task = await saveEntry(draft);
     if (task) {
       setDraft(createDraft());
-      (onSaved ?? announceEntry)(task);
+      announceAdded(task);
     } else {
       submittedDraft.current = null;
     }
@@ -83,30 +80,23 @@ export const QuickEntryBar = memo(props => {
     <Card
       className={`border-2 ${isFocused ? 'border-primary' : 'border-card'}`}
     >
-      <View className="flex-row items-center gap-3 pl-4 pr-1">
-        <Icon icon={faPlus} size={15} tone="primary" />
-        <AppTextInput
+      <View className="flex-row items-center pr-1">
+        <EntryInput
           ref={inputRef}
-          label={t('entry.label')}
           placeholder={placeholder}
           value={draft.text}
-          className="min-h-[52px] flex-1 py-2 text-input"
-          autoCapitalize="none"
-          returnKeyType="done"
-          submitBehavior="submit"
-          onChangeText={text =>
-            setDraft(current => setDraftText(current, text))
-          }
-          onSubmitEditing={submitDraft}
+          onChangeText={changeText}
+          onSubmit={submitDraft}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />
         {entry.title !== '' && <SubmitButton onPress={submitDraft} />}
       </View>
       <EntryPreview
+        draft={draft}
         entry={entry}
-        hasDismissedTokens={draft.dismissedTokens.length > 0}
         onDismissToken={token => setDraft(dismissToken(draft, token))}
+        onChangeText={changeText}
       />
     </Card>
   );

@@ -1,10 +1,11 @@
+import { carryDismissedTokens } from '../../domain/quickEntry/carryDismissedTokens';
+
 export function createDraft(text = '') {
   return { text, dismissedTokens: [] };
 }
 
-/** Dismissed chips last until the line is emptied. */
 export function setDraftText(draft, text) {
-  return text === '' ? createDraft() : { ...draft, text, isExample: false };
+  return { text, dismissedTokens: carryDismissedTokens(draft.dismissedTokens, draft.text, text) };
 }
 
 export function dismissToken(draft, { type, text }) {

@@ -19,10 +19,8 @@ export function hasDefaultDay({ dueDayOffset, repeatRule }) {
  */
 export function applyListDefaults(entry, defaults, today) {
   const { categoryId = null, dueDayOffset, repeatRule = 'none' } = defaults;
-  const categorizedEntry = {
-    ...entry,
-    categoryId: entry.newCategoryName ? null : (entry.categoryId ?? categoryId),
-  };
+  const hasTag = entry.tokens.some(({ type }) => type === 'category');
+  const categorizedEntry = hasTag ? entry : { ...entry, categoryId };
   if (entry.repeatRule !== 'none' || entry.recurrence) {
     return categorizedEntry;
   }

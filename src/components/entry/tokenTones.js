@@ -5,6 +5,7 @@ const TONE_BY_TYPE = {
   time: 'primary',
   category: 'focus',
   repeat: 'streak',
+  end: 'streak',
 };
 
 /** The palette role of a token of `entry`, in its chip and in the examples. */

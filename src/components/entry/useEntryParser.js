@@ -1,9 +1,18 @@
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/StoreContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
+import { findCategoryNameError } from '../../domain/categories/category';
 import { parseQuickEntry } from '../../domain/quickEntry/parseQuickEntry';
 import { getLocalDate } from '../../utils/dates';
 import { applyListDefaults, hasDefaultDay } from './listDefaults';
+
+/** "#inbox" names the fixed list, which holds the tasks without a category. */
+function resolveInboxTag(entry) {
+  const isInboxTag =
+    entry.newCategoryName !== null &&
+    findCategoryNameError(entry.newCategoryName, []) === 'nameReserved';
+  return isInboxTag ? { ...entry, newCategoryName: null } : entry;
+}
 
 /** Returns `parseEntry({ text, dismissedTokens })` for this instant and device. */
 export function useEntryParser(listDefaults = {}) {
@@ -21,6 +30,6 @@ export function useEntryParser(listDefaults = {}) {
       dismissedTokens,
       hasDefaultDay: hasDefaultDay(listDefaults),
     });
-    return applyListDefaults(entry, listDefaults, getLocalDate(now));
+    return applyListDefaults(resolveInboxTag(entry), listDefaults, getLocalDate(now));
   };
 }
