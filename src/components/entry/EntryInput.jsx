@@ -34,7 +34,13 @@ function useBlurOnKeyboardHide(inputRef) {
 }
 
 /** One logical line that wraps: Return calls `onSubmit`, and pasted line breaks become spaces. */
-export const EntryInput = ({ ref, value, onChangeText, onSubmit, ...inputProps }) => {
+export const EntryInput = ({
+  ref,
+  value,
+  onChangeText,
+  onSubmit,
+  ...inputProps
+}) => {
   const { t } = useTranslation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   useBlurOnKeyboardHide(ref);

@@ -24,8 +24,9 @@ const Notice = ({ message }) => (
 );
 
 function useChips(entry) {
+  const { t } = useTranslation();
   const categories = useAppState(state => state.categories);
-  const options = { ...useFormatOptions(), categories };
+  const options = { ...useFormatOptions(), t, categories };
   return {
     tokens: entry.tokens.map(token => ({
       ...token,
@@ -42,7 +43,12 @@ function useChips(entry) {
 }
 
 /** How the line of `draft` will be saved. It renders nothing for a plain title. */
-export const EntryPreview = ({ draft, entry, onDismissToken, onChangeText }) => {
+export const EntryPreview = ({
+  draft,
+  entry,
+  onDismissToken,
+  onChangeText,
+}) => {
   const { t } = useTranslation();
   const { tokens, suggestions } = useChips(entry);
   const errorMessage = useTaskErrorMessage(entry);

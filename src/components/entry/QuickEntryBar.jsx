@@ -33,7 +33,6 @@ const SubmitButton = ({ onPress }) => {
  * `focusInput(exampleText?)`. The props other than `placeholder` are ListDefaults.
  */
 export const QuickEntryBar = memo(({ ref, placeholder, ...listDefaults }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [draft, setDraft] = useState(createDraft);
   const [isFocused, setIsFocused] = useState(false);

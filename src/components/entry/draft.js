@@ -5,7 +5,14 @@ export function createDraft(text = '') {
 }
 
 export function setDraftText(draft, text) {
-  return { text, dismissedTokens: carryDismissedTokens(draft.dismissedTokens, draft.text, text) };
+  return {
+    text,
+    dismissedTokens: carryDismissedTokens(
+      draft.dismissedTokens,
+      draft.text,
+      text,
+    ),
+  };
 }
 
 export function dismissToken(draft, { type, text }) {

@@ -1,4 +1,3 @@
-import { i18n } from '../../localization/i18n';
 import { findById } from '../../utils/collections';
 import {
   formatInlineDate,
@@ -20,11 +19,11 @@ function formatDue({ dueDate, dueTime }, options) {
     .join(', ');
 }
 
-function formatCategory({ categoryId, newCategoryName }, { categories }) {
+function formatCategory({ categoryId, newCategoryName }, { t, categories }) {
   if (newCategoryName) {
-    return i18n.t('entry.newCategoryChip', { name: newCategoryName });
+    return t('entry.newCategoryChip', { name: newCategoryName });
   }
-  return findById(categories, categoryId)?.name ?? i18n.t('lists.inbox');
+  return findById(categories, categoryId)?.name ?? t('lists.inbox');
 }
 
 /** A recurrence shows its first date here unless a date or time chip does. */
@@ -32,7 +31,7 @@ function formatRepeatChip(entry, options) {
   const repeat = formatRepeat(entry, options);
   const hasDueChip = hasToken(entry, 'date') || hasToken(entry, 'time');
   return entry.recurrence && !hasDueChip
-    ? i18n.t('entry.repeatChip', {
+    ? options.t('entry.repeatChip', {
         repeat,
         date: formatInlineDate(entry.dueDate, options),
       })
@@ -41,7 +40,7 @@ function formatRepeatChip(entry, options) {
 
 /**
  * A date or a time that has no token of its own shows in the other's chip.
- * @param options the format options, plus `categories`
+ * @param options the format options, plus `t` and `categories`
  */
 export function formatTokenLabel(type, entry, options) {
   const { dueDate, dueTime } = entry;
@@ -53,13 +52,13 @@ export function formatTokenLabel(type, entry, options) {
     case 'repeat':
       return formatRepeatChip(entry, options);
     case 'end':
-      return i18n.t('entry.endChip', {
+      return options.t('entry.endChip', {
         date: formatInlineDate(entry.endDate, options),
       });
     case 'category':
       return formatCategory(entry, options);
     default:
-      return i18n.t(`priority.${entry.priority}`);
+      return options.t(`priority.${entry.priority}`);
   }
 }
 

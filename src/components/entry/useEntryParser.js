@@ -30,6 +30,10 @@ export function useEntryParser(listDefaults = {}) {
       dismissedTokens,
       hasDefaultDay: hasDefaultDay(listDefaults),
     });
-    return applyListDefaults(resolveInboxTag(entry), listDefaults, getLocalDate(now));
+    return applyListDefaults(
+      resolveInboxTag(entry),
+      listDefaults,
+      getLocalDate(now),
+    );
   };
 }
