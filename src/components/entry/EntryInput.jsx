@@ -59,7 +59,7 @@ export const EntryInput = ({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      className="min-h-field flex-1 flex-row items-center gap-3 py-1.5 pl-4 pr-2"
+      className="min-h-field flex-1 flex-row items-center gap-3 py-2.5 pl-4 pr-2"
       onPress={() => ref.current.focus()}
     >
       <Icon icon={faPlus} size={15} tone="primary" />

@@ -59,7 +59,7 @@ export const PaywallScreen = ({ route }) => {
           reason={isPremium ? 'subscribed' : (feature ?? 'general')}
           isCompact={isCompact}
         />
-        <BenefitList isCompact={isCompact} />
+        <BenefitList isCompact={isCompact || isPremium} />
         <OfferSection
           catalog={catalog}
           isRestoring={isRestoring}

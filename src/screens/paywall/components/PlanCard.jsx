@@ -28,7 +28,7 @@ export const PlanCard = ({ plan, isSelected, ...touchableProps }) => {
       role="radio"
       aria-checked={isSelected}
       aria-label={t('paywall.planLabel', { period, price, unit })}
-      className={`${OFFER_HEIGHT_CLASS} grow basis-2/5 justify-center rounded-card border-2 px-4 py-3 ${isSelected ? 'border-primary bg-primary-surface' : 'border-card bg-card'}`}
+      className={`${OFFER_HEIGHT_CLASS} min-w-[47%] grow justify-center rounded-card border-2 px-4 py-3 ${isSelected ? 'border-primary bg-primary-surface' : 'border-card bg-card'}`}
       style={shadows.card}
       {...touchableProps}
     >

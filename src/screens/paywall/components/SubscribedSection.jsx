@@ -2,10 +2,10 @@ import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
 import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { useManageSubscription } from '../../../components/premium/useManageSubscription';
+import { ManageSubscriptionRow } from '../../../components/premium/ManageSubscriptionRow';
 import { usePlanStatus } from '../../../components/premium/usePlanStatus';
+import { RowGroup } from '../../../components/RowGroup';
 import { useAppState } from '../../../context/StoreContext';
 import { StatusCard } from './StatusCard';
 
@@ -43,7 +43,6 @@ const SwitchPlanRow = ({ catalog, onSwitch }) => {
 export const SubscribedSection = ({ catalog, onSwitch, onClose }) => {
   const { t } = useTranslation();
   const { planName, expiryText } = usePlanStatus();
-  const manageSubscription = useManageSubscription();
   const message = t('paywall.subscribedMessage');
   return (
     <>
@@ -53,17 +52,11 @@ export const SubscribedSection = ({ catalog, onSwitch, onClose }) => {
         title={planName}
         message={expiryText ? `${expiryText}. ${message}` : message}
       />
-      <Card>
+      <RowGroup>
         <SwitchPlanRow catalog={catalog} onSwitch={onSwitch} />
-      </Card>
+        <ManageSubscriptionRow />
+      </RowGroup>
       <Button label={t('paywall.done')} onPress={onClose} />
-      <Button
-        label={t('premium.manage')}
-        variant="plain"
-        size="small"
-        className="-mt-1"
-        onPress={manageSubscription}
-      />
     </>
   );
 };

@@ -1,13 +1,10 @@
-import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
-import { faCreditCard } from '@fortawesome/free-solid-svg-icons/faCreditCard';
 import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useManageSubscription } from '../../../components/premium/useManageSubscription';
+import { ManageSubscriptionRow } from '../../../components/premium/ManageSubscriptionRow';
 import { usePlanStatus } from '../../../components/premium/usePlanStatus';
 import { useRestorePurchases } from '../../../components/premium/useRestorePurchases';
-import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -23,7 +20,6 @@ export const PremiumRows = () => {
   );
   const isPremium = useAppState(state => state.isPremium);
   const { isRestoring, restorePurchases } = useRestorePurchases();
-  const manageSubscription = useManageSubscription();
 
   return (
     <>
@@ -47,15 +43,7 @@ export const PremiumRows = () => {
           onPress={restorePurchases}
         />
         {/* Also on the free plan: a subscription whose payment failed is cancelled there. */}
-        <ListRow
-          icon={faCreditCard}
-          label={t('premium.manage')}
-          accessory={
-            <Icon icon={faArrowUpRightFromSquare} size={12} tone="outline" />
-          }
-          hasChevron={false}
-          onPress={manageSubscription}
-        />
+        <ManageSubscriptionRow />
       </RowGroup>
     </>
   );
