@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PLAN_IDS } from '../../src/adapters/billingPlans';
+import { createReminderId } from '../../src/domain/reminders/notificationIds';
 import { chooseRepeat } from '../support/editor';
 import {
   openTab,
   pressButton,
   submitEntry,
   typeText,
+  waitForAnimations,
 } from '../support/interactions';
 import {
   createCategory,
@@ -113,6 +115,52 @@ test.each(['ok', 'offline', 'silent'])(
     expect(readAddedTasks(services)).toEqual([]);
   },
 );
+
+test('a line that waited for a pending purchase is saved with its category', async () => {
+  const services = await renderAtLimits();
+  services.billing.setMode('pending');
+  await submitEntry('buy seeds #garden');
+  await pressButton('Create');
+  await pressButton('Subscribe');
+  await pressButton('Done');
+  act(() => services.billing.approvePendingPurchase());
+
+  await pressButton('Save task');
+  await pressButton('Create');
+
+  expect(readAddedTasks(services)).toMatchObject([
+    { title: 'buy seeds', categoryId: readStored(services, 'categories')[5].id },
+  ]);
+});
+
+describe('a habit saved from a reminder that opened above the paywall', () => {
+  async function saveHabitAbovePaywall() {
+    const services = await renderAtLimits();
+    await submitEntry('meditate every day');
+    const reminderId = createReminderId(DATA_AT_LIMITS.tasks[0].id, TODAY);
+    act(() => services.notifier.press(reminderId));
+    await waitForAnimations();
+    await chooseRepeat('Every day');
+    await pressButton('Save');
+    return services;
+  }
+
+  test('opens the paywall', async () => {
+    await saveHabitAbovePaywall();
+
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
+  });
+
+  test('is saved after a purchase, and so is the first draft', async () => {
+    const services = await saveHabitAbovePaywall();
+
+    await pressButton('Subscribe');
+    await waitForAnimations();
+
+    expect(readStored(services, 'tasks')[0].repeatRule).toBe('daily');
+    expect(readAddedTasks(services)).toMatchObject([{ title: 'meditate' }]);
+  });
+});
 
 test('a purchase creates the sixth category with its task', async () => {
   const services = await renderAtLimits();

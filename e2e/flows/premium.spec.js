@@ -44,3 +44,31 @@ test('a lapse locks backups again', async ({ app }) => {
 
   await expect(app.getText(/^Keep a backup/)).toBeVisible();
 });
+
+test('a weekly subscriber switches to the yearly plan', async ({ app }) => {
+  await app.openScenario('sample&free');
+  await app.pressButton('Settings');
+  await app.pressButton(/^Plan/);
+  await app.pressControl('radio', /^Weekly/);
+  await app.pressButton('Subscribe');
+
+  await app.pressButton(/^Switch to Yearly/);
+
+  await expect(app.getControl('heading', 'Yearly Premium')).toBeVisible();
+});
+
+test('a reopened paywall waits for the unanswered purchase', async ({ app }) => {
+  await app.openScenario('sample&free');
+  await app.pressButton('Settings');
+  await app.pressButton(/^Plan/);
+  await app.getControl('radio', /^Yearly/).waitFor();
+  await app.callService('billing', 'setMode', 'silent');
+  await app.pressButton('Subscribe');
+  await app.pressButton('Close');
+  await app.callService('billing', 'setMode', 'ok');
+
+  await app.pressButton(/^Plan/);
+
+  await expect(app.getText(/Your purchase carries on/)).toBeVisible();
+  await expect(app.getControl('button', 'Subscribe')).toBeDisabled();
+});

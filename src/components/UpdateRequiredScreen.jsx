@@ -8,10 +8,6 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScrollScreen } from './ScrollScreen';
 
-const APP_STORE = {
-  labelKey: 'updateRequired.openAppStore',
-  url: 'itms-apps://apps.apple.com',
-};
 const GOOGLE_PLAY = {
   labelKey: 'updateRequired.openGooglePlay',
   url: 'https://play.google.com/store/apps/details?id=app.sorrel.tasks',
@@ -20,8 +16,9 @@ const GOOGLE_PLAY = {
 /** Replaces the whole app while the stored data has a newer format. */
 export const UpdateRequiredScreen = () => {
   const { t } = useTranslation();
-  const { splash } = useServices();
-  const { labelKey, url } = Platform.OS === 'ios' ? APP_STORE : GOOGLE_PLAY;
+  const { splash, releaseSettings } = useServices();
+  const appStore = { labelKey: 'updateRequired.openAppStore', url: releaseSettings.appStoreUrl };
+  const { labelKey, url } = Platform.OS === 'ios' ? appStore : GOOGLE_PLAY;
 
   useEffect(() => {
     splash.hide();

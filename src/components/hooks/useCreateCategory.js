@@ -1,6 +1,6 @@
 import { usePresentOverlay } from '../../context/OverlayContext';
 import { CategorySheet } from '../CategorySheet';
-import { useFeatureGate } from './useFeatureGate';
+import { useFeatureGate } from '../premium/useFeatureGate';
 
 /** Returns a function that resolves to the new category, or to undefined. */
 export function useCreateCategory() {

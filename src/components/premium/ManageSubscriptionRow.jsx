@@ -9,14 +9,14 @@ export const ManageSubscriptionRow = () => {
   const { t } = useTranslation();
   const manageSubscription = useManageSubscription();
   return (
-        <ListRow
-          icon={faCreditCard}
-          label={t('premium.manage')}
-          accessory={
-            <Icon icon={faArrowUpRightFromSquare} size={12} tone="outline" />
-          }
-          hasChevron={false}
-          onPress={manageSubscription}
-        />
-);
+    <ListRow
+      icon={faCreditCard}
+      label={t('premium.manage')}
+      accessory={
+        <Icon icon={faArrowUpRightFromSquare} size={12} tone="outline" />
+      }
+      hasChevron={false}
+      onPress={manageSubscription}
+    />
+  );
 };

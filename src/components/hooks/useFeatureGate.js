@@ -1,1 +1,0 @@
-export { useFeatureGate } from '../premium/useFeatureGate';
