@@ -129,7 +129,10 @@ test('a line that waited for a pending purchase is saved with its category', asy
   await pressButton('Create');
 
   expect(readAddedTasks(services)).toMatchObject([
-    { title: 'buy seeds', categoryId: readStored(services, 'categories')[5].id },
+    {
+      title: 'buy seeds',
+      categoryId: readStored(services, 'categories')[5].id,
+    },
   ]);
 });
 

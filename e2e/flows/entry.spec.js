@@ -2,7 +2,9 @@ const { expect, test } = require('../support/app');
 
 const getInput = app => app.getControl('textbox', 'New task');
 
-test('Return in the middle of a wrapped line saves it and keeps the focus', async ({ app }) => {
+test('Return in the middle of a wrapped line saves it and keeps the focus', async ({
+  app,
+}) => {
   const title = 'ask the landlord about the broken radiator in the hall';
   await app.openScenario('empty');
   await getInput(app).pressSequentially(title);

@@ -57,7 +57,9 @@ test('a weekly subscriber switches to the yearly plan', async ({ app }) => {
   await expect(app.getControl('heading', 'Yearly Premium')).toBeVisible();
 });
 
-test('a reopened paywall waits for the unanswered purchase', async ({ app }) => {
+test('a reopened paywall waits for the unanswered purchase', async ({
+  app,
+}) => {
   await app.openScenario('sample&free');
   await app.pressButton('Settings');
   await app.pressButton(/^Plan/);

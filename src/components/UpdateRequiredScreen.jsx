@@ -17,7 +17,10 @@ const GOOGLE_PLAY = {
 export const UpdateRequiredScreen = () => {
   const { t } = useTranslation();
   const { splash, releaseSettings } = useServices();
-  const appStore = { labelKey: 'updateRequired.openAppStore', url: releaseSettings.appStoreUrl };
+  const appStore = {
+    labelKey: 'updateRequired.openAppStore',
+    url: releaseSettings.appStoreUrl,
+  };
   const { labelKey, url } = Platform.OS === 'ios' ? appStore : GOOGLE_PLAY;
 
   useEffect(() => {
