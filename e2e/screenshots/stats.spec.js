@@ -12,13 +12,26 @@ async function scrollToCard(app, cardName) {
   const card = app.page.getByTestId(`${cardName}-card`);
   await card.waitFor();
   await app.waitForAnimations();
-  await card.evaluate(element => element.scrollIntoView());
+  await card.evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
 function createCardOpener(scenario, rangeName, cardName) {
   return async app => {
     await openStats(app, scenario, rangeName);
     await scrollToCard(app, cardName);
+  };
+}
+
+function createFocusOpener(rangeName, cardNames) {
+  return async app => {
+    await openStats(app, 'sample', rangeName);
+    for (const cardName of cardNames) {
+      await scrollToCard(app, cardName);
+      await app.page
+        .getByTestId(`${cardName}-card`)
+        .getByRole('radio', { name: 'Focus' })
+        .click();
+    }
   };
 }
 
@@ -35,6 +48,9 @@ function createDayOpener(scenario, dayIndex) {
 captureStates({
   stats: app => openStats(app, 'sample&free'),
   'stats-focus': createCardOpener('sample', '7 days', 'focus'),
+  'stats-focus-hours': createFocusOpener('7 days', ['categories', 'hours']),
+  'stats-focus-calendar': createFocusOpener('12 months', ['calendar', 'hours']),
+  'stats-insights': createCardOpener('crowded', '7 days', 'insights'),
   'stats-habits': createCardOpener('sample', '7 days', 'habits'),
   'stats-30-days': app => openStats(app, 'sample', '30 days'),
   'stats-30-days-selected': async app => {

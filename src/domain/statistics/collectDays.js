@@ -26,6 +26,19 @@ import { getCompletionDate, getPlannedDate } from './recordDates';
  * first check, whichever is earlier, so that streaks need no second pass
  */
 
+function createDay({ date, weekday }) {
+  return {
+    date,
+    weekday,
+    doneTasks: [],
+    dueAndDoneCount: 0,
+    otherDueTasks: [],
+    checks: [],
+    openHabits: [],
+    sessions: [],
+  };
+}
+
 function createTimeline(task, habitChecks, { startDate, endDate }, today) {
   const checkedDates = getCheckedDates(habitChecks, task.id);
   const statuses = listHabitDayStatuses(
@@ -58,6 +71,9 @@ function addOpenHabitDays(days, { task, statuses }) {
   }
 }
 
+// The loops of this directory use forEach: Babel compiles for...of to a helper
+// that is three times slower on Hermes.
+
 /**
  * Assigns the records to their days in one pass over each collection.
  * @param {{startDate: string, endDate: string}} period inclusive; `endDate` is
@@ -66,34 +82,22 @@ function addOpenHabitDays(days, { task, statuses }) {
  */
 export function collectDays(data, period, today) {
   const { tasks, habitChecks, focusSessions } = data;
+  const { startDate, endDate } = period;
+  const days = listDays(startDate, endDate).map(createDay);
   const dayByDate = new Map();
-  const days = listDays(period.startDate, period.endDate).map(
-    ({ date, weekday }) => {
-      const day = {
-        date,
-        weekday,
-        doneTasks: [],
-        dueAndDoneCount: 0,
-        otherDueTasks: [],
-        checks: [],
-        openHabits: [],
-        sessions: [],
-      };
-      dayByDate.set(date, day);
-      return day;
-    },
-  );
+  days.forEach(day => dayByDate.set(day.date, day));
 
   const timelines = [];
   tasks.forEach(task => {
-    addOneOffTask(dayByDate, task);
+    // Skips the bulk of a long history. A null field compares as false.
+    if (task.completedAt >= startDate || task.dueDate >= startDate) {
+      addOneOffTask(dayByDate, task);
+    }
     if (hasSchedule(task)) {
       timelines.push(createTimeline(task, habitChecks, period, today));
     }
   });
-  timelines.forEach(timeline => {
-    addOpenHabitDays(days, timeline);
-  });
+  timelines.forEach(timeline => addOpenHabitDays(days, timeline));
   habitChecks.forEach(check => {
     dayByDate.get(check.date)?.checks.push(check);
   });
