@@ -45,6 +45,18 @@ describe.each(PLATFORMS)('on %s', os => {
     expect(phone.notifications.alerts).toMatchObject([ALERT]);
   });
 
+  test('a session keeps its end across a change of time zone', async () => {
+    const phone = await startSession(os);
+    await phone.leaveApp();
+    await phone.flyTo('America/Chicago');
+    await phone.openApp();
+    await phone.leaveApp();
+
+    await phone.waitUntil(getTimeAfter(26));
+
+    expect(phone.notifications.alerts).toMatchObject([ALERT]);
+  });
+
   test('the alert sounds with no banner in the foreground', async () => {
     const phone = await startSession(os);
     await phone.leaveApp();

@@ -25,12 +25,12 @@ function createOffsetReader(timeZone) {
   };
 }
 
-/** Loading it reinstalls the fake timers, which resets their time. */
-function loadTestingLibrary() {
+/** Loading Testing Library and clearing the timers both reset the fake time. */
+function runWithTimePreserved(callback) {
   const nowMs = Date.now();
-  const library = require('@testing-library/react-native');
+  const result = callback();
   jest.setSystemTime(nowMs);
-  return library;
+  return result;
 }
 
 /**
@@ -77,7 +77,9 @@ export function createPhone(os, { now, data = {}, ...notificationOptions }) {
     }));
     require('react-native-mmkv').createMMKV.mockReturnValue(mmkv.instance);
     const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-    const library = loadTestingLibrary();
+    const library = runWithTimePreserved(() =>
+      require('@testing-library/react-native'),
+    );
     require('../../../index');
     const [appName, getRoot] = registerComponent.mock.lastCall;
     runtime = { AppState, appName, Root: getRoot(), hideSplash, library };
@@ -135,7 +137,7 @@ export function createPhone(os, { now, data = {}, ...notificationOptions }) {
 
     killProcess() {
       runtime?.ui?.screen.unmount();
-      jest.clearAllTimers();
+      runWithTimePreserved(jest.clearAllTimers);
       runtime = null;
       isForeground = false;
     },

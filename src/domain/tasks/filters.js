@@ -84,7 +84,3 @@ export function isTaskChecked(task, habitChecks, today) {
 export function canToggleTask(task, habitChecks, today) {
   return !isHabit(task) || isListedToday(task, habitChecks, today);
 }
-
-export function hasReminder({ status, reminderOn, dueTime }) {
-  return status === 'open' && reminderOn && dueTime !== null;
-}

@@ -5,8 +5,14 @@ import { planNotifications } from '../../domain/reminders/planNotifications';
 import { i18n } from '../../localization/i18n';
 import { logError } from '../../utils/logError';
 import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
+import { getUtcOffset } from '../../utils/timeZone';
 
 const NOTHING_SCHEDULED = { expected: [], immediateAlert: null };
+
+/** An iOS trigger is a wall-clock time, so a new offset moves it even if `at` is unchanged. */
+function addUtcOffset(notification) {
+  return { ...notification, utcOffset: getUtcOffset(notification.at) };
+}
 
 function describeNotification({ id, kind, at, title, isOverdue }) {
   return {
@@ -118,7 +124,10 @@ export function createReconciler(store, { notifier, clock }) {
     await Promise.all([
       immediateAlert &&
         callNotifier('display', describeNotification(immediateAlert)),
-      ...expected.filter(item => !isScheduled(item)).map(scheduleNotification),
+      ...expected
+        .map(addUtcOffset)
+        .filter(item => !isScheduled(item))
+        .map(scheduleNotification),
       updateCountdown(isGranted ? deriveTimerAlert(state) : null),
     ]);
 

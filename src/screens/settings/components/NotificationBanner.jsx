@@ -7,8 +7,9 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../context/ServicesContext';
 import { useAppState } from '../../../context/StoreContext';
+import { logError } from '../../../utils/logError';
 
-const Banner = ({ icon, textKey, onPress }) => {
+const Banner = ({ icon, textKey, openSettings }) => {
   const { t } = useTranslation();
   return (
     <View className="mt-1 flex-row gap-3 rounded-card bg-streak-surface px-4 pb-1 pt-4">
@@ -22,7 +23,9 @@ const Banner = ({ icon, textKey, onPress }) => {
         <AppText>{t(`${textKey}.message`)}</AppText>
         <Touchable
           className="min-h-touch justify-center py-2"
-          onPress={onPress}
+          onPress={() =>
+            openSettings().catch(cause => logError('openSystemSettings', cause))
+          }
         >
           <AppText variant="section" tone="streak">
             {t(`${textKey}.action`)}
@@ -44,7 +47,7 @@ export const NotificationBanner = () => {
       <Banner
         icon={faBellSlash}
         textKey="settings.notificationsOff"
-        onPress={() => notifier.openSettings()}
+        openSettings={notifier.openSettings}
       />
     );
   }
@@ -53,7 +56,7 @@ export const NotificationBanner = () => {
       <Banner
         icon={faClock}
         textKey="settings.alertsLate"
-        onPress={() => notifier.openExactAlarmSettings()}
+        openSettings={notifier.openExactAlarmSettings}
       />
     );
   }
