@@ -4,8 +4,9 @@ import RNFS from 'react-native-fs';
 // The 'utf8' mode of react-native-fs converts in JavaScript and blocks the
 // thread for seconds. The engine's base64 and URI functions are 50 times
 // faster; a chunk at a time, their intermediate strings stay small.
-// The length is a multiple of 4, as a slice of base64 requires.
-const CHUNK_LENGTH = 2 ** 22;
+const WRITE_CHUNK_LENGTH = 2 ** 20;
+// A multiple of 4, as a slice of base64 requires.
+const READ_CHUNK_LENGTH = 2 ** 16;
 
 const isLowSurrogate = code => code >= 0xdc00 && code <= 0xdfff;
 const isContinuationByte = code => code >= 0x80 && code <= 0xbf;
@@ -14,11 +15,11 @@ const isContinuationByte = code => code >= 0x80 && code <= 0xbf;
 export async function writeTextFile(path, text) {
   let start = 0;
   do {
-    let end = start + CHUNK_LENGTH;
+    let end = start + WRITE_CHUNK_LENGTH;
     if (isLowSurrogate(text.charCodeAt(end))) {
       end += 1;
     }
-    const base64 = btoa(unescape(encodeURIComponent(text.slice(start, end))));
+    const base64 = btoa(unescape(encodeURI(text.slice(start, end))));
     await (start === 0
       ? RNFS.writeFile(path, base64, 'base64')
       : RNFS.appendFile(path, base64, 'base64'));
@@ -41,8 +42,8 @@ export async function readTextFile(path) {
   const base64 = await RNFS.readFile(path, 'base64');
   const parts = [];
   let bytes = '';
-  for (let start = 0; start < base64.length; start += CHUNK_LENGTH) {
-    const end = start + CHUNK_LENGTH;
+  for (let start = 0; start < base64.length; start += READ_CHUNK_LENGTH) {
+    const end = start + READ_CHUNK_LENGTH;
     bytes += atob(base64.slice(start, end));
     // The last character of a chunk may continue in the next one.
     const byteCount =

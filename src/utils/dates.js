@@ -35,6 +35,13 @@ export function countMonthDays(year, month) {
   return new Date(Date.UTC(year, month, 0)).getUTCDate();
 }
 
+/** `month` runs from 1 to 12. */
+export function isRealDate(year, month, day) {
+  return (
+    month >= 1 && month <= 12 && day >= 1 && day <= countMonthDays(year, month)
+  );
+}
+
 export function toDayNumber(date) {
   let dayNumber = dayNumberByDate.get(date);
   if (dayNumber === undefined) {

@@ -51,7 +51,7 @@ test('names the field in the message', () => {
   const text = createBackupText(['tasks.1.dueDate', '2027-02-30']);
 
   expect(catchError(text).message).toBe(
-    'tasks[1].dueDate: expected a real date as YYYY-MM-DD',
+    'tasks[1].dueDate: expected a real date as YYYY-MM-DD, from 1900 on',
   );
 });
 

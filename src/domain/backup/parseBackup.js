@@ -5,13 +5,14 @@ import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
 import { getCategoryNameKey } from '../categories/category';
 import { listFinishedSessions } from '../focus/session';
 import { FIRST_FORMAT_VERSION, migrateData } from '../migrations/migrateData';
+import { createIntegerSchema } from '../records/fieldSchemas';
 import { BackupError } from './BackupError';
 import { BACKUP_APP_ID, backupSchema } from './backupSchema';
 
 const MAX_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1000 * 1000;
 
 const versionSchema = v.object({
-  version: v.pipe(v.number(), v.integer(), v.minValue(FIRST_FORMAT_VERSION)),
+  version: createIntegerSchema(FIRST_FORMAT_VERSION),
 });
 
 const getId = record => record.id;

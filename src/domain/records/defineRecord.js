@@ -1,49 +1,21 @@
 import * as v from 'valibot';
 
-/** Checks a required field's type only, and an optional field in full. */
-function createTypeCheck(schema) {
-  const { type, options, wrapped } = schema;
-  switch (type) {
-    case 'string':
-    case 'number':
-    case 'boolean':
-      return value => typeof value === type;
-    case 'array':
-      return Array.isArray;
-    case 'picklist':
-      return value => options.includes(value);
-    case 'nullable': {
-      const hasType = createTypeCheck(wrapped);
-      return value => value === null || hasType(value);
-    }
-    default:
-      return value => value === undefined || v.is(schema, value);
-  }
-}
-
 /**
- * Derives every check of a record from one list of fields.
- * - `schema`, for import, checks every value and drops unknown fields.
- * - `findInvalidField`, for a save, checks the values that changed.
- * - `hasShape`, for launch, checks types: `schema` would take ten times as
- *   long as parsing the text.
+ * Derives the checks of launch, save and import from one list of fields.
  * @param {object} fields the valibot schema of each field
- * @param {(record: object) => string | null} [findConflict] names the field
- *   whose value contradicts another field's
+ * @param {(record: object) => string | null} [options.findConflict] names the
+ *   field whose value contradicts another field's
+ * @param {(record: object) => boolean} [options.hasCommonShape] lets launch
+ *   accept the most frequent kind of record on its types alone, since the schema
+ *   takes ten times as long as JSON.parse. Only the schema refuses a record.
  */
-export function defineRecord(fields, findConflict = () => null) {
+export function defineRecord(
+  fields,
+  { findConflict = () => null, hasCommonShape = () => false } = {},
+) {
   const fieldNames = Object.keys(fields);
-  const typeChecks = Object.entries(fields).map(([name, schema]) => ({
-    name,
-    hasType: createTypeCheck(schema),
-  }));
 
-  const hasShape = record =>
-    typeof record === 'object' &&
-    record !== null &&
-    typeChecks.every(({ name, hasType }) => hasType(record[name])) &&
-    findConflict(record) === null;
-
+  /** For import. Its output is normalized, and has no unknown fields. */
   const schema = v.pipe(
     v.object(fields),
     v.rawCheck(({ dataset, addIssue }) => {
@@ -54,6 +26,12 @@ export function defineRecord(fields, findConflict = () => null) {
     }),
   );
 
+  /** For launch. */
+  function isReadable(record) {
+    return (record !== null && hasCommonShape(record)) || v.is(schema, record);
+  }
+
+  /** For a save. It checks the fields that differ from `previousRecord`. */
   function findInvalidField(record, previousRecord) {
     const isInvalid = name =>
       (!previousRecord || record[name] !== previousRecord[name]) &&
@@ -61,5 +39,5 @@ export function defineRecord(fields, findConflict = () => null) {
     return fieldNames.find(isInvalid) ?? findConflict(record);
   }
 
-  return { schema, hasShape, findInvalidField };
+  return { fieldNames, schema, isReadable, findInvalidField };
 }

@@ -4,7 +4,7 @@ import {
   MIN_FOCUS_MINUTES,
   MIN_YEAR,
 } from '../../constants/limits';
-import { countMonthDays } from '../../utils/dates';
+import { isRealDate } from '../../utils/dates';
 import { countCharacters } from '../../utils/text';
 import { normalizeTimestamp } from './normalizeTimestamp';
 
@@ -17,52 +17,52 @@ const TIMESTAMP_PATTERN = new RegExp(
   `^${DATE_SOURCE}[T ]${TIME_SOURCE}:[0-5]\\d(?:\\.\\d{1,9})?(?:${OFFSET_SOURCE})$`,
 );
 
-const SHORTEST_MONTH_DAY_COUNT = 28;
-
 /** @param text starts with a match of DATE_SOURCE */
-function isRealDate(text) {
-  const day = Number(text.slice(8, 10));
+function startsWithRealDate(text) {
+  const day = text.slice(8, 10);
+  // Every month has 28 days, so most texts need no calendar.
   return (
-    day <= SHORTEST_MONTH_DAY_COUNT ||
-    day <= countMonthDays(Number(text.slice(0, 4)), Number(text.slice(5, 7)))
+    day <= '28' ||
+    isRealDate(Number(text.slice(0, 4)), Number(text.slice(5, 7)), Number(day))
   );
 }
 
 // There is no upper bound below 9999: a date that was entered within MAX_YEAR
 // can be postponed beyond it.
-const supportedYear = v.check(
-  text => Number(text.slice(0, 4)) >= MIN_YEAR,
-  `expected a year from ${MIN_YEAR} on`,
+const MIN_DATE = `${MIN_YEAR}-01-01`;
+
+/** One step, since each step of a v.pipe is a large part of an import's time. */
+function createTextSchema(isValid, message) {
+  return v.custom(text => typeof text === 'string' && isValid(text), message);
+}
+
+export const idSchema = createTextSchema(text => text !== '', 'expected an id');
+
+export const dateSchema = createTextSchema(
+  text =>
+    DATE_PATTERN.test(text) && startsWithRealDate(text) && text >= MIN_DATE,
+  `expected a real date as YYYY-MM-DD, from ${MIN_YEAR} on`,
 );
 
-export const dateSchema = v.pipe(
-  v.string(),
-  v.check(
-    text => DATE_PATTERN.test(text) && isRealDate(text),
-    'expected a real date as YYYY-MM-DD',
-  ),
-  supportedYear,
-);
-
-export const timeSchema = v.pipe(
-  v.string(),
-  v.regex(TIME_PATTERN, 'expected a time as HH:mm'),
+export const timeSchema = createTextSchema(
+  text => TIME_PATTERN.test(text),
+  'expected a time as HH:mm',
 );
 
 export const timestampSchema = v.pipe(
-  v.string(),
-  v.check(
-    text => TIMESTAMP_PATTERN.test(text) && isRealDate(text),
+  createTextSchema(
+    text => TIMESTAMP_PATTERN.test(text) && startsWithRealDate(text),
     'expected a real ISO timestamp with a UTC offset',
   ),
   v.transform(normalizeTimestamp),
-  supportedYear,
+  v.check(text => text >= MIN_DATE, `expected a year from ${MIN_YEAR} on`),
 );
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty());
-
-export function createIntegerSchema(min, max) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+export function createIntegerSchema(min, max = Number.MAX_SAFE_INTEGER) {
+  return v.custom(
+    value => Number.isInteger(value) && value >= min && value <= max,
+    `expected an integer from ${min} to ${max}`,
+  );
 }
 
 export const focusMinutesSchema = createIntegerSchema(
@@ -75,11 +75,8 @@ export function createNameSchema(maxLength) {
   const isShortEnough = text =>
     text.length <= maxLength ||
     (text.length <= maxLength * 2 && countCharacters(text) <= maxLength);
-  return v.pipe(
-    v.string(),
-    v.check(
-      text => text.trim() !== '' && isShortEnough(text),
-      `expected 1 to ${maxLength} characters`,
-    ),
+  return createTextSchema(
+    text => text.trim() !== '' && isShortEnough(text),
+    `expected 1 to ${maxLength} characters`,
   );
 }

@@ -1,4 +1,4 @@
-import { indexById } from '../../utils/collections';
+import { diffRecords } from './diffRecords';
 import { LIST_RECORDS, SINGLE_RECORDS } from './index';
 
 const ERROR_CODES = {
@@ -19,27 +19,11 @@ class InvalidValueError extends Error {
   }
 }
 
-/** Only a deletion or an insertion moves records, and needs the index by id. */
-function findPreviousVersion(previousRecords, record, index) {
-  const candidate = previousRecords[index];
-  return candidate === undefined || candidate.id === record.id
-    ? candidate
-    : indexById(previousRecords).get(record.id);
-}
-
 function findInvalidListField(definition, records, previousRecords) {
-  for (let index = 0; index < records.length; index += 1) {
-    const record = records[index];
-    if (record !== previousRecords[index]) {
-      const previous = findPreviousVersion(previousRecords, record, index);
-      const fieldName =
-        record !== previous && definition.findInvalidField(record, previous);
-      if (fieldName) {
-        return fieldName;
-      }
-    }
-  }
-  return null;
+  const { insertions, edits } = diffRecords(previousRecords, records);
+  return [...insertions.map(([, record]) => [record]), ...edits]
+    .map(([record, previous]) => definition.findInvalidField(record, previous))
+    .find(fieldName => fieldName !== null);
 }
 
 function findInvalidField(key, value, previousValue) {

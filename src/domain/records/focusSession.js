@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 import { defineRecord } from './defineRecord';
-import { focusMinutesSchema, idSchema, timestampSchema } from './fieldSchemas';
+import {
+  createIntegerSchema,
+  focusMinutesSchema,
+  idSchema,
+  timestampSchema,
+} from './fieldSchemas';
 
 /**
  * A session is live while it is running or paused, and finished afterwards.
@@ -29,6 +34,21 @@ function findConflict(session) {
     : null;
 }
 
+function isSimpleFinishedSession(session) {
+  return (
+    (session.state === 'completed' || session.state === 'stopped') &&
+    typeof session.id === 'string' &&
+    typeof session.plannedMinutes === 'number' &&
+    typeof session.activeSeconds === 'number' &&
+    typeof session.startedAt === 'string' &&
+    typeof session.endedAt === 'string' &&
+    (session.taskId === null || typeof session.taskId === 'string') &&
+    session.endsAt === undefined &&
+    session.pausedAt === undefined &&
+    session.showsCompletion === undefined
+  );
+}
+
 export const focusSessionRecord = defineRecord(
   {
     id: idSchema,
@@ -36,13 +56,13 @@ export const focusSessionRecord = defineRecord(
     plannedMinutes: focusMinutesSchema,
     startedAt: timestampSchema,
     endedAt: v.nullable(timestampSchema),
-    activeSeconds: v.pipe(v.number(), v.integer(), v.minValue(0)),
+    activeSeconds: createIntegerSchema(0),
     state: v.picklist(['running', 'paused', 'completed', 'stopped']),
     endsAt: v.optional(timestampSchema),
     pausedAt: v.optional(timestampSchema),
     showsCompletion: v.optional(v.boolean()),
   },
-  findConflict,
+  { findConflict, hasCommonShape: isSimpleFinishedSession },
 );
 
 /**

@@ -11,9 +11,21 @@ import { dateSchema, idSchema, timestampSchema } from './fieldSchemas';
  * @property {string} checkedAt a timestamp, on a later day for a correction
  */
 
-export const habitCheckRecord = defineRecord({
-  id: idSchema,
-  taskId: v.string(),
-  date: dateSchema,
-  checkedAt: timestampSchema,
-});
+function hasCommonShape(check) {
+  return (
+    typeof check.id === 'string' &&
+    typeof check.taskId === 'string' &&
+    typeof check.date === 'string' &&
+    typeof check.checkedAt === 'string'
+  );
+}
+
+export const habitCheckRecord = defineRecord(
+  {
+    id: idSchema,
+    taskId: v.string(),
+    date: dateSchema,
+    checkedAt: timestampSchema,
+  },
+  { hasCommonShape },
+);

@@ -27,7 +27,7 @@ function runChecks(key, fields) {
   const definition = LIST_RECORDS[key] ?? SINGLE_RECORDS[key];
   const record = { ...RECORDS[key], ...fields };
   return {
-    launch: definition.hasShape(record),
+    launch: definition.isReadable(record),
     save: definition.findInvalidField(record) === null,
     import: v.is(definition.schema, record),
   };
@@ -92,6 +92,9 @@ test.each([
   ['focusSessions', { endedAt: null }],
   ['focusSessions', { state: 'running', endsAt: 'soon' }],
   ['settings', { weekStart: 6 }],
+  ['settings', { defaultFocusMin: 0 }],
+  ['focusBreak', { endsAt: 'soon' }],
+  ['tasks', { repeatRule: 'daily', dueDate: 'soon' }],
   ['settings', { theme: 'sepia' }],
 ])('rejects %s with %j', (key, fields) => {
   expect(runChecks(key, fields)).toEqual({
@@ -99,4 +102,13 @@ test.each([
     save: false,
     import: false,
   });
+});
+
+// A field that is added to a definition must be added to its hasCommonShape too.
+test.each(
+  Object.entries(LIST_RECORDS).flatMap(([key, { fieldNames }]) =>
+    fieldNames.map(name => [key, name]),
+  ),
+)('launch refuses %s with an object as %s', (key, name) => {
+  expect(runChecks(key, { [name]: {} }).launch).toBe(false);
 });

@@ -62,7 +62,7 @@ function findRuleConflict({ repeatRule, repeatDays }) {
 
 const pastScheduleRecord = defineRecord(
   { startDate: dateSchema, endDate: dateSchema, ...ruleFields },
-  findRuleConflict,
+  { findConflict: findRuleConflict },
 );
 
 function isChronological(schedules) {
@@ -80,10 +80,43 @@ const pastSchedulesSchema = v.pipe(
 
 const recurrenceSchema = v.object({
   unit: v.picklist(['day', 'week', 'month', 'year']),
-  interval: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  interval: createIntegerSchema(1),
   anchorDate: v.optional(dateSchema),
   dayOfMonth: v.nullish(createIntegerSchema(1, 31)),
 });
+
+function findConflict(task) {
+  return task.status === 'done' && task.completedAt === null
+    ? 'completedAt'
+    : findRuleConflict(task);
+}
+
+function isSimpleOneOff(task) {
+  return (
+    task.repeatRule === 'none' &&
+    (task.status === 'done'
+      ? typeof task.completedAt === 'string'
+      : task.status === 'open' && task.completedAt === null) &&
+    typeof task.id === 'string' &&
+    typeof task.title === 'string' &&
+    typeof task.priority === 'number' &&
+    typeof task.reminderOn === 'boolean' &&
+    typeof task.rawInput === 'string' &&
+    typeof task.createdAt === 'string' &&
+    typeof task.updatedAt === 'string' &&
+    (task.notes === null || typeof task.notes === 'string') &&
+    (task.dueDate === null || typeof task.dueDate === 'string') &&
+    (task.dueTime === null || typeof task.dueTime === 'string') &&
+    (task.categoryId === null || typeof task.categoryId === 'string') &&
+    Array.isArray(task.repeatDays) &&
+    task.pastSchedules === undefined &&
+    task.endDate === undefined &&
+    task.pausedOn === undefined &&
+    task.skippedDates === undefined &&
+    task.recurrence === undefined &&
+    task.snooze === undefined
+  );
+}
 
 export const taskRecord = defineRecord(
   {
@@ -108,8 +141,5 @@ export const taskRecord = defineRecord(
     recurrence: v.nullish(recurrenceSchema),
     snooze: v.nullish(v.object({ date: dateSchema, until: timestampSchema })),
   },
-  task =>
-    task.status === 'done' && task.completedAt === null
-      ? 'completedAt'
-      : findRuleConflict(task),
+  { findConflict, hasCommonShape: isSimpleOneOff },
 );

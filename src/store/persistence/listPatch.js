@@ -1,7 +1,7 @@
-import { indexById } from '../../utils/collections';
+import { diffRecords } from '../../domain/records/diffRecords';
 
 /**
- * The difference between two versions of a list whose records keep their order.
+ * The difference between two versions of a list.
  * @typedef {object} ListPatch
  * @property {string[]} removedIds
  * @property {[index: number, record: object][]} insertions by ascending index
@@ -9,7 +9,7 @@ import { indexById } from '../../utils/collections';
  *   value removes the field
  */
 
-function listUpdates(record, previousRecord) {
+function listUpdates([record, previousRecord]) {
   return Object.keys({ ...previousRecord, ...record })
     .filter(name => record[name] !== previousRecord[name])
     .map(name =>
@@ -21,22 +21,11 @@ function listUpdates(record, previousRecord) {
 
 /** @returns {ListPatch} */
 export function createListPatch(previousRecords, records) {
-  const previousById = indexById(previousRecords);
-  const recordById = indexById(records);
-  const insertions = [];
-  const updates = [];
-  records.forEach((record, index) => {
-    const previousRecord = previousById.get(record.id);
-    if (previousRecord === undefined) {
-      insertions.push([index, record]);
-    } else if (previousRecord !== record) {
-      updates.push(...listUpdates(record, previousRecord));
-    }
-  });
-  const removedIds = previousRecords
-    .filter(record => !recordById.has(record.id))
-    .map(record => record.id);
-  return { removedIds, insertions, updates };
+  const { removedIds, insertions, edits } = diffRecords(
+    previousRecords,
+    records,
+  );
+  return { removedIds, insertions, updates: edits.flatMap(listUpdates) };
 }
 
 /** Gives the same result for the list before the patch and for the list after it. */

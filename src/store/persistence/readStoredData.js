@@ -1,4 +1,3 @@
-import * as v from 'valibot';
 import { migrateData } from '../../domain/migrations/migrateData';
 import { LIST_RECORDS, SINGLE_RECORDS } from '../../domain/records';
 import { logError } from '../../utils/logError';
@@ -16,13 +15,13 @@ function parseText(key, text) {
 /** @returns `value` itself when it is valid, or undefined when no part of it is */
 function keepValidPart(key, value) {
   if (key in SINGLE_RECORDS) {
-    return v.is(SINGLE_RECORDS[key].schema, value) ? value : undefined;
+    return SINGLE_RECORDS[key].isReadable(value) ? value : undefined;
   }
   if (!Array.isArray(value)) {
     return undefined;
   }
-  const { hasShape } = LIST_RECORDS[key];
-  return value.every(hasShape) ? value : value.filter(hasShape);
+  const { isReadable } = LIST_RECORDS[key];
+  return value.every(isReadable) ? value : value.filter(isReadable);
 }
 
 /**
