@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { isLiveSession } from '../focus/session';
-import { isHabit } from '../habits/schedule';
 import { categoryRecord } from '../records/category';
 import { timestampSchema } from '../records/fieldSchemas';
 import { focusSessionRecord } from '../records/focusSession';
@@ -10,13 +9,6 @@ import { taskRecord } from '../records/task';
 
 export const BACKUP_APP_ID = 'sorrel';
 
-/** A habit is always open; its completions are its checks. */
-function reopenHabit(task) {
-  return isHabit(task) && task.status === 'done'
-    ? { ...task, status: 'open', completedAt: null }
-    : task;
-}
-
 // parseBackup drops a live session, so its other fields do not matter.
 const sessionSchema = v.lazy(session =>
   session && isLiveSession(session) ? v.any() : focusSessionRecord.schema,
@@ -25,7 +17,7 @@ const sessionSchema = v.lazy(session =>
 /** Unknown fields, and with them the premium settings, are left out. */
 export const backupSchema = v.object({
   exportedAt: timestampSchema,
-  tasks: v.array(v.pipe(taskRecord.schema, v.transform(reopenHabit))),
+  tasks: v.array(taskRecord.schema),
   habitChecks: v.array(habitCheckRecord.schema),
   categories: v.array(categoryRecord.schema),
   focusSessions: v.array(sessionSchema),

@@ -4,6 +4,7 @@ import { FORMAT_VERSION } from '../../constants/app';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
 import { getCategoryNameKey } from '../categories/category';
 import { listFinishedSessions } from '../focus/session';
+import { isHabit } from '../habits/schedule';
 import { FIRST_FORMAT_VERSION, migrateData } from '../migrations/migrateData';
 import { createIntegerSchema } from '../records/fieldSchemas';
 import { BackupError } from './BackupError';
@@ -107,6 +108,13 @@ function assertUniqueKeys(backup) {
   });
 }
 
+/** A habit is always open; its completions are its checks. */
+function reopenHabit(task) {
+  return task.status === 'done' && isHabit(task)
+    ? { ...task, status: 'open', completedAt: null }
+    : task;
+}
+
 function clearDanglingLinks(records, fieldName, ids) {
   return records.map(record =>
     record[fieldName] === null || ids.has(record[fieldName])
@@ -138,7 +146,11 @@ export function parseBackup(text) {
   const linkedChecks = habitChecks.filter(check => taskIds.has(check.taskId));
   return {
     exportedAt,
-    tasks: clearDanglingLinks(tasks, 'categoryId', categoryIds),
+    tasks: clearDanglingLinks(
+      tasks.map(reopenHabit),
+      'categoryId',
+      categoryIds,
+    ),
     habitChecks: linkedChecks,
     orphanedCheckCount: habitChecks.length - linkedChecks.length,
     categories,

@@ -1,5 +1,14 @@
 import * as v from 'valibot';
 
+function createConflictCheck(findConflict) {
+  return v.rawCheck(({ dataset, addIssue }) => {
+    const key = dataset.issues ? null : findConflict(dataset.value);
+    if (key !== null) {
+      addIssue({ message: 'contradicts another field', path: [{ key }] });
+    }
+  });
+}
+
 /**
  * Derives the checks of launch, save and import from one list of fields.
  * @param {object} fields the valibot schema of each field
@@ -11,20 +20,14 @@ import * as v from 'valibot';
  */
 export function defineRecord(
   fields,
-  { findConflict = () => null, hasCommonShape = () => false } = {},
+  { findConflict, hasCommonShape = () => false } = {},
 ) {
   const fieldNames = Object.keys(fields);
 
   /** For import. Its output is normalized, and has no unknown fields. */
-  const schema = v.pipe(
-    v.object(fields),
-    v.rawCheck(({ dataset, addIssue }) => {
-      const key = dataset.issues ? null : findConflict(dataset.value);
-      if (key !== null) {
-        addIssue({ message: 'contradicts another field', path: [{ key }] });
-      }
-    }),
-  );
+  const schema = findConflict
+    ? v.pipe(v.object(fields), createConflictCheck(findConflict))
+    : v.object(fields);
 
   /** For launch. */
   function isReadable(record) {
@@ -36,7 +39,7 @@ export function defineRecord(
     const isInvalid = name =>
       (!previousRecord || record[name] !== previousRecord[name]) &&
       !v.is(fields[name], record[name]);
-    return fieldNames.find(isInvalid) ?? findConflict(record);
+    return fieldNames.find(isInvalid) ?? findConflict?.(record) ?? null;
   }
 
   return { fieldNames, schema, isReadable, findInvalidField };
