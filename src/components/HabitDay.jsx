@@ -16,12 +16,6 @@ const STATUS_STYLES = {
 
 const styles = StyleSheet.create({
   slash: { transform: [{ rotate: '-45deg' }] },
-  selection: {
-    top: -SELECTION_GAP,
-    right: -SELECTION_GAP,
-    bottom: -SELECTION_GAP,
-    left: -SELECTION_GAP,
-  },
 });
 
 /**
@@ -35,6 +29,7 @@ export const HabitDay = ({ status, label, size, isSelected = false }) => {
     tone = 'foreground-muted',
     variant = 'caption',
   } = STATUS_STYLES[status] ?? {};
+  const selectionSize = size + 2 * SELECTION_GAP;
   const isDot = label === undefined;
   const ringClass = isDot ? 'border' : 'border-2';
   return (
@@ -46,7 +41,7 @@ export const HabitDay = ({ status, label, size, isSelected = false }) => {
       {isSelected && (
         <View
           className="absolute rounded-full border-2 border-foreground"
-          style={styles.selection}
+          style={{ width: selectionSize, height: selectionSize }}
         />
       )}
       {status === 'skipped' && (

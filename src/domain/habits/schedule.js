@@ -150,21 +150,3 @@ export function findNextPendingDay(schedule, firstDay, todayNumber) {
   }
   return Infinity;
 }
-
-// TRANSITION: the rest is deleted once its callers have moved.
-
-export function isScheduledDay(schedule, dayNumber) {
-  return Boolean(
-    findPeriod(schedule.periods, dayNumber)?.weekdays.includes(
-      getDayNumberWeekday(dayNumber),
-    ),
-  );
-}
-
-export function findNextScheduledDay(schedule, firstDay) {
-  return findNextPendingDay(
-    { ...schedule, checkedDates: new Set() },
-    firstDay,
-    firstDay,
-  );
-}

@@ -21,7 +21,7 @@ import {
 } from '../../../domain/habits/schedule';
 import {
   formatCount,
-  formatInlineDate,
+  formatDate,
   formatRepeat,
 } from '../../../utils/formatting';
 import { formatRate } from '../../../utils/statisticsFormatting';
@@ -56,7 +56,7 @@ const MilestoneRow = ({ habit }) => {
     return null;
   }
   const date =
-    milestone.date && formatInlineDate(milestone.date, formatOptions);
+    milestone.date && formatDate(milestone.date, 'short', formatOptions);
   return (
     <>
       <Divider />
