@@ -77,10 +77,11 @@ async function runSteps(steps) {
   jest.setSystemTime(NOW);
   const services = createServicesWith();
   services.notifier.setPermission('granted');
-  const app = { store: await launchStore(services) };
+  const app = { store: await launchStore(services), undos: [] };
   for (const step of steps) {
     await runStep(app, step);
     expectStorageToEqualState(app.store);
+    expect(app.store.getState().failure?.kind).not.toBe('invalidValue');
     expectValidTimer(app.store.getState());
     expectValidLinks(app.store.getState());
     expectExportToBeImportable(app.store.getState());

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { PLAN_IDS } from '../../../src/adapters/billingPlans';
 import { parseLine } from '../../../src/domain/quickEntry/testSupport/parseLine';
+import { addDays } from '../../../src/utils/dates';
 import { advanceSeconds, launchStore } from '../../support/launchStore';
 
-// A step is a [name, argument] pair. `app` is {store, undo}, changed in place.
+// A step is a [name, argument] pair. `app` is {store, undos}, changed in place.
 
 const LINES = [
   'buy milk',
@@ -14,6 +15,9 @@ const LINES = [
   'read every day 9pm #home',
   'walk every weekday 1pm',
   'swim every mon and sat 6pm',
+  'pills every day 8pm until friday',
+  'bins every 2 weeks 7pm',
+  'mortgage on the last day of every month 9am',
 ];
 const EDITS = [
   { title: 'Renamed' },
@@ -24,6 +28,19 @@ const EDITS = [
   { repeatRule: 'none' },
   { repeatRule: 'daily' },
   { repeatRule: 'weekly', repeatDays: [3] },
+  { dueDate: '2027-01-04' },
+  { endDate: '2027-01-12' },
+  { endDate: null },
+  { recurrence: { unit: 'day', interval: 3 } },
+  { recurrence: null },
+];
+const TASK_ACTIONS = [
+  'postponeTask',
+  'deleteTask',
+  'skipOccurrence',
+  'moveOverdueToToday',
+  'pauseHabit',
+  'resumeHabit',
 ];
 const TIMER_ACTIONS = [
   'pauseFocus',
@@ -45,7 +62,7 @@ function runTaskAction(app, actionName, index, ...rest) {
     pickId(getState().tasks, index),
     ...rest,
   );
-  app.undo = undo ?? app.undo;
+  app.undos = app.undos.concat(undo ?? []);
 }
 
 function addLine({ store }, rawInput) {
@@ -76,22 +93,25 @@ const STEPS = {
     anyIndex,
     (app, index) => runTaskAction(app, 'toggleTask', index),
   ],
-  postpone: [
-    2,
-    anyIndex,
-    (app, index) => runTaskAction(app, 'postponeTask', index),
+  changeTask: [
+    10,
+    fc.tuple(fc.constantFrom(...TASK_ACTIONS), anyIndex),
+    (app, [actionName, index]) => runTaskAction(app, actionName, index),
   ],
-  delete: [
-    2,
-    anyIndex,
-    (app, index) => runTaskAction(app, 'deleteTask', index),
+  setHabitDay: [
+    4,
+    fc.tuple(anyIndex, fc.nat(2), fc.constantFrom('done', 'skipped', 'none')),
+    (app, [index, ageInDays, status]) => {
+      const date = addDays(app.store.getState().today, -ageInDays);
+      runTaskAction(app, 'setHabitDay', index, date, status);
+    },
   ],
   edit: [
     6,
     fc.tuple(anyIndex, fc.constantFrom(...EDITS)),
     (app, [index, changes]) => runTaskAction(app, 'updateTask', index, changes),
   ],
-  undo: [3, fc.constant(null), app => app.undo?.()],
+  undo: [3, fc.constant(null), app => app.undos.pop()?.()],
   deleteCategory: [
     1,
     anyIndex,
@@ -158,7 +178,7 @@ const STEPS = {
       app.store.sync.stop();
       shiftClock(seconds);
       app.store = await launchStore(app.store.services);
-      app.undo = undefined;
+      app.undos = [];
     },
   ],
 };
