@@ -7,9 +7,12 @@ import { getRowStatus, isListedToday } from './filters';
  * when no row is open
  */
 export function computeTodayProgress({ tasks, habitChecks }, today) {
+  // Comparing the timestamp first spares getCompletionDate on years of tasks.
   const completedCount =
     habitChecks.filter(check => check.date === today).length +
-    tasks.filter(task => getCompletionDate(task) === today).length;
+    tasks.filter(
+      task => task.completedAt >= today && getCompletionDate(task) === today,
+    ).length;
   const openCount = tasks.filter(
     task =>
       isListedToday(task, habitChecks, today) &&

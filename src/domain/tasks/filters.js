@@ -47,14 +47,14 @@ export function getRowStatus(task, habitChecks, today) {
 }
 
 export function isListedToday(task, habitChecks, today) {
+  if (task.status === 'done') {
+    return false;
+  }
   if (isHabit(task)) {
     return (
       isActiveHabit(task, today) &&
       getRowStatus(task, habitChecks, today) !== 'unscheduled'
     );
-  }
-  if (task.status === 'done') {
-    return false;
   }
   return task.dueDate === null
     ? getTimestampDate(task.createdAt) === today
