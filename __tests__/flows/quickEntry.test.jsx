@@ -27,7 +27,6 @@ describe('the preview', () => {
     ['rent every month', 'Every month from today'],
     ['rent friday every month', 'Every month'],
     ['stretch every day until friday', 'Until Fri, Jan 15'],
-    ['report #inbox', 'Inbox'],
   ])('"%s" shows the chip "%s"', async (text, label) => {
     await renderApp({ data: { categories: [createCategory()] } });
 
@@ -201,13 +200,13 @@ describe('the category prompt', () => {
     ]);
   });
 
-  test('is skipped for #inbox, which means no category', async () => {
+  test('is skipped for #inbox, which stays in the title', async () => {
     const services = await renderApp();
 
     await submitEntry('pay rent #Inbox');
 
     expect(readStored(services, 'tasks')).toMatchObject([
-      { title: 'pay rent', categoryId: null },
+      { title: 'pay rent #Inbox', categoryId: null },
     ]);
   });
 

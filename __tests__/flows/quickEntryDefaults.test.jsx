@@ -33,7 +33,6 @@ test.each([
   ['Habits', 'rent every month', { repeatRule: 'none' }],
   ['Work', 'report', { categoryId: WORK.id }],
   ['Work', 'report #home', { categoryId: HOME.id }],
-  ['Work', 'report #inbox', { categoryId: null }],
 ])('in %s, "%s" is saved with %j', async (listName, text, expectedFields) => {
   const services = await openList(listName);
 

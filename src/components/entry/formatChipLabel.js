@@ -23,7 +23,7 @@ function formatCategory({ categoryId, newCategoryName }, { t, categories }) {
   if (newCategoryName) {
     return t('entry.newCategoryChip', { name: newCategoryName });
   }
-  return findById(categories, categoryId)?.name ?? t('lists.inbox');
+  return findById(categories, categoryId).name;
 }
 
 /** A recurrence shows its first date here unless a date or time chip does. */

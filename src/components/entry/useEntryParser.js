@@ -1,18 +1,9 @@
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/StoreContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
-import { findCategoryNameError } from '../../domain/categories/category';
 import { parseQuickEntry } from '../../domain/quickEntry/parseQuickEntry';
 import { getLocalDate } from '../../utils/dates';
 import { applyListDefaults, hasDefaultDay } from './listDefaults';
-
-/** "#inbox" names the fixed list, which holds the tasks without a category. */
-function resolveInboxTag(entry) {
-  const isInboxTag =
-    entry.newCategoryName !== null &&
-    findCategoryNameError(entry.newCategoryName, []) === 'nameReserved';
-  return isInboxTag ? { ...entry, newCategoryName: null } : entry;
-}
 
 /** Returns `parseEntry({ text, dismissedTokens })` for this instant and device. */
 export function useEntryParser(listDefaults = {}) {
@@ -31,7 +22,7 @@ export function useEntryParser(listDefaults = {}) {
       hasDefaultDay: hasDefaultDay(listDefaults),
     });
     return applyListDefaults(
-      resolveInboxTag(entry),
+      entry,
       listDefaults,
       getLocalDate(now),
     );

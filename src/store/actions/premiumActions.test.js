@@ -136,3 +136,20 @@ test('an unchanged status leaves the stored data as it is', async () => {
 
   expect(services.storage.getEntries()).toEqual(expectedEntries);
 });
+
+test.each([
+  ['empty', true],
+  ['expired', false],
+  ['suspended', false],
+])(
+  'during a paid period, a status in mode %s leaves isPremium %s',
+  async (mode, expected) => {
+    const { actions, getState, services } = openStoreWith();
+    await actions.purchasePlan(WEEKLY_PLAN_ID);
+    services.billing.setMode(mode);
+
+    await actions.refreshPremium();
+
+    expect(getState().isPremium).toBe(expected);
+  },
+);

@@ -6,10 +6,10 @@ import { IconTile } from '../../../components/IconTile';
 import { useTheme } from '../../../context/ThemeContext';
 import { OFFER_HEIGHT_CLASS } from './PlanCard';
 
-/** Replaces the plan cards, and announces `title`. Without `icon` it shows a spinner. */
+/** Replaces the plan cards, and announces its text. Without `icon` it shows a spinner. */
 export const StatusCard = ({ icon, tone, title, message }) => {
   const { colors } = useTheme();
-  useAnnouncement(title);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card className={`${OFFER_HEIGHT_CLASS} flex-row items-center gap-3 p-4`}>
       {icon ? (
