@@ -21,10 +21,6 @@ export function useEntryParser(listDefaults = {}) {
       dismissedTokens,
       hasDefaultDay: hasDefaultDay(listDefaults),
     });
-    return applyListDefaults(
-      entry,
-      listDefaults,
-      getLocalDate(now),
-    );
+    return applyListDefaults(entry, listDefaults, getLocalDate(now));
   };
 }
