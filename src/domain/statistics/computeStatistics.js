@@ -48,7 +48,8 @@ export function computeStatistics(data, { range, pageIndex, now, weekStart }) {
 
   const current = summarizePeriod(days, firstRecordDate);
   const previous = summarizePeriod(previousDays, firstRecordDate);
-  const hours = computeHourTotals(days, weekStart);
+  const countedDays = days.slice(days.length - current.countedDayCount);
+  const hours = computeHourTotals(countedDays, weekStart);
   const categoryRows = sumCategories(days, data);
   const habitStreaks = computeHabitStreaks(collected.timelines, period);
   return {

@@ -76,8 +76,9 @@ describe('agrees with the naive reference calculation', () => {
   });
 
   test('on the hours', () => {
-    assertAgreement((statistics, { data, dates, weekStart }) => {
-      const hours = computeHours(data, dates, weekStart);
+    assertAgreement((statistics, { data, dates, weekStart, today }) => {
+      const countedDates = listCountedDates(data, dates, today);
+      const hours = computeHours(data, countedDates, weekStart);
 
       expect(statistics).toMatchObject({
         hours,

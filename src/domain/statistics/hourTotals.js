@@ -61,7 +61,20 @@ function sumWeekHourFocusSeconds(days) {
  * @property {{weekday: number, values: number[]}[]} rows seven, from `weekStart`
  */
 
-function summarizeWeekHours(weekHours, weekStart) {
+// A period holds some weekdays more often than others, so the peak must lead
+// both in total and per day.
+function findPeakWeekday(rows, hour, dayCounts) {
+  const totals = rows.map(row => row.values[hour]);
+  const averages = rows.map(
+    ({ weekday }, index) => totals[index] / Math.max(1, dayCounts[weekday]),
+  );
+  const index = findUniquePeakIndex(totals);
+  return index !== null && index === findUniquePeakIndex(averages)
+    ? rows[index].weekday
+    : null;
+}
+
+function summarizeWeekHours(weekHours, dayCounts, weekStart) {
   const rows = listWeekdays(weekStart).map(weekday => ({
     weekday,
     values: weekHours.slice(
@@ -73,20 +86,27 @@ function summarizeWeekHours(weekHours, weekStart) {
     sumBy(rows, row => row.values[hour]),
   );
   const peakHour = findPeakIndex(values);
-  const peakRow =
-    peakHour === null
-      ? null
-      : rows[findUniquePeakIndex(rows.map(row => row.values[peakHour]))];
-  return { values, peakHour, peakWeekday: peakRow?.weekday ?? null, rows };
+  const peakWeekday =
+    peakHour === null ? null : findPeakWeekday(rows, peakHour, dayCounts);
+  return { values, peakHour, peakWeekday, rows };
 }
 
 /** @returns {{completedCount: HourTotals, focusSeconds: HourTotals}} */
 export function computeHourTotals(days, weekStart) {
+  const dayCounts = new Array(7).fill(0);
+  days.forEach(({ weekday }) => {
+    dayCounts[weekday] += 1;
+  });
   return {
     completedCount: summarizeWeekHours(
       countWeekHourCompletions(days),
+      dayCounts,
       weekStart,
     ),
-    focusSeconds: summarizeWeekHours(sumWeekHourFocusSeconds(days), weekStart),
+    focusSeconds: summarizeWeekHours(
+      sumWeekHourFocusSeconds(days),
+      dayCounts,
+      weekStart,
+    ),
   };
 }

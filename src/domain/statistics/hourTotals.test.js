@@ -3,6 +3,7 @@ import {
   createHabit,
   TODAY,
 } from '../../../__tests__/support/records';
+import { listDays } from './periods';
 import {
   computeFixtureStatistics,
   createList,
@@ -36,6 +37,17 @@ test('names no weekday when six weekdays tie', () => {
   const tasks = createList(6, index =>
     createTasksDoneAt(1, `2027-01-0${index + 1}`, '10:00'),
   ).flat();
+
+  const { hours } = computeFixtureStatistics({ tasks }, { range: '30d' });
+
+  expect(hours.completedCount.peakWeekday).toBeNull();
+});
+
+test('names no weekday that leads only by occurring more often', () => {
+  // The 30 days hold five Mondays, and four of each other workday.
+  const tasks = listDays('2026-12-14', TODAY)
+    .filter(({ weekday }) => weekday >= 1 && weekday <= 5)
+    .flatMap(({ date }) => createTasksDoneAt(1, date));
 
   const { hours } = computeFixtureStatistics({ tasks }, { range: '30d' });
 

@@ -27,9 +27,12 @@ export const CompletedCard = memo(period => {
     ...(bucket
       ? { scope }
       : {
-          detail: t('stats.perDay', {
-            average: formatAverage(completionsPerDay),
-          }),
+          detail:
+            completedCount === 0
+              ? t('stats.completed.none')
+              : t('stats.perDay', {
+                  average: formatAverage(completionsPerDay),
+                }),
         }),
   };
 

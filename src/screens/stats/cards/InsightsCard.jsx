@@ -99,16 +99,20 @@ const InsightRow = ({ type, values, range }) => {
   return (
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} tone={tone} />
-      <AppText className="flex-1">
-        <Trans
-          i18nKey={`stats.insights.${type}`}
-          components={{
-            b: <AppText variant="section" />,
-            name: <TaskName title={values.title} />,
-          }}
-          values={formatValues?.(values, { t, range, formatOptions }) ?? values}
-        />
-      </AppText>
+      <View className="flex-1">
+        <AppText>
+          <Trans
+            i18nKey={`stats.insights.${type}`}
+            components={{
+              b: <AppText variant="section" />,
+              name: <TaskName title={values.title} />,
+            }}
+            values={
+              formatValues?.(values, { t, range, formatOptions }) ?? values
+            }
+          />
+        </AppText>
+      </View>
     </View>
   );
 };

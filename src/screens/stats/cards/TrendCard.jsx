@@ -8,16 +8,22 @@ import { LineChart } from '../charts/LineChart';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { CardFooter } from '../components/CardFooter';
 import { ChartCard } from '../components/ChartCard';
-import { describePlan, formatPlan, formatSpokenHeading } from '../headings';
+import {
+  describePlan,
+  formatPlan,
+  formatSpokenHeading,
+  joinPhrases,
+} from '../headings';
 import { useBucketChart } from './useBucketChart';
 
-/** Without an earlier rate, the planned count stands beside the rate. */
+/** Without an earlier rate, the breakdown stands beside the rate. */
 function describeRate(totals, previousRate, t) {
+  const { planned, extra } = describePlan(totals, t);
   return {
     value: formatRate(totals.completionRate),
     detail:
       totals.completionRate === null || previousRate === null
-        ? describePlan(totals, t).planned
+        ? joinPhrases(planned, extra)
         : t('stats.trend.was', { rate: formatRate(previousRate) }),
   };
 }

@@ -1,6 +1,7 @@
 import { listCompletions, listSessions, sumValues } from './totals';
 
 const HOUR_MS = 3600000;
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 function readWallClockMs(timestamp) {
   return Date.parse(`${timestamp.slice(0, 19)}Z`);
@@ -15,19 +16,30 @@ function addToHour(grid, wallClockMs, value) {
   grid[instant.getUTCDay()][instant.getUTCHours()] += value;
 }
 
-function summarizeGrid(grid, weekStart) {
+function summarizeGrid(grid, dates, weekStart) {
   const values = grid[0].map((_, hour) =>
     sumValues(grid.map(row => row[hour])),
   );
   const peakValue = Math.max(...values);
   const peakHour = peakValue ? values.indexOf(peakValue) : null;
-  const peakWeekdays = [0, 1, 2, 3, 4, 5, 6].filter(weekday =>
-    grid.every(row => row[peakHour] <= grid[weekday][peakHour]),
+  const getTotal = weekday => grid[weekday][peakHour];
+  const getAverage = weekday => {
+    const { length } = dates.filter(
+      date => new Date(date).getUTCDay() === weekday,
+    );
+    return getTotal(weekday) / (length || 1);
+  };
+  const peakWeekday = WEEKDAYS.find(weekday =>
+    WEEKDAYS.filter(other => other !== weekday).every(
+      other =>
+        getTotal(weekday) > getTotal(other) &&
+        getAverage(weekday) > getAverage(other),
+    ),
   );
   return {
     values,
     peakHour,
-    peakWeekday: peakWeekdays.length === 1 ? peakWeekdays[0] : null,
+    peakWeekday: peakWeekday ?? null,
     rows: grid.map((_, index) => {
       const weekday = (weekStart + index) % 7;
       return { weekday, values: grid[weekday] };
@@ -54,8 +66,8 @@ export function computeHours(data, dates, weekStart) {
     });
   });
   return {
-    completedCount: summarizeGrid(counts, weekStart),
-    focusSeconds: summarizeGrid(seconds, weekStart),
+    completedCount: summarizeGrid(counts, dates, weekStart),
+    focusSeconds: summarizeGrid(seconds, dates, weekStart),
   };
 }
 
