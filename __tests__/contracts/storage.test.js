@@ -17,11 +17,7 @@ function setUpAdapter() {
 
 function setUpFake() {
   const storage = createFakeStorage();
-  return {
-    storage,
-    failWrites: storage.failWrites,
-    readFile: () => JSON.stringify(storage.getEntries()),
-  };
+  return { storage, failWrites: storage.failWrites };
 }
 
 describe.each([
@@ -59,7 +55,9 @@ describe.each([
     expect(() => storage.delete('tasks')).toThrow('tasks');
     expect(storage.get('tasks')).toBe('[]');
   });
+});
 
+describe('storage adapter', () => {
   test.each([
     [10, 10],
     [100000, 10],
@@ -67,7 +65,7 @@ describe.each([
   ])(
     'purges %i deleted titles and keeps a live entry of %i bytes',
     (titleCount, liveByteCount) => {
-      const { storage, readFile } = setUp();
+      const { storage, readFile } = setUpAdapter();
       const settings = 'x'.repeat(liveByteCount);
       storage.set('tasks', 'Dentist '.repeat(titleCount));
       storage.set('recovery', 'Dentist '.repeat(titleCount));
@@ -82,9 +80,7 @@ describe.each([
       expect(storage.get('settings')).toBe(settings);
     },
   );
-});
 
-describe('storage adapter', () => {
   test('opens MMKV with recovery on', () => {
     expect(setUpAdapter().createMMKV).toHaveBeenCalledWith({
       id: 'sorrel',

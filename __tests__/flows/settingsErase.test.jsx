@@ -33,7 +33,7 @@ test('says that it resets the preferences', async () => {
 
   await typeConfirmation('');
 
-  expect(screen.getByText(/your preferences reset/)).toBeOnTheScreen();
+  expect(screen.getByText(/resets your preferences/)).toBeOnTheScreen();
 });
 
 test('another word erases nothing, by button or by Return', async () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { NOW, TODAY } from '../../../__tests__/support/records';
+import { createTask, NOW, TODAY } from '../../../__tests__/support/records';
 import { FORMAT_VERSION } from '../../constants/app';
 import { readStoredData } from '../../store/persistence/readStoredData';
 import { isHabit } from '../habits/schedule';
@@ -15,10 +15,7 @@ import {
 import { BackupError } from './BackupError';
 import { createBackup } from './createBackup';
 import { parseBackup } from './parseBackup';
-import {
-  createBackupText,
-  createBackupValue,
-} from './testSupport/createBackupValue';
+import { createBackupText } from './testSupport/createBackupValue';
 
 const SEED = 20270111;
 const STORED_KEYS = [
@@ -33,6 +30,7 @@ const EDGE_DATES = ['0001-01-01', '1900-01-01', '9998-12-31', '9999-12-31'];
 const EDGE_VALUES = [
   ...[undefined, null, true, 0, 1, -1, 1e21, '', '23:59', [], [0, 6], {}],
   ...['open', 'done', 'none', 'daily', 'weekly', 'running', '__proto__'],
+  ...['day', 'year', Number.MAX_SAFE_INTEGER],
   ...EDGE_DATES,
   ...EDGE_DATES.flatMap(date => [
     `${date}T00:00:00Z`,
@@ -49,8 +47,35 @@ function listPaths(value) {
   ]);
 }
 
+// The optional fields, which createBackupValue leaves out.
+const createOptionalEdits = () => [
+  ['tasks.1.endDate', '2027-03-31'],
+  ['tasks.1.pausedOn', '2027-01-10'],
+  ['tasks.1.skippedDates', ['2027-01-05']],
+  [
+    'tasks.2',
+    createTask({
+      id: 'series',
+      dueDate: TODAY,
+      dueTime: '09:00',
+      reminderOn: true,
+      recurrence: {
+        unit: 'month',
+        interval: 1,
+        anchorDate: TODAY,
+        dayOfMonth: 11,
+      },
+      snooze: { date: TODAY, until: `${TODAY}T11:00:00-05:00` },
+    }),
+  ],
+  ['focusSessions.0.showsCompletion', true],
+];
+
+const createText = (...edits) =>
+  createBackupText(...createOptionalEdits(), ...edits);
+
 // Children come before their parent, so no edit follows that of an ancestor.
-const PATHS = listPaths(createBackupValue());
+const PATHS = listPaths(JSON.parse(createText()));
 
 function runReaders(backup) {
   const options = { pageIndex: 0, now: NOW, weekStart: 1 };
@@ -97,7 +122,7 @@ function expectRejectedOrUsable(text) {
 test('rejects or can use every edge value in every field', () => {
   PATHS.forEach(path =>
     EDGE_VALUES.forEach(value =>
-      expectRejectedOrUsable(createBackupText([path, value])),
+      expectRejectedOrUsable(createText([path, value])),
     ),
   );
 });
@@ -112,14 +137,14 @@ test('rejects or can use a backup with several random fields', () => {
       const orderedEdits = [...edits]
         .sort(([first], [second]) => first - second)
         .map(([index, value]) => [PATHS[index], value]);
-      expectRejectedOrUsable(createBackupText(...orderedEdits));
+      expectRejectedOrUsable(createText(...orderedEdits));
     }),
     { seed: SEED, numRuns: 2000 },
   );
 });
 
 test('rejects or can use a text with a random splice', () => {
-  const text = createBackupText();
+  const text = createText();
   const insertion = fc.oneof(fc.string(), fc.nat(9).map(String));
   fc.assert(
     fc.property(
