@@ -1,5 +1,6 @@
-import { createWordMap, WEEKDAYS } from './lexicon/calendarWords';
+import { WEEKDAYS } from './lexicon/calendarWords';
 import {
+  createWordSet,
   DANGLING_WORDS,
   FUNCTION_WORDS,
   LEADING_WORDS,
@@ -12,14 +13,14 @@ import { matchTag } from './phrases/tags';
 import { TIMES } from './phrases/times';
 import { isUnambiguous } from './phrases/timesOfDay';
 import { UNSUPPORTED_REPEATS } from './phrases/unsupportedRepeats';
-import { joinReaders } from './phraseTable';
+import { createPhraseTable, joinReaders } from './phraseTable';
 import { isPunctuation, startsWithDigit } from './splitWords';
 
-const PRIORITY = createWordMap({
-  '! !low': { type: 'priority', priority: 1 },
-  '!! !med !medium': { type: 'priority', priority: 2 },
-  '!!! !high': { type: 'priority', priority: 3 },
-});
+const PRIORITY = createPhraseTable({}, [
+  ['!|!low', { type: 'priority', priority: 1 }],
+  ['!!|!med|!medium', { type: 'priority', priority: 2 }],
+  ['!!!|!high', { type: 'priority', priority: 3 }],
+]);
 const PHRASE = joinReaders([
   NAMES,
   UNSUPPORTED_REPEATS,
@@ -30,11 +31,22 @@ const PHRASE = joinReaders([
   PRIORITY,
 ]);
 
+const FIRST_KEYS = new Set(PHRASE.firstKeys);
+
 const SCHEDULE_TYPES = ['date', 'time', 'timeList', 'repeat'];
 const APPROXIMATION_WORDS = ['about', 'around', 'exactly', 'like'];
 const OUTER_LEADING_WORDS = ['due', 'starting', 'beginning', 'starts'];
-const PARTICLE_PATTERN = /^(?:stop|drop|swing|pop|come) by$|^(?:log|try) on$/;
+const SWITCH_VERBS = createWordSet('turn switch log try');
+const VISIT_VERBS = createWordSet('stop drop swing pop come');
 const EMOJI_PATTERN = /^[\u2190-\u2BFF\uD83C-\uD83E]/;
+
+// "stop by tomorrow", "turn the oven on in 20 minutes"
+function isParticle(words, index, isBeforeRelativeDay) {
+  return words[index] === 'on'
+    ? words[index + 1] === 'in' ||
+        (isBeforeRelativeDay && words.some(word => SWITCH_VERBS.has(word)))
+    : words[index] === 'by' && VISIT_VERBS.has(words[index - 1]);
+}
 
 // Takes one preposition only, so that "turn lights on at 5pm" keeps its "on".
 function readLeadingWords(words, index, { type, isRelative }) {
@@ -46,12 +58,8 @@ function readLeadingWords(words, index, { type, isRelative }) {
   let startIndex = index - (isApproximate ? 2 : 1);
   const word = words[startIndex];
   const isLeading = LEADING_WORDS.has(word) || (isTime && word === 'after');
-  const isParticle =
-    PARTICLE_PATTERN.test(`${words[index - 2]} ${word}`) ||
-    (word === 'on' &&
-      (words[index] === 'in' || (isRelative && words.includes('turn'))));
-  if (!isLeading || isParticle) {
-    return { startIndex: index, preposition: null };
+  if (!isLeading || isParticle(words, startIndex, isRelative)) {
+    return null;
   }
   if (OUTER_LEADING_WORDS.includes(words[startIndex - 1])) {
     startIndex -= 1;
@@ -66,7 +74,9 @@ function readLeadingWords(words, index, { type, isRelative }) {
 function readPhrase(line, index) {
   const word = line.words[index];
   if (word[0] !== '#') {
-    return PHRASE.read(line, index);
+    // "the" starts many phrases, but only with a word that starts one itself.
+    const key = line.keys[word === 'the' ? index + 1 : index];
+    return FIRST_KEYS.has(key) ? PHRASE.read(line, index) : null;
   }
   const value = matchTag(word, line.options.categories);
   return value && { value, endIndex: index + 1 };
@@ -86,7 +96,7 @@ function scanLine(line) {
     const leading =
       SCHEDULE_TYPES.includes(value.type) && index > minIndex
         ? readLeadingWords(line.words, index, value)
-        : { startIndex: index, preposition: null };
+        : null;
     const endIndex = value.wordCount
       ? index + value.wordCount
       : phrase.endIndex;
@@ -94,9 +104,9 @@ function scanLine(line) {
       matches.push({
         ...value,
         index,
-        startIndex: Math.max(leading.startIndex, minIndex),
+        startIndex: Math.max(leading?.startIndex ?? index, minIndex),
         endIndex,
-        preposition: leading.preposition,
+        preposition: leading?.preposition ?? null,
       });
     }
     index = endIndex;
@@ -111,13 +121,12 @@ export function isAdjacent(words, first, second) {
   return gap === 0 || (gap === 1 && words[first.endIndex] === ',');
 }
 
+function isSymbol(word) {
+  return isPunctuation(word) || EMOJI_PATTERN.test(word);
+}
+
 function isOrdinaryWord(word) {
-  return !(
-    word === undefined ||
-    FUNCTION_WORDS.has(word) ||
-    isPunctuation(word) ||
-    EMOJI_PATTERN.test(word)
-  );
+  return word !== undefined && !FUNCTION_WORDS.has(word) && !isSymbol(word);
 }
 
 // The index of the title's first word, after any tags and "remind me".
@@ -161,9 +170,7 @@ function createContext(words, match, previous, next) {
     isBeforeNumber: startsWithDigit(nextWord),
     isTitleEnd:
       (next?.isTitleEnd ?? true) &&
-      words
-        .slice(match.endIndex, next?.startIndex)
-        .every(word => isPunctuation(word) || EMOJI_PATTERN.test(word)),
+      words.slice(match.endIndex, next?.startIndex).every(isSymbol),
   };
 }
 

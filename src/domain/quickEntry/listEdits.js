@@ -97,7 +97,7 @@ function listMeridiemEdits(line, { time }, { otherMeridiem }) {
 
 // "monday" on a Monday, and "tomorrow" before 04:00, may mean today.
 function listTodayEdits(line, { date, repeat }, { dueDate }) {
-  if (!date || repeat) {
+  if (repeat || (date?.weekday === undefined && !date?.isTomorrow)) {
     return [];
   }
   const { now } = line.options;

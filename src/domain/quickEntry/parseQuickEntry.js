@@ -1,13 +1,13 @@
+import { normalizeWhitespace } from '../../utils/text';
 import { buildTitle } from './buildTitle';
 import { findMatches } from './findMatches';
 import { linkDates } from './linkDates';
 import { listEdits } from './listEdits';
 import { removeDismissedMatches } from './removeDismissedMatches';
-import { resolveSchedule } from './resolveSchedule';
+import { EMPTY_SCHEDULE, resolveSchedule } from './resolveSchedule';
 import { selectMatches } from './selectMatches';
 import { sliceLine, splitWords } from './splitWords';
 
-const TOKEN_TYPES = ['date', 'time', 'repeat', 'end', 'priority', 'category'];
 const MAX_SUGGESTION_COUNT = 3;
 // Bounds the number of parses for a long paste.
 const MAX_EDIT_COUNT = 6;
@@ -42,20 +42,31 @@ function findNotice({ unsupportedRepeat, timeList }) {
   return timeList ? 'severalTimes' : null;
 }
 
-function createEntry(line, selection, schedule) {
-  const { date, time, repeat, priority, category } = selection;
-  const matches = TOKEN_TYPES.map(type => selection[type]).filter(
-    match => match && (match.type !== 'end' || schedule.endDate !== null),
-  );
+function createTitle(line, { date, time, repeat }, matches) {
   const removedMatches = matches
     .flatMap(match => [match, ...(match.detachedMatches ?? [])])
     .filter(match => !match.staysInTitle);
   const title = buildTitle(line.text, getCharacterRanges(line, removedMatches));
+  return date || time || repeat
+    ? title.replace(REMINDER_PREFIX_PATTERN, '')
+    : title;
+}
+
+function createEntry(line, selection, schedule) {
+  const { date, time, repeat, end, priority, category } = selection;
+  const matches = [
+    date,
+    time,
+    repeat,
+    schedule.endDate && end,
+    priority,
+    category,
+  ].filter(Boolean);
+  const hasTokens = matches.length > 0;
   return {
-    title:
-      date || time || repeat
-        ? title.replace(REMINDER_PREFIX_PATTERN, '')
-        : title,
+    title: hasTokens
+      ? createTitle(line, selection, matches)
+      : normalizeWhitespace(line.text),
     dueDate: schedule.dueDate,
     dueTime: schedule.dueTime,
     priority: priority?.priority ?? 0,
@@ -67,25 +78,21 @@ function createEntry(line, selection, schedule) {
     recurrence: schedule.recurrence,
     endDate: schedule.endDate,
     notice: findNotice(selection),
-    tokens: getCharacterRanges(line, matches),
+    tokens: hasTokens ? getCharacterRanges(line, matches) : [],
   };
 }
 
 function readLine(text, options) {
-  const { words, startOffsets, endOffsets } = splitWords(text);
-  const line = {
-    text,
-    options,
-    words,
-    startOffsets,
-    endOffsets,
-    resultCaches: [],
-  };
-  const matches = linkDates(line, findMatches(line));
+  const line = splitWords(text, options);
+  const matches = findMatches(line);
+  if (matches.length === 0) {
+    return { entry: createEntry(line, {}, EMPTY_SCHEDULE) };
+  }
+  const linkedMatches = linkDates(line, matches);
   const selection = selectMatches(
     line,
-    removeDismissedMatches(line, matches),
-    matches,
+    removeDismissedMatches(line, linkedMatches),
+    linkedMatches,
   );
   const schedule = resolveSchedule(line, selection);
   return {
@@ -133,7 +140,8 @@ function listSuggestions(entry, edits, options) {
  */
 export function parseQuickEntry(text, options) {
   const { line, selection, schedule, entry } = readLine(text, options);
-  const edits = listEdits(line, selection, schedule);
-  entry.suggestions = listSuggestions(entry, edits, options);
+  entry.suggestions = selection
+    ? listSuggestions(entry, listEdits(line, selection, schedule), options)
+    : [];
   return entry;
 }

@@ -1,4 +1,5 @@
-import { startsWithDigit } from './splitWords';
+import { groupBy } from '../../utils/collections';
+import { DIGIT_KEY, getWordKey } from './splitWords';
 
 /**
  * @typedef {object} Reader
@@ -7,26 +8,25 @@ import { startsWithDigit } from './splitWords';
  *   `endIndex` is the index of the first word that it did not consume.
  */
 
-// The key of every word that starts with a digit.
-const DIGIT_KEY = '0';
-
-function getWordKey(word) {
-  return startsWithDigit(word) ? DIGIT_KEY : word;
-}
-
 function createWordReader(firstKeys, getValue) {
   return {
     firstKeys,
-    read({ words }, index) {
-      const value = index < words.length ? getValue(words[index]) : null;
-      return value === undefined || value === null
-        ? null
-        : { value, endIndex: index + 1 };
+    read(line, index) {
+      const value = getValue(line.words[index]) ?? null;
+      return value === null ? null : { value, endIndex: index + 1 };
     },
   };
 }
 
-function createSlotReader(slot) {
+function createReader(term, slots) {
+  if (term[0] !== '{') {
+    const words = term.split('|');
+    return createWordReader(
+      words.map(getWordKey),
+      word => words.includes(word) || null,
+    );
+  }
+  const slot = slots[term.slice(1, -1)];
   if (slot instanceof Map) {
     return createWordReader(Array.from(slot.keys()), word => slot.get(word));
   }
@@ -35,66 +35,91 @@ function createSlotReader(slot) {
     : slot;
 }
 
-function compileTerm(source, slots) {
-  const isOptional = source.endsWith('?');
-  const body = isOptional ? source.slice(0, -1) : source;
-  if (body[0] === '{') {
-    const name = body.slice(1, -1);
-    return { isOptional, name, reader: createSlotReader(slots[name]) };
+function indexByFirstKey(items, getReader) {
+  const itemsByKey = new Map();
+  items.forEach(item =>
+    getReader(item).firstKeys.forEach(key => {
+      itemsByKey.set(key, (itemsByKey.get(key) ?? []).concat(item));
+    }),
+  );
+  return itemsByKey;
+}
+
+// A row that starts with an optional term stands for two rows.
+function expandRow(row) {
+  const [term, ...terms] = row.terms;
+  return term?.endsWith('?')
+    ? [
+        { ...row, terms: [term.slice(0, -1), ...terms] },
+        ...expandRow({ ...row, terms }),
+      ]
+    : [row];
+}
+
+// The patterns form a trie with one edge per term, so a shared prefix is read
+// once. A node is built on first use, which keeps the work out of the launch.
+function createNode(rows, slots) {
+  const rowsByTerm = groupBy(
+    rows.flatMap(expandRow),
+    ({ terms }) => terms[0] ?? '',
+  );
+  const finalRows = rowsByTerm.get('') ?? [];
+  rowsByTerm.delete('');
+  const edges = Array.from(rowsByTerm, ([term, termRows]) => ({
+    name: term[0] === '{' ? term.slice(1, -1) : '',
+    reader: createReader(term, slots),
+    nextRows: termRows.map(row => ({ ...row, terms: row.terms.slice(1) })),
+    slots,
+    node: null,
+  }));
+  return { finalRows, edgesByKey: indexByFirstKey(edges, edge => edge.reader) };
+}
+
+function acceptRow({ result, rank }, endIndex, search) {
+  const { line, index, values, best } = search;
+  const isBetter =
+    best === null ||
+    endIndex > best.endIndex ||
+    (endIndex === best.endIndex && rank < best.rank);
+  if (!isBetter) {
+    return;
   }
-  return { isOptional, words: body.split('|') };
-}
-
-function listFirstKeys(terms) {
-  const requiredIndex = terms.findIndex(term => !term.isOptional);
-  return terms
-    .slice(0, requiredIndex + 1)
-    .flatMap(term => term.reader?.firstKeys ?? term.words.map(getWordKey));
-}
-
-// An optional term that matches is always consumed; there is no backtracking.
-function readTerms(terms, line, startIndex, values) {
-  let index = startIndex;
-  for (let termIndex = 0; termIndex < terms.length; termIndex += 1) {
-    const term = terms[termIndex];
-    const result = term.reader?.read(line, index);
-    if (result) {
-      values[term.name] = result.value;
-      index = result.endIndex;
-    } else if (term.words?.includes(line.words[index])) {
-      index += 1;
-    } else if (!term.isOptional) {
-      return -1;
-    }
+  const { words, options } = line;
+  const value =
+    typeof result === 'function'
+      ? result(values, {
+          words,
+          options,
+          index,
+          endIndex,
+          previousWord: words[index - 1],
+          nextWord: words[endIndex],
+        })
+      : result;
+  if (value !== null) {
+    search.best = { value, endIndex, rank };
   }
-  return index;
 }
 
-function readLongestPhrase(phrases, line, index) {
-  let longest = null;
-  phrases.forEach(({ terms, result }) => {
-    const values = {};
-    const endIndex = readTerms(terms, line, index, values);
-    if (endIndex <= (longest?.endIndex ?? index)) {
-      return;
+function searchEdges(edges, index, search) {
+  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
+    const edge = edges[edgeIndex];
+    const result = edge.reader.read(search.line, index);
+    if (result === null) {
+      continue;
     }
-    const { words, options } = line;
-    const value =
-      typeof result === 'function'
-        ? result(values, {
-            words,
-            options,
-            index,
-            endIndex,
-            previousWord: words[index - 1],
-            nextWord: words[endIndex],
-          })
-        : result;
-    if (value !== null) {
-      longest = { value, endIndex };
+    edge.node ??= createNode(edge.nextRows, edge.slots);
+    const { finalRows, edgesByKey } = edge.node;
+    search.values[edge.name] = result.value;
+    const nextEdges = edgesByKey.get(search.line.keys[result.endIndex]);
+    if (nextEdges) {
+      searchEdges(nextEdges, result.endIndex, search);
     }
-  });
-  return longest;
+    for (let rowIndex = 0; rowIndex < finalRows.length; rowIndex += 1) {
+      acceptRow(finalRows[rowIndex], result.endIndex, search);
+    }
+    search.values[edge.name] = undefined;
+  }
 }
 
 /**
@@ -109,36 +134,44 @@ function readLongestPhrase(phrases, line, index) {
  * @returns {Reader}
  */
 export function createPhraseTable(slots, rows) {
-  const phrasesByKey = new Map();
-  rows.forEach(([pattern, result]) => {
-    const terms = pattern.split(' ').map(term => compileTerm(term, slots));
-    const phrase = { terms, result };
-    new Set(listFirstKeys(terms)).forEach(key => {
-      phrasesByKey.set(key, (phrasesByKey.get(key) ?? []).concat(phrase));
-    });
-  });
+  const { edgesByKey } = createNode(
+    rows.map(([pattern, result], rank) => ({
+      terms: pattern.split(' '),
+      result,
+      rank,
+    })),
+    slots,
+  );
+  // Tables share slots, so a table is often asked for one index several times.
+  let lastSearch = { line: null };
   return {
-    firstKeys: Array.from(phrasesByKey.keys()),
+    firstKeys: Array.from(edgesByKey.keys()),
     read(line, index) {
-      const phrases = phrasesByKey.get(getWordKey(line.words[index]));
-      if (!phrases) {
-        return null;
+      if (lastSearch.line !== line || lastSearch.index !== index) {
+        const search = { line, index, values: {}, best: null };
+        searchEdges(edgesByKey.get(line.keys[index]) ?? [], index, search);
+        lastSearch = search;
       }
-      // Many rows start with the same slot, so each is read once per index.
-      line.resultCaches[index] ??= new Map();
-      const cache = line.resultCaches[index];
-      if (!cache.has(phrases)) {
-        cache.set(phrases, readLongestPhrase(phrases, line, index));
-      }
-      return cache.get(phrases);
+      return lastSearch.best;
     },
   };
 }
 
-/** @returns {Reader} reads the longest phrase of any of `readers` */
+/** @returns {Reader} reads the longest phrase of any of `readers`, and of equal ones the first */
 export function joinReaders(readers) {
-  return createPhraseTable(
-    readers,
-    readers.map((_, index) => [`{${index}}`, values => values[index]]),
-  );
+  const readersByKey = indexByFirstKey(readers, reader => reader);
+  return {
+    firstKeys: Array.from(readersByKey.keys()),
+    read(line, index) {
+      const candidates = readersByKey.get(line.keys[index]);
+      let longest = null;
+      for (let rank = 0; rank < (candidates?.length ?? 0); rank += 1) {
+        const result = candidates[rank].read(line, index);
+        if (result !== null && result.endIndex > (longest?.endIndex ?? 0)) {
+          longest = result;
+        }
+      }
+      return longest;
+    },
+  };
 }

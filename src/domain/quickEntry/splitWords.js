@@ -27,8 +27,9 @@ const JOINER = `['’‘]|[–-](?!${DIGITS} ?${MERIDIEM})|\\.(?!${SENTENCE_STAR
 const URL_TAIL = `(?:://|\\.[a-z]{2,}[/?](?=${NON_SPACE}))${NON_SPACE}*`;
 const WORD = `${LETTER}+(?:${URL_TAIL}|(?:${JOINER})${LETTER}+)*`;
 
+// The first alternative is a fast path for a plain word and the space after it.
 const WORD_PATTERN = new RegExp(
-  `(${MERIDIEM})|(${OCLOCK})|${JOINED_PREFIX}|${WORD}|${PRIORITY}|(!+)|${NON_SPACE}`,
+  `([a-z]{2,})(?: |$)|(${MERIDIEM})|(${OCLOCK})|${JOINED_PREFIX}|${WORD}|${PRIORITY}|(!+)|${NON_SPACE}`,
   'gi',
 );
 const PUNCTUATION_PATTERN = new RegExp(`^[${PUNCTUATION}]$`);
@@ -45,6 +46,13 @@ export function isPunctuation(word) {
 
 export function startsWithDigit(word = '') {
   return word[0] >= '0' && word[0] <= '9';
+}
+
+export const DIGIT_KEY = '0';
+
+/** Phrases are looked up by this key; all numbers share one. */
+export function getWordKey(word) {
+  return startsWithDigit(word) ? DIGIT_KEY : word;
 }
 
 // "2-3", "15jan", "mon/wed" and "twenty-one" are split; "one-off" is not.
@@ -65,9 +73,9 @@ function splitCompound(word, previousWord) {
 
 function normalizeWord(match) {
   const word = match[0].toLowerCase();
-  const isMeridiem = match[1] !== undefined;
-  const isOclock = match[2] !== undefined;
-  const isExclamation = match[3] !== undefined;
+  const isMeridiem = match[2] !== undefined;
+  const isOclock = match[3] !== undefined;
+  const isExclamation = match[4] !== undefined;
   if (isMeridiem) {
     return `${word[0]}m`;
   }
@@ -78,41 +86,57 @@ function normalizeWord(match) {
   return isExclamation ? '.' : word;
 }
 
+function addWord(line, typedWord, startOffset, length) {
+  const word = CANONICAL_WORDS.get(typedWord) ?? typedWord;
+  line.words.push(word);
+  line.keys.push(getWordKey(word));
+  line.startOffsets.push(startOffset);
+  line.endOffsets.push(startOffset + length);
+  return startOffset + length;
+}
+
+function addMatch(line, match) {
+  const word = normalizeWord(match);
+  const parts =
+    COMPOUND_PATTERN.test(word) &&
+    splitCompound(word, line.words[line.words.length - 1]);
+  if (parts) {
+    parts.reduce(
+      (offset, part) => addWord(line, part, offset, part.length),
+      match.index,
+    );
+  } else {
+    addWord(line, word, match.index, match[0].length);
+  }
+}
+
 /**
  * Splits `text` into lower-case words and single punctuation marks. A URL, an
  * e-mail address, a possessive or a hyphenated compound is one word, so no
  * phrase matches a keyword inside it.
  *
- * @returns {{ words: string[], startOffsets: number[], endOffsets: number[] }}
- *   Parallel arrays; the offsets index `text`.
+ * @returns the line: `text`, `options`, and the parallel arrays `words`, `keys`,
+ *   `startOffsets` and `endOffsets`, whose offsets index `text`
  */
-export function splitWords(text) {
-  const words = [];
-  const startOffsets = [];
-  const endOffsets = [];
-  const addWord = (word, startOffset, length) => {
-    words.push(CANONICAL_WORDS.get(word) ?? word);
-    startOffsets.push(startOffset);
-    endOffsets.push(startOffset + length);
-    return startOffset + length;
+export function splitWords(text, options) {
+  const line = {
+    text,
+    options,
+    words: [],
+    keys: [],
+    startOffsets: [],
+    endOffsets: [],
   };
   let match = WORD_PATTERN.exec(text);
   while (match !== null) {
-    const word = normalizeWord(match);
-    const parts =
-      COMPOUND_PATTERN.test(word) &&
-      splitCompound(word, words[words.length - 1]);
-    if (parts) {
-      parts.reduce(
-        (offset, part) => addWord(part, offset, part.length),
-        match.index,
-      );
+    if (match[1] === undefined) {
+      addMatch(line, match);
     } else {
-      addWord(word, match.index, match[0].length);
+      addWord(line, match[1].toLowerCase(), match.index, match[1].length);
     }
     match = WORD_PATTERN.exec(text);
   }
-  return { words, startOffsets, endOffsets };
+  return line;
 }
 
 /** The typed text of the words from `startIndex` to before `endIndex`. */

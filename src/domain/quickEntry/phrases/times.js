@@ -144,8 +144,11 @@ const NEXT_LIST_ITEM = createPhraseTable({ item: LIST_ITEM }, [
   ],
 ]);
 
-function matchTimeList(values, { previousWord, nextWord }) {
-  const items = Object.values(values);
+function matchTimeList(
+  { first, second, third, fourth },
+  { previousWord, nextWord },
+) {
+  const items = [first, second, third, fourth].filter(Boolean);
   const last = items[items.length - 1];
   const isClear = item => item.isDayPart || isUnambiguous(item.timeOfDay);
   const isList =
