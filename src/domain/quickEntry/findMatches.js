@@ -1,119 +1,11 @@
 import { WEEKDAYS } from './lexicon/calendarWords';
-import {
-  createWordSet,
-  DANGLING_WORDS,
-  FUNCTION_WORDS,
-  LEADING_WORDS,
-} from './lexicon/contextWords';
+import { DANGLING_WORDS, FUNCTION_WORDS } from './lexicon/contextWords';
 import { APPLIED, SUGGESTED, TEXT } from './outcomes';
-import { NAMED_DATE, OFFSET } from './phrases/dates';
-import { NAMES } from './phrases/names';
-import { REPEAT } from './phrases/repeats';
-import { matchTag } from './phrases/tags';
-import { TIMES } from './phrases/times';
 import { isUnambiguous } from './phrases/timesOfDay';
-import { UNSUPPORTED_REPEATS } from './phrases/unsupportedRepeats';
-import { createPhraseTable, joinReaders } from './phraseTable';
+import { scanLine, SCHEDULE_TYPES } from './scanLine';
 import { isPunctuation, startsWithDigit } from './splitWords';
 
-const PRIORITY = createPhraseTable({}, [
-  ['!|!low', { type: 'priority', priority: 1 }],
-  ['!!|!med|!medium', { type: 'priority', priority: 2 }],
-  ['!!!|!high', { type: 'priority', priority: 3 }],
-]);
-const PHRASE = joinReaders([
-  NAMES,
-  UNSUPPORTED_REPEATS,
-  REPEAT,
-  NAMED_DATE,
-  OFFSET,
-  TIMES,
-  PRIORITY,
-]);
-
-const FIRST_KEYS = new Set(PHRASE.firstKeys);
-
-const SCHEDULE_TYPES = ['date', 'time', 'timeList', 'repeat'];
-const APPROXIMATION_WORDS = ['about', 'around', 'exactly', 'like'];
-const OUTER_LEADING_WORDS = ['due', 'starting', 'beginning', 'starts'];
-const SWITCH_VERBS = createWordSet('turn switch log try');
-const VISIT_VERBS = createWordSet('stop drop swing pop come');
 const EMOJI_PATTERN = /^[\u2190-\u2BFF\uD83C-\uD83E]/;
-
-// "stop by tomorrow", "turn the oven on in 20 minutes"
-function isParticle(words, index, isBeforeRelativeDay) {
-  return words[index] === 'on'
-    ? words[index + 1] === 'in' ||
-        (isBeforeRelativeDay && words.some(word => SWITCH_VERBS.has(word)))
-    : words[index] === 'by' && VISIT_VERBS.has(words[index - 1]);
-}
-
-// Takes one preposition only, so that "turn lights on at 5pm" keeps its "on".
-function readLeadingWords(words, index, { type, isRelative }) {
-  const isTime = type === 'time';
-  const isApproximate =
-    isTime &&
-    APPROXIMATION_WORDS.includes(words[index - 1]) &&
-    words[index - 2] === 'at';
-  let startIndex = index - (isApproximate ? 2 : 1);
-  const word = words[startIndex];
-  const isLeading = LEADING_WORDS.has(word) || (isTime && word === 'after');
-  if (!isLeading || isParticle(words, startIndex, isRelative)) {
-    return null;
-  }
-  if (OUTER_LEADING_WORDS.includes(words[startIndex - 1])) {
-    startIndex -= 1;
-  }
-  // "rent is due friday"
-  if (words[startIndex - 1] === 'is' && word !== 'for' && word !== 'from') {
-    startIndex -= 1;
-  }
-  return { startIndex, preposition: word };
-}
-
-function readPhrase(line, index) {
-  const word = line.words[index];
-  if (word[0] !== '#') {
-    // "the" starts many phrases, but only with a word that starts one itself.
-    const key = line.keys[word === 'the' ? index + 1 : index];
-    return FIRST_KEYS.has(key) ? PHRASE.read(line, index) : null;
-  }
-  const value = matchTag(word, line.options.categories);
-  return value && { value, endIndex: index + 1 };
-}
-
-function scanLine(line) {
-  const matches = [];
-  let minIndex = 0;
-  let index = 0;
-  while (index < line.words.length) {
-    const phrase = readPhrase(line, index);
-    if (phrase === null) {
-      index += 1;
-      continue;
-    }
-    const { value } = phrase;
-    const leading =
-      SCHEDULE_TYPES.includes(value.type) && index > minIndex
-        ? readLeadingWords(line.words, index, value)
-        : null;
-    const endIndex = value.wordCount
-      ? index + value.wordCount
-      : phrase.endIndex;
-    if (value.type !== 'text') {
-      matches.push({
-        ...value,
-        index,
-        startIndex: Math.max(leading?.startIndex ?? index, minIndex),
-        endIndex,
-        preposition: leading?.preposition ?? null,
-      });
-    }
-    index = endIndex;
-    minIndex = endIndex;
-  }
-  return matches;
-}
 
 /** Whether nothing but a comma stands between the two matches. */
 export function isAdjacent(words, first, second) {
@@ -217,6 +109,7 @@ export function findMatches(line) {
     match.isComplete = context.isComplete;
     match.isTitleEnd = context.isTitleEnd;
     match.isLineStart = context.isLineStart;
+    match.hasDayPart = Boolean(match.dayPart ?? context.nextMatch?.isDayPart);
     match.staysInTitle ||=
       SCHEDULE_TYPES.includes(match.type) &&
       (match.preposition === null

@@ -21,7 +21,7 @@ function getListItemPrefix(item, { timeList, date, repeat }) {
   if (item.isDayPart) {
     return date || repeat ? '' : 'every ';
   }
-  return item.timeOfDay.isExplicit || item.hasDate || timeList.preposition
+  return item.timeOfDay.isExplicit || item.hasDay || timeList.preposition
     ? ''
     : 'at ';
 }

@@ -1,4 +1,4 @@
-import { countMonthDays, createDate } from '../../../utils/dates';
+import { createDate, isRealDate } from '../../../utils/dates';
 import { MONTHS } from '../lexicon/calendarWords';
 import {
   FRACTION_NOUNS,
@@ -25,12 +25,6 @@ const COMMON_FRACTIONS = ['1/2', '1/3', '2/3', '1/4', '3/4', '1/8'];
 /** Names a day that the parser cannot set, so no day is inferred for a time. */
 export const UNREAD_DATE = { type: 'unreadDate' };
 
-function hasDay(year, month, day) {
-  return (
-    month >= 1 && month <= 12 && day >= 1 && day <= countMonthDays(year, month)
-  );
-}
-
 /**
  * Returns the first date on or after `startDate` that has `day` and, when it is
  * given, `month`. Such a date must exist in some year.
@@ -39,7 +33,7 @@ export function findNextDate(startDate, day, month) {
   for (let year = Number(startDate.slice(0, 4)); ; year += 1) {
     for (let next = month ?? 1; next <= (month ?? 12); next += 1) {
       const date = createDate(year, next, day);
-      if (date >= startDate && hasDay(year, next, day)) {
+      if (date >= startDate && isRealDate(year, next, day)) {
         return date;
       }
     }
@@ -47,7 +41,7 @@ export function findNextDate(startDate, day, month) {
 }
 
 function createCalendarMatch({ year, month, day }, getOutcome) {
-  if (!hasDay(year ?? LEAP_YEAR, month, day)) {
+  if (!isRealDate(year ?? LEAP_YEAR, month, day)) {
     return UNREAD_DATE;
   }
   return {
@@ -159,8 +153,21 @@ function matchDotted({ dotted }, { words, index, options, previousWord }) {
     (options.dateOrder === 'DMY' || day > 12) &&
     previousWord !== 'at' &&
     !LABEL_WORDS.has(previousWord) &&
-    hasDay(LEAP_YEAR, month, day);
+    isRealDate(LEAP_YEAR, month, day);
   return isDate ? createCalendarMatch({ month, day }) : null;
+}
+
+// "1-14" is usually a range, but is a date after "on" and may be one before a time.
+function matchDashed({ first, second }, position) {
+  const { words, endIndex, previousWord, nextWord } = position;
+  const isApplied = previousWord === 'on' || previousWord === 'due';
+  const isBeforeTime =
+    nextWord === 'at' && startsWithDigit(words[endIndex + 1]);
+  return (isApplied || isBeforeTime) && !LABEL_WORDS.has(previousWord)
+    ? matchNumeric([null, first[0], second[0]], position, ({ isComplete }) =>
+        applyOrSuggest(isApplied && isComplete),
+      )
+    : null;
 }
 
 function matchDayRange(values, position) {
@@ -181,6 +188,8 @@ export const CALENDAR_DATE = createPhraseTable(
     slashed: /^(\d\d?)\/(\d\d?)(?:\/((?:19|20)?\d\d))?$/,
     // With fewer digits, "1.2.10" and "1-2-10" are section numbers.
     separated: /^(\d\d?)[.-](\d\d?)[.-]((?:19|20)\d\d|(?<=\d\d.\d\d.)\d\d)$/,
+    first: /^\d\d?$/,
+    second: /^\d\d?$/,
     dotted: /^(\d\d?)\.(\d\d?)$/,
   },
   [
@@ -214,5 +223,6 @@ export const CALENDAR_DATE = createPhraseTable(
       ({ separated }, position) => matchNumeric(separated, position),
     ],
     ['{dotted} .?', matchDotted],
+    ['{first} - {second}', matchDashed],
   ],
 );

@@ -16,7 +16,7 @@ import { CALENDAR_DATE } from './calendarDates';
 import { DAY_OF_MONTH } from './daysOfMonth';
 import { addDuration, DURATION, isCalendarDuration } from './numbers';
 import { RELATIVE_DAY, TODAY, TOMORROW } from './relativeDays';
-import { WEEKDAY_DATE } from './weekdays';
+import { createLaterWeekMatch, WEEKDAY_DATE } from './weekdays';
 
 // "put in 2 weeks notice", "after 2 hours of work", "in 30 minutes before class"
 const NON_OFFSET_WORDS = createWordSet(
@@ -102,9 +102,15 @@ function matchFromOrigin({ duration = ONE_DAY, origin }, sign) {
   };
 }
 
+function matchWeekdayInWeeks({ duration, weekday }) {
+  return duration.unit === 'day' && duration.amount % 7 === 0
+    ? createLaterWeekMatch(weekday, duration.amount / 7)
+    : null;
+}
+
 /** "in 20 minutes", "a week from friday", "2 days before jan 20" */
 export const OFFSET = createPhraseTable(
-  { duration: DURATION, origin: NAMED_DATE },
+  { duration: DURATION, origin: NAMED_DATE, weekday: WEEKDAYS },
   [
     ['in|after|within about|around|exactly? {duration}', matchAfterPreposition],
     ["in {duration} '|’? time", matchFromNow],
@@ -122,6 +128,8 @@ export const OFFSET = createPhraseTable(
       'in? {duration} from|after {origin}',
       values => matchFromOrigin(values, 1),
     ],
+    ['in {duration} on {weekday}', matchWeekdayInWeeks],
+    ['{weekday} in {duration}', matchWeekdayInWeeks],
     ['{duration} before {origin}', values => matchFromOrigin(values, -1)],
     ['the day after {origin}', values => matchFromOrigin(values, 1)],
     ['the day before {origin}', values => matchFromOrigin(values, -1)],

@@ -13,6 +13,7 @@ import {
   applyOrSuggest,
   isCompleteNumber,
   isDay,
+  SUGGESTED,
   TEXT,
 } from '../outcomes';
 import { startsWithDigit } from '../splitWords';
@@ -69,14 +70,26 @@ function isPlausible({ hour, minute, separator }, { words, index, endIndex }) {
   return hour > 0 || separator !== undefined;
 }
 
-function isTimeAfterPreposition(time, context) {
-  const { words, index, preposition, isLineStart } = context;
-  if (preposition === 'at') {
-    return (
-      !NON_TIME_VERBS.includes(words[index - 2]) &&
-      (isCompleteNumber(context) || isLineStart || isAfterDayOrDayPart(context))
-    );
+// "at 3 flats" counts them, and "at 7 Luigi's" may be a time.
+function getOutcomeAfterAt(context) {
+  const { words, index, nextWord, isLineStart } = context;
+  if (NON_TIME_VERBS.includes(words[index - 2])) {
+    return TEXT;
   }
+  if (
+    isCompleteNumber(context) ||
+    isLineStart ||
+    isAfterDayOrDayPart(context)
+  ) {
+    return APPLIED;
+  }
+  return startsWithDigit(words[index]) && !/[a-z]s$/.test(nextWord)
+    ? SUGGESTED
+    : TEXT;
+}
+
+function isTimeAfterPreposition(time, context) {
+  const { words, index, preposition } = context;
   if (preposition === 'for') {
     return isAfterAlarmWord(context)
       ? isCompleteNumber(context)
@@ -112,16 +125,19 @@ function getOutcomeAfterDay(time, context) {
     : applyOrIgnore(isApplied);
 }
 
-function isTimeBeforeDay(time, context) {
-  const { words, index, nextMatch } = context;
+// "2-3 tomorrow", "two thirty friday", "eight tonight", "alarm 6"
+function isBareTime(time, context) {
+  const { words, index, nextMatch, isLineStart } = context;
   const isSpelled = !startsWithDigit(words[index]);
+  const isLikelyHour = time.hour >= MIN_BARE_HOUR;
+  if (isAfterAlarmWord(context)) {
+    return isLikelyHour && isCompleteNumber(context);
+  }
   return (
     isDay(nextMatch) &&
     (time.isRange ||
-      isAfterAlarmWord(context) ||
       (time.separator === ' ' && isSpelled) ||
-      (Boolean(nextMatch.dayPart) &&
-        (index === 0 || (isSpelled && time.hour >= MIN_BARE_HOUR))))
+      (nextMatch.hasDayPart && (isLineStart || (isSpelled && isLikelyHour))))
   );
 }
 
@@ -134,7 +150,10 @@ export function getTimeOutcome(time, dayPart, context) {
   if (time.isExplicit) {
     // "midnight mass"
     return applyOrIgnore(
-      time.hour !== 24 || preposition !== null || isComplete,
+      time.hour !== 24 ||
+        preposition !== null ||
+        isComplete ||
+        isDay(context.previousMatch),
     );
   }
   if (LABEL_WORDS.has(previousWord)) {
@@ -167,10 +186,13 @@ export function getTimeOutcome(time, dayPart, context) {
   if (isBesideDayPart || (hasTimeSuffix && isComplete)) {
     return APPLIED;
   }
+  if (preposition === 'at') {
+    return getOutcomeAfterAt(context);
+  }
   if (preposition !== null) {
     return applyOrIgnore(isTimeAfterPreposition(time, context));
   }
   return isAfterDay
     ? getOutcomeAfterDay(time, context)
-    : applyOrIgnore(isTimeBeforeDay(time, context));
+    : applyOrIgnore(isBareTime(time, context));
 }

@@ -14,6 +14,7 @@ const PATTERNS = [
   'usa|psychology today',
   'today|tonight show',
   'high noon',
+  '1/2 and 1/2',
   '7 - 11',
   'seven - eleven',
   'henry the 8th',

@@ -35,6 +35,10 @@ function createWeekResolver(weekCount) {
     addDays(getWeekStartDate(today, weekStart), 7 * weekCount);
 }
 
+function resolveWeekEnd({ today, weekStart }) {
+  return addDays(getWeekStartDate(today, weekStart), 6);
+}
+
 // On a weekend, the end of the week is today.
 function createThisWeekResolver(weekday) {
   return ({ today }) =>
@@ -121,6 +125,8 @@ export const RELATIVE_DAY = createPhraseTable(
     ['the? {ordinal} {weekday} of|in next? {month}', UNREAD_DATE],
     ['the? last {weekday} of|in {month}', UNREAD_DATE],
     ['the? {ordinal} {weekday} of|in this|next month', UNREAD_DATE],
+    ['this week', { type: 'end', resolveDate: resolveWeekEnd }],
+    ['this month', { type: 'end', resolveDate: END_OF_MONTH.resolveDate }],
     ['next year', UNREAD_DATE],
     [
       'in {month}',

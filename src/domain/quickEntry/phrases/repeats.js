@@ -63,7 +63,7 @@ function matchBareList({ list }, { words, index, endIndex, previousWord }) {
   const listWords = words.slice(index, endIndex);
   const isPlural = listWords.some(word => /(?:day|end|night)s$/.test(word));
   if (
-    words[index] === 'school' ||
+    (listWords.includes('days') && previousWord !== 'on') ||
     !(
       isPlural ||
       listWords.includes('/') ||
@@ -110,6 +110,7 @@ export const REPEAT = createPhraseTable(
   [
     ['everyday', DAILY],
     ['every day of the week', DAILY],
+    ['7|seven days a week', DAILY],
     ['on a daily basis', DAILY],
     ['on a weekly basis', WEEKLY],
     // The part of day is left to be read as a time.

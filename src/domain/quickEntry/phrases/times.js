@@ -7,12 +7,11 @@ import {
 import { applyOrIgnore, isDay } from '../outcomes';
 import { createPhraseTable } from '../phraseTable';
 import { isPunctuation } from '../splitWords';
-import { NAMED_DATE } from './dates';
 import { getTimeOutcome } from './getTimeOutcome';
 import { DURATION } from './numbers';
 import { createRange, isUnambiguous, TIME_OF_DAY } from './timesOfDay';
 
-function isPhraseEnd(word) {
+export function isPhraseEnd(word) {
   return word === undefined || isPunctuation(word) || FUNCTION_WORDS.has(word);
 }
 
@@ -63,10 +62,19 @@ function matchTime({ time, dayPart }) {
   };
 }
 
-const TIME = createPhraseTable(
+export const TIME = createPhraseTable(
   { time: TIME_OR_RANGE, dayPart: INTRODUCED_DAY_PART, name: DAY_PARTS },
   [
-    ['{time} sharp? {dayPart}?', matchTime],
+    // The number is no hour in "read chapter 3 in the morning".
+    [
+      '{time} sharp? {dayPart}?',
+      (values, { previousWord }) =>
+        values.dayPart &&
+        !values.time.isExplicit &&
+        (LABEL_WORDS.has(previousWord) || previousWord === 'take')
+          ? null
+          : matchTime(values),
+    ],
     ['{time} -? ish|sharp', matchTime],
     ['{dayPart} at|by|around {time}', matchTime],
     // "morning" belongs to the title in "7am morning run".
@@ -89,7 +97,7 @@ function createDayPartMatch(dayPart, isApplied) {
   };
 }
 
-const DAY_PART = createPhraseTable(
+export const DAY_PART = createPhraseTable(
   { name: DAY_PARTS, dayPart: INTRODUCED_DAY_PART },
   [
     [
@@ -117,69 +125,5 @@ const DAY_PART = createPhraseTable(
       ({ name }) =>
         createDayPartMatch(name, ({ nextMatch }) => isDay(nextMatch)),
     ],
-  ],
-);
-
-function addRange(match, { index, endIndex }) {
-  return { ...match, startIndex: index, endIndex };
-}
-
-const LIST_ITEM = createPhraseTable(
-  { time: TIME, dayPart: DAY_PART, date: NAMED_DATE },
-  [
-    ['{time}', ({ time }, position) => addRange(time, position)],
-    ['{dayPart}', ({ dayPart }, position) => addRange(dayPart, position)],
-    [
-      '{date} at? {time}',
-      ({ time }, position) => addRange({ ...time, hasDate: true }, position),
-    ],
-  ],
-);
-
-const NEXT_LIST_ITEM = createPhraseTable({ item: LIST_ITEM }, [
-  [', at? {item}', ({ item }) => item],
-  [
-    ',? and|or again? at|on? {item}',
-    ({ item }) => ({ ...item, isJoined: true }),
-  ],
-]);
-
-function matchTimeList(
-  { first, second, third, fourth },
-  { previousWord, nextWord },
-) {
-  const items = [first, second, third, fourth].filter(Boolean);
-  const last = items[items.length - 1];
-  const isClear = item => item.isDayPart || isUnambiguous(item.timeOfDay);
-  const isList =
-    items.every(
-      item =>
-        item.hasDate === last.hasDate && item.isDayPart === last.isDayPart,
-    ) &&
-    (last.isJoined || items.every(isClear)) &&
-    (isClear(items[0]) ||
-      (!LABEL_WORDS.has(previousWord) &&
-        (previousWord === 'at' || isClear(last)))) &&
-    ((isClear(last) && !last.isDayPart) ||
-      isPhraseEnd(nextWord) ||
-      nextWord === 'every' ||
-      nextWord === 'daily');
-  return isList ? { type: 'timeList', items } : null;
-}
-
-/** A time, a part of day, or several of them joined by "and". */
-export const TIMES = createPhraseTable(
-  {
-    time: TIME,
-    dayPart: DAY_PART,
-    first: LIST_ITEM,
-    second: NEXT_LIST_ITEM,
-    third: NEXT_LIST_ITEM,
-    fourth: NEXT_LIST_ITEM,
-  },
-  [
-    ['{time}', ({ time }) => time],
-    ['{dayPart}', ({ dayPart }) => dayPart],
-    ['{first} {second} {third}? {fourth}?', matchTimeList],
   ],
 );

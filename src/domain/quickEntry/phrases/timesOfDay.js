@@ -90,7 +90,7 @@ function readSpelled({ spelledHour, number }, position) {
 
 const HOUR_AND_MINUTE = createPhraseTable(
   {
-    digits: /^(\d\d?)(?:([:.h]?)(\d\d)(?::00)?)?(a|p|h|hrs|-?ish)?$/,
+    digits: /^(\d\d?)(?:([:.h]?)(\d\d)(?::[0-5]\d)?)?(a|p|h|hrs|-?ish)?$/,
     hour: /^\d\d?$/,
     minute: /^[0-5]\d$/,
     spelledHour: CARDINALS,

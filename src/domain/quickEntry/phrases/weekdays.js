@@ -31,7 +31,7 @@ export function findWeekdayDate(startDate, weekday) {
 }
 
 /** `weekCount` counts weeks from the current one. */
-function createLaterWeekMatch(weekday, weekCount) {
+export function createLaterWeekMatch(weekday, weekCount) {
   return {
     type: 'date',
     resolveDate: ({ today, weekStart }) =>
@@ -72,7 +72,9 @@ function getHomographOutcome(context) {
   const isLikely =
     isTitleEnd ||
     (isComplete &&
-      (context.hasTime || context.nextWord === 'and' || context.isLineStart));
+      (context.hasTime ||
+        WEEKDAYS.has(context.words[context.endIndex + 1]) ||
+        context.isLineStart));
   return isLikely ? SUGGESTED : TEXT;
 }
 

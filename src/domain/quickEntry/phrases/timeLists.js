@@ -1,0 +1,85 @@
+import { LABEL_WORDS } from '../lexicon/contextWords';
+import { isDay } from '../outcomes';
+import { createPhraseTable, joinReaders } from '../phraseTable';
+import { NAMED_DATE } from './dates';
+import { REPEAT } from './repeats';
+import { DAY_PART, isPhraseEnd, TIME } from './times';
+import { isUnambiguous } from './timesOfDay';
+
+function createItem({ time }, { index, endIndex }) {
+  return { ...time, startIndex: index, endIndex };
+}
+
+function createDatedItem(values, position) {
+  return isDay(values.day)
+    ? { ...createItem(values, position), hasDay: true }
+    : null;
+}
+
+const ITEM = createPhraseTable({ time: joinReaders([TIME, DAY_PART]) }, [
+  ['{time}', createItem],
+]);
+
+const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
+  [', at? {item}', ({ item }) => item],
+  [',? and|or again? at? {item}', ({ item }) => ({ ...item, isJoined: true })],
+]);
+
+const DATED_ITEM = createPhraseTable(
+  { time: TIME, day: joinReaders([REPEAT, NAMED_DATE]) },
+  [
+    ['{day} at? {time}', createDatedItem],
+    ['{time} on? {day}', createDatedItem],
+  ],
+);
+
+function isClear({ isDayPart, timeOfDay }) {
+  return isDayPart || isUnambiguous(timeOfDay);
+}
+
+// "chapter 3 and 4pm" starts with a label, and "5pm and 2 tickets" ends in a count.
+function matchList(
+  { first, second, third, fourth },
+  { previousWord, nextWord },
+) {
+  const items = [first, second, third, fourth].filter(Boolean);
+  const last = items[items.length - 1];
+  const startsWithTime =
+    isClear(first) ||
+    previousWord === 'at' ||
+    (isClear(last) && !LABEL_WORDS.has(previousWord));
+  const endsWithTime =
+    (isClear(last) && !last.isDayPart) ||
+    isPhraseEnd(nextWord) ||
+    /^every|^daily$/.test(nextWord);
+  const isList =
+    startsWithTime &&
+    endsWithTime &&
+    (last.isJoined || items.every(isClear)) &&
+    items.every(({ isDayPart }) => isDayPart === last.isDayPart);
+  return isList ? { type: 'timeList', items } : null;
+}
+
+// "2 tomorrow and 3 friday" are counts.
+function matchDatedList({ dated, otherDated }, { words }) {
+  const items = [dated, otherDated];
+  return items.some(isClear) || words.includes('at')
+    ? { type: 'timeList', items }
+    : null;
+}
+
+/** "8am and 8pm", "morning and evening", "mon 9am and wed 5pm" */
+export const TIME_LIST = createPhraseTable(
+  {
+    first: ITEM,
+    second: NEXT_ITEM,
+    third: NEXT_ITEM,
+    fourth: NEXT_ITEM,
+    dated: DATED_ITEM,
+    otherDated: DATED_ITEM,
+  },
+  [
+    ['{first} {second} {third}? {fourth}?', matchList],
+    ['{dated} ,? and at|on? {otherDated}', matchDatedList],
+  ],
+);
