@@ -48,9 +48,12 @@ function linkRange(first, second, isRange, hasTime) {
     endIndex: second.endIndex,
   };
   const isWorkWeek = isRange && first.weekday === 1 && second.weekday === 5;
+  const mayRepeat =
+    isWorkWeek ||
+    (hasTime && first.weekday !== undefined && second.weekday !== undefined);
   return isWorkWeek && hasTime
     ? [{ ...range, ...createHabitMatch(WORK_DAYS) }]
-    : [{ ...range, type: 'date', resolveDate, staysInTitle: true, isWorkWeek }];
+    : [{ ...range, type: 'date', resolveDate, staysInTitle: true, mayRepeat }];
 }
 
 // "tuesday at 3pm next week", "next week dentist on tuesday"

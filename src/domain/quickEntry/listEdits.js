@@ -124,8 +124,8 @@ function listRepeatEdits(
   const edits = suggestedMatches
     .filter(({ type }) => type === 'repeat')
     .map(({ explicitText }) => appendText(line, explicitText));
-  return date?.isWorkWeek
-    ? [replaceWords(line, date, 'every weekday'), ...edits]
+  return date?.mayRepeat
+    ? [replaceWords(line, date, `every ${slicePhrase(line, date)}`), ...edits]
     : edits;
 }
 

@@ -26,6 +26,7 @@ test.each([
 
 test.each([
   ['buy Sunday roast', ['buy Sunday roast on sunday']],
+  ['flight 1-22 at 6pm', ['flight on 1-22 at 6pm', 'flight 1-22 at 6pm today']],
   ['pay 10/12 invoice', ['pay 10/12 invoice on 10/12']],
   ['email notes from friday', ['email notes from friday on friday']],
   ['move it to tomorrow', ['move it to tomorrow tomorrow']],
@@ -141,8 +142,10 @@ test.each([
 
 test.each([
   ['train tomorrow 1430', ['train tomorrow at 14:30']],
+  ['standup 9.30 tomorrow', ['standup at 9:30 tomorrow']],
+  ["dinner at 7 Luigi's", ["dinner at 7:00 Luigi's"]],
   ['pay Sam tomorrow 12.50', ['pay Sam tomorrow at 12:50']],
-])('suggests that number as a time: %s', (line, texts) => {
+])('suggests a number that may be a time: %s', (line, texts) => {
   expect(listSuggestedTexts(line)).toEqual(texts);
 });
 
@@ -158,7 +161,8 @@ test.each([
   ['write monthly report', ['write monthly report every month']],
   ['plan weekdays menu', ['plan weekdays menu on weekdays']],
   ['drink 8 glasses a day', ['drink 8 glasses a day every day']],
-  ['gym mon-fri', ['gym every weekday']],
+  ['gym tue and thu 6pm', ['gym every tue and thu 6pm']],
+  ['gym mon-fri', ['gym every mon-fri']],
 ])('suggests a repeat that is not applied: %s', (line, texts) => {
   expect(listSuggestedTexts(line)).toEqual(texts);
 });

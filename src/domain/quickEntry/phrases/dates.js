@@ -1,8 +1,11 @@
 import {
+  addDays,
   getLaterDate,
   getLocalDate,
   getLocalTime,
+  getWeekday,
   MILLISECONDS_PER_MINUTE,
+  WEEKEND_DAYS,
 } from '../../../utils/dates';
 import { WEEKDAYS } from '../lexicon/calendarWords';
 import {
@@ -14,7 +17,7 @@ import { getShortFormOutcome } from '../outcomes';
 import { createPhraseTable, joinReaders } from '../phraseTable';
 import { CALENDAR_DATE } from './calendarDates';
 import { DAY_OF_MONTH } from './daysOfMonth';
-import { addDuration, DURATION, isCalendarDuration } from './numbers';
+import { addDuration, DURATION, isCalendarDuration, NUMBER } from './numbers';
 import { RELATIVE_DAY, TODAY, TOMORROW } from './relativeDays';
 import { createLaterWeekMatch, WEEKDAY_DATE } from './weekdays';
 
@@ -102,6 +105,24 @@ function matchFromOrigin({ duration = ONE_DAY, origin }, sign) {
   };
 }
 
+function addWorkDays(startDate, count) {
+  let date = startDate;
+  let remainingCount = count;
+  while (remainingCount > 0) {
+    date = addDays(date, 1);
+    remainingCount -= WEEKEND_DAYS.includes(getWeekday(date)) ? 0 : 1;
+  }
+  return date;
+}
+
+function matchWorkDays({ count }) {
+  return {
+    type: 'date',
+    isRelative: true,
+    resolveDate: ({ today }) => addWorkDays(today, count),
+  };
+}
+
 function matchWeekdayInWeeks({ duration, weekday }) {
   return duration.unit === 'day' && duration.amount % 7 === 0
     ? createLaterWeekMatch(weekday, duration.amount / 7)
@@ -110,7 +131,7 @@ function matchWeekdayInWeeks({ duration, weekday }) {
 
 /** "in 20 minutes", "a week from friday", "2 days before jan 20" */
 export const OFFSET = createPhraseTable(
-  { duration: DURATION, origin: NAMED_DATE, weekday: WEEKDAYS },
+  { duration: DURATION, origin: NAMED_DATE, weekday: WEEKDAYS, count: NUMBER },
   [
     ['in|after|within about|around|exactly? {duration}', matchAfterPreposition],
     ["in {duration} '|’? time", matchFromNow],
@@ -128,6 +149,7 @@ export const OFFSET = createPhraseTable(
       'in? {duration} from|after {origin}',
       values => matchFromOrigin(values, 1),
     ],
+    ['in|within {count} business|working|work day|days', matchWorkDays],
     ['in {duration} on {weekday}', matchWeekdayInWeeks],
     ['{weekday} in {duration}', matchWeekdayInWeeks],
     ['{duration} before {origin}', values => matchFromOrigin(values, -1)],

@@ -136,6 +136,7 @@ function isBareTime(time, context) {
   return (
     isDay(nextMatch) &&
     (time.isRange ||
+      words[index][0] === '0' ||
       (time.separator === ' ' && isSpelled) ||
       (nextMatch.hasDayPart && (isLineStart || (isSpelled && isLikelyHour))))
   );
@@ -192,7 +193,12 @@ export function getTimeOutcome(time, dayPart, context) {
   if (preposition !== null) {
     return applyOrIgnore(isTimeAfterPreposition(time, context));
   }
-  return isAfterDay
-    ? getOutcomeAfterDay(time, context)
-    : applyOrIgnore(isBareTime(time, context));
+  if (isAfterDay) {
+    return getOutcomeAfterDay(time, context);
+  }
+  if (isBareTime(time, context)) {
+    return APPLIED;
+  }
+  // "9.30 tomorrow" may be a price.
+  return time.separator === '.' && isDay(context.nextMatch) ? SUGGESTED : TEXT;
 }

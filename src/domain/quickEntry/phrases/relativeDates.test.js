@@ -86,6 +86,8 @@ test.each([
   ['in twenty-one days', '2027-02-01'],
   ['in a couple of days', '2027-01-13'],
   ["in 3 days' time", '2027-01-14'],
+  ['in 5 business days', '2027-01-18'],
+  ['in 2 weeks on friday', '2027-01-29'],
   ['in 2 months', '2027-03-11'],
   ['in 2 years', '2029-01-11'],
   ['3 days from now', '2027-01-14'],

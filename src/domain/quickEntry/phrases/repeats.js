@@ -17,6 +17,7 @@ import { WEEKDAY_LIST } from './weekdayLists';
 const LAST_DAY_OF_MONTH = 31;
 const MAX_INTERVALS = { day: 365, week: 99, month: 99, year: 99 };
 const MIN_BARE_LIST_LENGTH = 3;
+const PLURAL_PATTERN = /(?:day|end|weeknight)s$|^(?:mwf|tth|m-f)$|\//;
 
 /** A habit. `weekdays` is empty for "every week", which names no day. */
 export function createHabitMatch(weekdays) {
@@ -61,14 +62,10 @@ function matchAlternateWeeks({ list }) {
 // "fridays", "mon/wed" and "mon wed fri" repeat; "thursday and friday" are dates.
 function matchBareList({ list }, { words, index, endIndex, previousWord }) {
   const listWords = words.slice(index, endIndex);
-  const isPlural = listWords.some(word => /(?:day|end|night)s$/.test(word));
+  const isPlural = listWords.some(word => PLURAL_PATTERN.test(word));
   if (
     (listWords.includes('days') && previousWord !== 'on') ||
-    !(
-      isPlural ||
-      listWords.includes('/') ||
-      list.itemCount >= MIN_BARE_LIST_LENGTH
-    )
+    !(isPlural || list.itemCount >= MIN_BARE_LIST_LENGTH)
   ) {
     return null;
   }

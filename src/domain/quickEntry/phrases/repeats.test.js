@@ -76,16 +76,21 @@ test('ends a weekday list at the first other word', () => {
   });
 });
 
-test.each(['everyday shoes', 'clean every room', 'call it a day', 'every'])(
-  'keeps as text: %s',
-  line => {
-    expect(parseLine(line)).toEqual(createTextResult(line));
-  },
-);
+test.each([
+  'everyday shoes',
+  'clean every room',
+  'call it a day',
+  'count work days',
+  'every',
+])('keeps as text: %s', line => {
+  expect(parseLine(line)).toEqual(createTextResult(line));
+});
 
 test.each([
   ['timesheet fridays at 10am', 'timesheet', '10:00', 'weekly', [5]],
   ['PE kit tuesdays and thursdays', 'PE kit', null, 'weekly', [2, 4]],
+  ['gym mwf 7am', 'gym', '07:00', 'weekly', [1, 3, 5]],
+  ['pack every school night', 'pack', null, 'weekly', [0, 1, 2, 3, 4]],
   ['gym mon/wed', 'gym', null, 'weekly', [1, 3]],
   ['gym mon/wed/fri 6am', 'gym', '06:00', 'weekly', [1, 3, 5]],
   ['gym mon wed fri', 'gym', null, 'weekly', [1, 3, 5]],
@@ -136,6 +141,14 @@ test.each([
     '08:00',
     'daily',
     '2027-01-18',
+  ],
+  [
+    'feed cat every day this week',
+    'feed cat',
+    null,
+    null,
+    'daily',
+    '2027-01-17',
   ],
   [
     'feed cat every day until friday',

@@ -20,6 +20,9 @@ const ITEM = createPhraseTable(
     group: createWordMap({
       'weekday weekdays workday workdays weeknight weeknights': WORK_DAYS,
       'weekend weekends': WEEKEND_DAYS,
+      'm-f': WORK_DAYS,
+      'mwf m/w/f': [1, 3, 5],
+      'tth t/th tu/th': [2, 4],
     }),
   },
   [
@@ -31,6 +34,7 @@ const ITEM = createPhraseTable(
     ],
     ['{group}', ({ group }) => group],
     ['week|work|working|business|school day|days', WORK_DAYS],
+    ['school night|nights', [0, 1, 2, 3, 4]],
   ],
 );
 
