@@ -44,7 +44,7 @@ const Notifications = ({ title, notifications, listCommands }) => (
             {label}
           </button>
         ))}
-        {moment(notification.at).format('ddd HH:mm')} {notification.title}
+        {moment(notification.at).format('MMM D, HH:mm')} {notification.title}
       </p>
     ))}
   </>

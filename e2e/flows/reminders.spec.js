@@ -26,7 +26,7 @@ test('In 1 hour schedules the reminder again', async ({ app }) => {
 
   await panel.getByRole('button', { name: 'In 1 hour' }).click();
 
-  await expect(panel).toContainText('Mon 12:05 call Ana');
+  await expect(panel).toContainText('Jan 11, 12:05 call Ana');
 });
 
 test('completing a task withdraws its reminder', async ({ app }) => {
