@@ -1,39 +1,58 @@
 import { indexById } from '../../utils/collections';
 import { sortCategories } from '../categories/category';
 
-/**
- * A null `categoryId` is Inbox, which also takes missing tasks and categories.
- * @returns {{categoryId: ?string, completedCount: number, focusSeconds: number}[]}
- * one row per category in `sortOrder`, then Inbox
- */
-export function sumCategories(days, { tasks, categories }) {
-  const rows = [...sortCategories(categories), { id: null }].map(({ id }) => ({
-    categoryId: id,
-    completedCount: 0,
-    focusSeconds: 0,
-  }));
-  const rowByCategoryId = new Map(rows.map(row => [row.categoryId, row]));
-  const inboxRow = rowByCategoryId.get(null);
-  const taskById = indexById(tasks);
-  const getRow = task => rowByCategoryId.get(task?.categoryId) ?? inboxRow;
-
-  days.forEach(({ doneTasks, checks, sessions }) => {
-    doneTasks.forEach(task => {
-      getRow(task).completedCount += 1;
-    });
-    checks.forEach(({ taskId }) => {
-      getRow(taskById.get(taskId)).completedCount += 1;
-    });
-    sessions.forEach(({ taskId, activeSeconds }) => {
-      getRow(taskById.get(taskId)).focusSeconds += activeSeconds;
-    });
-  });
-  return rows;
-}
+// Rows are largest first, without zeros; a tie follows `sortOrder`. A null
+// `categoryId` is Inbox, which is last and takes missing tasks and categories.
 
 /** @returns {object[]} the `rows` with a positive `fieldName`, largest first; ties keep their order */
 export function rankRows(rows, fieldName) {
   return rows
     .filter(row => row[fieldName] > 0)
     .sort((first, second) => second[fieldName] - first[fieldName]);
+}
+
+function createRows(categories, fieldName) {
+  const rows = [...sortCategories(categories), { id: null }].map(({ id }) => ({
+    categoryId: id,
+    [fieldName]: 0,
+  }));
+  const rowByCategoryId = new Map(rows.map(row => [row.categoryId, row]));
+  const inboxRow = rowByCategoryId.get(null);
+  const getRow = task => rowByCategoryId.get(task?.categoryId) ?? inboxRow;
+  return { rows, getRow };
+}
+
+/**
+ * @param {HabitTimeline[]} timelines their tasks own nearly every check, which
+ * saves indexing all `tasks`
+ * @returns {{categoryId: ?string, completedCount: number}[]}
+ */
+export function countByCategory(days, timelines, { tasks, categories }) {
+  const { rows, getRow } = createRows(categories, 'completedCount');
+  const rowByHabitId = new Map(
+    timelines.map(({ task }) => [task.id, getRow(task)]),
+  );
+  days.forEach(({ doneTasks, checks }) => {
+    doneTasks.forEach(task => {
+      getRow(task).completedCount += 1;
+    });
+    checks.forEach(({ taskId }) => {
+      const row =
+        rowByHabitId.get(taskId) ?? getRow(indexById(tasks).get(taskId));
+      row.completedCount += 1;
+    });
+  });
+  return rankRows(rows, 'completedCount');
+}
+
+/** @returns {{categoryId: ?string, focusSeconds: number}[]} */
+export function sumFocusByCategory(days, { tasks, categories }) {
+  const { rows, getRow } = createRows(categories, 'focusSeconds');
+  const taskById = indexById(tasks);
+  days.forEach(({ sessions }) => {
+    sessions.forEach(({ taskId, activeSeconds }) => {
+      getRow(taskById.get(taskId)).focusSeconds += activeSeconds;
+    });
+  });
+  return rankRows(rows, 'focusSeconds');
 }

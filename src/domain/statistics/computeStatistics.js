@@ -1,5 +1,5 @@
 import { countDaysBetween, getLocalDate } from '../../utils/dates';
-import { rankRows, sumCategories } from './categoryTotals';
+import { countByCategory } from './categoryTotals';
 import { collectDays } from './collectDays';
 import { comparePeriods } from './comparePeriods';
 import { computeHabitStreaks } from './computeHabitStreaks';
@@ -20,7 +20,6 @@ import { summarizeBuckets, summarizePeriod } from './summarizeDays';
  * @property {?number} busiestHour by completions
  * @property {number[]} hourFocusSeconds 24 entries
  * @property {{categoryId: ?string, completedCount: number}[]} categoryCounts largest first
- * @property {{categoryId: ?string, focusSeconds: number}[]} categoryFocus largest first
  * @property {HabitStreak[]} habitStreaks computeHabitStreaks.js
  * @property {number} topStreak the highest current streak
  * @property {DayRecords[]} days collectDays.js; the input of the functions that
@@ -50,7 +49,6 @@ export function computeStatistics(data, { range, pageIndex, now, weekStart }) {
   const previous = summarizePeriod(previousDays, firstRecordDate);
   const countedDays = days.slice(days.length - current.countedDayCount);
   const hours = computeHourTotals(countedDays, weekStart);
-  const categoryRows = sumCategories(days, data);
   const habitStreaks = computeHabitStreaks(collected.timelines, period);
   return {
     hasActivity: hasAnyActivity(data),
@@ -62,8 +60,7 @@ export function computeStatistics(data, { range, pageIndex, now, weekStart }) {
     hours,
     busiestHour: hours.completedCount.peakHour,
     hourFocusSeconds: hours.focusSeconds.values,
-    categoryCounts: rankRows(categoryRows, 'completedCount'),
-    categoryFocus: rankRows(categoryRows, 'focusSeconds'),
+    categoryCounts: countByCategory(days, collected.timelines, data),
     habitStreaks,
     topStreak: habitStreaks[0]?.currentStreak ?? 0,
     days,

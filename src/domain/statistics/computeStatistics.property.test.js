@@ -1,6 +1,7 @@
 import { listDaySessions, sumFocusSeconds } from '../focus/totals';
 import { computeTodayProgress } from '../tasks/computeTodayProgress';
 import { sumBy } from './arithmetic';
+import { sumFocusByCategory } from './categoryTotals';
 import { computeStatistics } from './computeStatistics';
 import { listDayRecords } from './listDayRecords';
 import { assertProperty } from './testSupport/arbitraries';
@@ -30,7 +31,7 @@ test('bars, pie and hours add up to the focus total', () => {
 
     const totals = [
       sumBy(statistics.buckets, row => row.focusSeconds),
-      sumBy(statistics.categoryFocus, row => row.focusSeconds),
+      sumBy(sumFocusByCategory(statistics.days, data), row => row.focusSeconds),
       sumBy(statistics.hourFocusSeconds, Number),
     ];
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sumFocusByCategory } from './categoryTotals';
 import { buildHabitStrip, summarizeStatuses } from './computeHabitStreaks';
 import { computeStatistics } from './computeStatistics';
 import { buildCalendar } from './heatMaps';
@@ -89,7 +90,9 @@ describe('agrees with the naive reference calculation', () => {
   });
 
   test('on the categories', () => {
-    assertAgreement(({ categoryCounts, categoryFocus }, { data, dates }) => {
+    assertAgreement(({ categoryCounts, days }, { data, dates }) => {
+      const categoryFocus = sumFocusByCategory(days, data);
+
       expect({
         counts: indexField(categoryCounts, 'categoryId', 'completedCount'),
         seconds: indexField(categoryFocus, 'categoryId', 'focusSeconds'),

@@ -1,4 +1,4 @@
-import { indexById } from '../../../utils/collections';
+import { findById } from '../../../utils/collections';
 import { countDaysBetween } from '../../../utils/dates';
 import { isOverdue } from '../../tasks/filters';
 import { findUniquePeakIndex } from '../arithmetic';
@@ -16,7 +16,7 @@ function findMissedHabit({ habitStreaks }, tasks) {
   if (index === null) {
     return null;
   }
-  const { title } = indexById(tasks).get(habitStreaks[index].taskId);
+  const { title } = findById(tasks, habitStreaks[index].taskId);
   return {
     type: 'missedHabit',
     values: { title, dayCount: missedCounts[index] },

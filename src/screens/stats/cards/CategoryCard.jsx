@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ColorDot } from '../../../components/ColorDot';
+import { sumFocusByCategory } from '../../../domain/statistics/categoryTotals';
 import { findById } from '../../../utils/collections';
 import { formatShare } from '../../../utils/statisticsFormatting';
 import { PieChart } from '../charts/PieChart';
@@ -15,10 +16,6 @@ import { NoDataMessage, useMeasure } from './useMeasure';
 const COLLAPSED_ROW_COUNT = 5;
 const MIN_LEGEND_WIDTH = 170;
 const SHARE_WIDTH = 32;
-const ROWS_FIELD_BY_MEASURE = {
-  completedCount: 'categoryCounts',
-  focusSeconds: 'categoryFocus',
-};
 
 const LegendRow = ({ slice, isSelected, fontScale }) => (
   <View
@@ -41,10 +38,22 @@ const LegendRow = ({ slice, isSelected, fontScale }) => (
   </View>
 );
 
-const CategoryChart = ({ statistics, categories, periodKey, measure }) => {
+const CategoryChart = ({
+  statistics,
+  tasks,
+  categories,
+  periodKey,
+  measure,
+}) => {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const rows = statistics[ROWS_FIELD_BY_MEASURE[measure.name]];
+  const rows = useMemo(
+    () =>
+      measure.name === 'focusSeconds'
+        ? sumFocusByCategory(statistics.days, { tasks, categories })
+        : statistics.categoryCounts,
+    [measure.name, statistics, tasks, categories],
+  );
   const total = statistics[measure.name];
   const slices = rows.map(row => ({
     ...describeCategory(findById(categories, row.categoryId), t),
