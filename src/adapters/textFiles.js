@@ -40,7 +40,7 @@ export async function readTextFile(path) {
   // RNFS.read could load a chunk, but iOS's New Architecture rejects its
   // NSInteger pointer arguments.
   const base64 = await RNFS.readFile(path, 'base64');
-  const parts = [];
+  let text = '';
   let bytes = '';
   for (let start = 0; start < base64.length; start += READ_CHUNK_LENGTH) {
     const end = start + READ_CHUNK_LENGTH;
@@ -48,8 +48,8 @@ export async function readTextFile(path) {
     // The last character of a chunk may continue in the next one.
     const byteCount =
       end < base64.length ? findLastCharacterIndex(bytes) : bytes.length;
-    parts.push(decodeURIComponent(escape(bytes.slice(0, byteCount))));
+    text += decodeURIComponent(escape(bytes.slice(0, byteCount)));
     bytes = bytes.slice(byteCount);
   }
-  return parts.join('');
+  return text;
 }

@@ -11,7 +11,7 @@ export const DetailList = ({ items }) => {
       {items.map(({ icon, text }) => (
         <View key={text} className="flex-row items-center gap-2">
           {!hasLargeText && (
-            <View className="w-icon items-center">
+            <View className="w-4 items-center">
               <Icon icon={icon} size={15} tone="streak" />
             </View>
           )}

@@ -5,7 +5,7 @@ import { formatCount } from '../../../utils/formatting';
 
 // At large text sizes the figures wrap under the label and stay in columns.
 const CountRow = ({ label, current, incoming, isHeader, ...viewProps }) => (
-  <View className="flex-row flex-wrap items-center py-1" {...viewProps}>
+  <View className="flex-row flex-wrap items-center py-0.5" {...viewProps}>
     <AppText className="grow">{label}</AppText>
     <View className="ml-auto flex-row">
       <AppText
