@@ -3,7 +3,6 @@ import { dependencies } from '../../package.json';
 import {
   ANDROID_MAIN,
   findCaptures,
-  readProjectFile,
   readXml,
   resolveProjectPath,
 } from './projectFiles';
