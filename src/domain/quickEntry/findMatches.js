@@ -1,9 +1,9 @@
 import { WEEKDAYS } from './lexicon/calendarWords';
 import { DANGLING_WORDS, FUNCTION_WORDS } from './lexicon/contextWords';
-import { APPLIED, SUGGESTED, TEXT } from './outcomes';
+import { APPLIED, applyOrSuggest, TEXT } from './outcomes';
 import { isUnambiguous } from './phrases/timesOfDay';
 import { scanLine, SCHEDULE_TYPES } from './scanLine';
-import { isPunctuation, startsWithDigit } from './splitWords';
+import { isPunctuation } from './splitWords';
 
 const EMOJI_PATTERN = /^[\u2190-\u2BFF\uD83C-\uD83E]/;
 
@@ -21,16 +21,23 @@ function isOrdinaryWord(word) {
   return word !== undefined && !FUNCTION_WORDS.has(word) && !isSymbol(word);
 }
 
-// The index of the title's first word, after any tags and "remind me".
+function isUnambiguousTime({ timeOfDay }) {
+  return timeOfDay !== undefined && isUnambiguous(timeOfDay);
+}
+
+// The line starts after "remind me" and after any leading tags and times.
 function findLineStart(words, matches) {
-  const prefixLength = words[0] === 'please' ? 3 : 2;
-  let index =
-    words[prefixLength - 2] === 'remind' && words[prefixLength - 1] === 'me'
-      ? prefixLength
-      : 0;
-  matches.forEach(({ type, startIndex, endIndex }) => {
-    if (startIndex === index && (type === 'priority' || type === 'category')) {
-      index = endIndex;
+  const verbIndex = words[0] === 'please' ? 1 : 0;
+  const hasPrefix =
+    words[verbIndex] === 'remind' && words[verbIndex + 1] === 'me';
+  let index = hasPrefix ? verbIndex + 2 : 0;
+  matches.forEach(match => {
+    const isSkipped =
+      match.type === 'priority' ||
+      match.type === 'category' ||
+      isUnambiguousTime(match);
+    if (isSkipped && match.startIndex === index) {
+      index = match.endIndex;
     }
   });
   return index;
@@ -41,13 +48,21 @@ function findLineStart(words, matches) {
  * @property {?object} previousMatch the adjacent match; its outcome is still open
  * @property {?object} nextMatch the adjacent match, if it is applied
  * @property {boolean} isComplete no ordinary word follows
- * @property {boolean} isTitleEnd only applied matches and punctuation follow
+ * @property {boolean} isTitleEnd only applied matches and symbols follow
+ * @property {boolean} hasTime the line has a time anywhere
  */
-function createContext(words, match, previous, next) {
+function createContext(
+  { words, startIndex, hasTime, hasWeekday },
+  match,
+  previous,
+  next,
+) {
   const nextWord = words[match.endIndex];
   const nextMatch = isAdjacent(words, match, next) ? next : null;
   return {
     words,
+    hasTime,
+    hasWeekday,
     index: match.index,
     endIndex: match.endIndex,
     preposition: match.preposition,
@@ -57,13 +72,23 @@ function createContext(words, match, previous, next) {
     nextMatch,
     // "sunday morning paper" runs into an ordinary word, as "sunday paper" does.
     isComplete: nextMatch
-      ? !nextMatch.isDayPart || nextMatch.isComplete
+      ? !nextMatch.isDayPart || nextMatch.context.isComplete
       : !isOrdinaryWord(nextWord),
-    isBeforeNumber: startsWithDigit(nextWord),
+    isLineStart: match.startIndex <= startIndex,
     isTitleEnd:
-      (next?.isTitleEnd ?? true) &&
+      (next?.context.isTitleEnd ?? true) &&
       words.slice(match.endIndex, next?.startIndex).every(isSymbol),
   };
+}
+
+// Removing the phrase would break the title: "keep it until", "prep meeting".
+function isPartOfTitle({ type, preposition }, context) {
+  if (!SCHEDULE_TYPES.includes(type) || context.previousMatch) {
+    return false;
+  }
+  return preposition === null
+    ? DANGLING_WORDS.has(context.previousWord)
+    : preposition === 'for' && !context.isComplete && !context.isLineStart;
 }
 
 // "move it to friday" and "notes from friday" may not say when the task is due.
@@ -81,9 +106,9 @@ function isReferenceDate(words, match, hasRepeat) {
 }
 
 /**
- * Returns the matches of `line`, in order and without overlap. Each has the
- * word indexes `startIndex` (with its leading words), `index` and `endIndex`,
- * and an `outcome` of APPLIED or SUGGESTED.
+ * Returns the matches of scanLine that are not plain text, each with its
+ * `context` and an `outcome` of APPLIED or SUGGESTED. `staysInTitle` marks a
+ * match whose words remain in the title even when it is applied.
  */
 export function findMatches(line) {
   const { words } = line;
@@ -91,36 +116,24 @@ export function findMatches(line) {
   if (matches.length === 0) {
     return matches;
   }
-  const lineStartIndex = findLineStart(words, matches);
   const hasRepeat = matches.some(({ type }) => type === 'repeat');
-  const hasWeekday = words.some(word => WEEKDAYS.has(word));
-  let hasTime = matches.some(
-    ({ timeOfDay }) => timeOfDay && isUnambiguous(timeOfDay),
-  );
+  const lineContext = {
+    words,
+    startIndex: findLineStart(words, matches),
+    hasTime: matches.some(isUnambiguousTime),
+    hasWeekday: hasRepeat && words.some(word => WEEKDAYS.has(word)),
+  };
   let next;
   // From right to left, because an outcome depends on the matches after it.
-  for (let matchIndex = matches.length - 1; matchIndex >= 0; matchIndex -= 1) {
-    const match = matches[matchIndex];
-    const context = createContext(words, match, matches[matchIndex - 1], next);
-    context.isLineStart = match.startIndex <= lineStartIndex;
-    context.hasTime = hasTime;
-    context.hasWeekday = hasWeekday;
-    match.outcome = match.getOutcome?.(context) ?? APPLIED;
-    match.isComplete = context.isComplete;
-    match.isTitleEnd = context.isTitleEnd;
-    match.isLineStart = context.isLineStart;
-    match.hasDayPart = Boolean(match.dayPart ?? context.nextMatch?.isDayPart);
-    match.staysInTitle ||=
-      SCHEDULE_TYPES.includes(match.type) &&
-      (match.preposition === null
-        ? DANGLING_WORDS.has(context.previousWord) && !context.previousMatch
-        : match.preposition === 'for' && !context.isComplete);
+  for (let index = matches.length - 1; index >= 0; index -= 1) {
+    const match = matches[index];
+    match.context = createContext(lineContext, match, matches[index - 1], next);
+    match.outcome = match.getOutcome?.(match.context) ?? APPLIED;
+    match.staysInTitle ||= isPartOfTitle(match, match.context);
     if (match.outcome === APPLIED) {
       next = match;
-      hasTime ||= match.type === 'time';
-      if (isReferenceDate(words, match, hasRepeat)) {
-        match.outcome = SUGGESTED;
-      }
+      lineContext.hasTime ||= match.type === 'time';
+      match.outcome = applyOrSuggest(!isReferenceDate(words, match, hasRepeat));
     }
   }
   return matches.filter(({ outcome }) => outcome !== TEXT);

@@ -33,7 +33,9 @@ function createEndMatch({ index, endIndex, resolveDate }) {
 // "monday to friday" is a habit.
 function linkRange(first, second, isRange, hasTime) {
   const isClear =
-    second.isComplete || first.isLineStart || first.preposition === 'on';
+    second.context.isComplete ||
+    first.context.isLineStart ||
+    first.preposition === 'on';
   if (
     !isClear ||
     (!isRange && first.outcome === SUGGESTED && first.preposition === 'from')
@@ -43,6 +45,7 @@ function linkRange(first, second, isRange, hasTime) {
   const { index, startIndex, resolveDate } = first;
   const range = {
     outcome: APPLIED,
+    context: first.context,
     index,
     startIndex,
     endIndex: second.endIndex,

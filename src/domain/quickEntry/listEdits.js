@@ -47,7 +47,7 @@ function listDateEdits(line, { date, time, repeat, suggestedMatches }) {
     .map(match => {
       const phrase = slicePhrase(line, match);
       const isFinalWord =
-        match.isTitleEnd &&
+        match.context.isTitleEnd &&
         match.startIndex === match.index &&
         !match.staysInTitle;
       const text = match.isRelative ? phrase : `on ${phrase.toLowerCase()}`;

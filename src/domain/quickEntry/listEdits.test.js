@@ -20,6 +20,8 @@ test.each([
   'write monthly report',
   'daily vitamins',
   'i hate mondays',
+  'plan my weekends',
+  'switch billing to yearly',
 ])('sets nothing for a phrase that may name the task: %s', line => {
   expectEntry(line, {});
 });

@@ -1,4 +1,5 @@
 import { DATE_PREPOSITIONS, QUANTITY_LINKS } from './lexicon/contextWords';
+import { startsWithDigit } from './splitWords';
 
 // An ambiguous match has a `getOutcome(context)` that returns one of these.
 // findMatches.js defines the context.
@@ -38,7 +39,7 @@ export function getShortFormOutcome(context) {
 export function getDateOutcome(context) {
   return applyOrSuggest(
     context.isComplete ||
-      context.isBeforeNumber ||
+      startsWithDigit(context.nextWord) ||
       context.isLineStart ||
       isIntroduced(context),
   );

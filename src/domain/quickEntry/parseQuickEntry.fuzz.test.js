@@ -64,7 +64,7 @@ function assertForAnyLine(checkResult) {
 // A word inside a tag leaves the title with the tag.
 function listTitleWords(text) {
   return text
-    .replace(/#\S*/g, '')
+    .replace(/#[^\s"(),]*/g, '')
     .match(/call|mom|café|日本語|😀|constructor/g);
 }
 

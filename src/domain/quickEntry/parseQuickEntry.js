@@ -112,7 +112,10 @@ function listSuggestions(entry, edits, options) {
     const getChipValue = CHIP_VALUE_GETTERS[kind];
     const value = getChipValue(suggestion);
     const shown = [entry, ...suggestions.filter(other => other.kind === kind)];
-    if (value !== null && shown.every(other => getChipValue(other) !== value)) {
+    const isNew =
+      shown.every(other => getChipValue(other) !== value) &&
+      suggestions.every(other => other.text !== text);
+    if (value !== null && isNew) {
       suggestions.push(suggestion);
     }
   });

@@ -115,6 +115,14 @@ test.each([
   },
 );
 
+test('reads a date after a leading time as the start of the line', () => {
+  expectEntry('3pm march 3 call Bob', {
+    title: 'call Bob',
+    dueDate: '2027-03-03',
+    dueTime: '15:00',
+  });
+});
+
 test('keeps "remind me to" on a line with no schedule', () => {
   expectEntry('remind me to call school', {});
 });

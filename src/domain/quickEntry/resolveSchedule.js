@@ -43,11 +43,7 @@ function resolveRecurrence({ repeat, date }, typedDate, earliestDate, context) {
   const namesDay =
     (unit === 'week' && isRepeatWeekday(date)) ||
     (unit === 'month' && date?.dayOfMonth !== undefined);
-  const { weekday, dayOfMonth, resolveDate } = {
-    ...(namesDay && date),
-    resolveDate: undefined,
-    ...repeat,
-  };
+  const { weekday, dayOfMonth } = namesDay ? { ...date, ...repeat } : repeat;
   const startDate = (namesDay ? null : typedDate) ?? earliestDate;
   if (dayOfMonth) {
     return {
@@ -57,7 +53,7 @@ function resolveRecurrence({ repeat, date }, typedDate, earliestDate, context) {
   }
   const dueDate =
     weekday === undefined
-      ? (resolveDate?.({ ...context, today: startDate }) ?? startDate)
+      ? (repeat.resolveDate?.({ ...context, today: startDate }) ?? startDate)
       : findWeekdayDate(startDate, weekday);
   return { dueDate, recurrence: repeat.recurrence };
 }
@@ -99,7 +95,7 @@ function resolveDueDate({ date, time }, typedDate, dueTime, context) {
   if (!date) {
     return (
       time.resolveDate?.(context) ??
-      (context.hasDefaultDay ? null : inferDueDate(dueTime, context.now))
+      (context.hasDay ? null : inferDueDate(dueTime, context.now))
     );
   }
   // A night runs into the next day, and tonight may already have done so.
@@ -123,19 +119,21 @@ export function resolveSchedule({ words, options }, selection) {
   }
   const { now, weekStart, uses24HourClock, hasDefaultDay } = options;
   const today = getLocalDate(now);
+  const typedDate = date?.resolveDate({ now, today, weekStart }) ?? null;
   const context = {
     words,
     now,
     today,
     weekStart,
     uses24HourClock,
-    hasDefaultDay,
+    isToday: typedDate === today,
+    hasDay: Boolean(date || repeat || hasDefaultDay),
+    dayPart:
+      time?.dayPart ??
+      dayPartMatch?.dayPart ??
+      date?.dayPart ??
+      repeat?.dayPart,
   };
-  const typedDate = date?.resolveDate(context) ?? null;
-  context.isToday = typedDate === today;
-  context.hasDay = Boolean(date || repeat || hasDefaultDay);
-  context.dayPart =
-    time?.dayPart ?? dayPartMatch?.dayPart ?? date?.dayPart ?? repeat?.dayPart;
   const schedule = {
     ...EMPTY_SCHEDULE,
     ...(time && resolveTime(time, context)),

@@ -78,7 +78,7 @@ function inferMeridiem(time, context) {
 }
 
 /**
- * @param context the options, with the line's `words`, the `dayPart` beside the
+ * @param context `now`, `uses24HourClock`, the line's `words`, the `dayPart` beside the
  *   time, `isToday` when the date is today and `hasDay` when any day is given
  * @returns {{ dueTime: string, otherMeridiem?: 'am' | 'pm' }} `otherMeridiem`
  *   is set when the half of the day was inferred and the other is plausible

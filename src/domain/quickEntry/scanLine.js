@@ -2,6 +2,7 @@ import { createWordSet, LEADING_WORDS } from './lexicon/contextWords';
 import { NAMED_DATE, OFFSET } from './phrases/dates';
 import { NAMES } from './phrases/names';
 import { REPEAT } from './phrases/repeats';
+import { SHORT_REPEAT } from './phrases/shortRepeats';
 import { matchTag } from './phrases/tags';
 import { TIME_LIST } from './phrases/timeLists';
 import { DAY_PART, TIME } from './phrases/times';
@@ -16,6 +17,7 @@ const PRIORITY = createPhraseTable({}, [
 const PHRASE = joinReaders([
   NAMES,
   REPEAT,
+  SHORT_REPEAT,
   UNSUPPORTED_REPEATS,
   NAMED_DATE,
   OFFSET,

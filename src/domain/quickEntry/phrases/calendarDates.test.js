@@ -102,6 +102,7 @@ test('keeps the weekday when the ordinal after it is not a date', () => {
 test.each([
   ['at 10 march 3rd', '2027-03-03', '10:00'],
   ['at 10 march 3', '2027-03-03', '10:00'],
+  ['at 10 march twenty first', '2027-03-21', '10:00'],
   ['march 21 10 am', '2027-03-21', '10:00'],
   ['the 15th at 3pm', '2027-01-15', '15:00'],
 ])('tells the day from the hour: %s', (phrase, dueDate, dueTime) => {

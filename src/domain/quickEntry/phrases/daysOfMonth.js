@@ -1,5 +1,9 @@
 import { addMonths, getMonthStartDate } from '../../../utils/dates';
-import { COUNTED_NOUNS, createWordSet } from '../lexicon/contextWords';
+import {
+  COUNTED_NOUNS,
+  createWordSet,
+  DATE_PREPOSITIONS,
+} from '../lexicon/contextWords';
 import {
   APPLIED,
   applyOrSuggest,
@@ -9,7 +13,7 @@ import {
 } from '../outcomes';
 import { createPhraseTable } from '../phraseTable';
 import { startsWithDigit } from '../splitWords';
-import { findNextDate } from './calendarDates';
+import { findNextDate } from './calendarMatch';
 import { ORDINAL } from './numbers';
 
 // "my 21st", "at 5th", "came 2nd"
@@ -57,8 +61,7 @@ function matchOrdinal({ day }, { words, index, previousWord, nextWord }) {
   const isOtherUse =
     COUNTED_NOUNS.has(nextWord) ||
     /['’]s?$/.test(previousWord) ||
-    (isSpelled &&
-      !(hasArticle && isIntroduced({ preposition: previousWord }))) ||
+    (isSpelled && !(hasArticle && DATE_PREPOSITIONS.has(previousWord))) ||
     (!hasArticle && (NON_DATE_WORDS.has(previousWord) || nextWord === 'and'));
   if (isOtherUse) {
     return null;

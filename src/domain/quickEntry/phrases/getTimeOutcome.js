@@ -125,6 +125,10 @@ function getOutcomeAfterDay(time, context) {
     : applyOrIgnore(isApplied);
 }
 
+function hasDayPart({ dayPart, context }) {
+  return Boolean(dayPart ?? context.nextMatch?.isDayPart);
+}
+
 // "2-3 tomorrow", "two thirty friday", "eight tonight", "alarm 6"
 function isBareTime(time, context) {
   const { words, index, nextMatch, isLineStart } = context;
@@ -138,7 +142,7 @@ function isBareTime(time, context) {
     (time.isRange ||
       words[index][0] === '0' ||
       (time.separator === ' ' && isSpelled) ||
-      (nextMatch.hasDayPart && (isLineStart || (isSpelled && isLikelyHour))))
+      (hasDayPart(nextMatch) && (isLineStart || (isSpelled && isLikelyHour))))
   );
 }
 

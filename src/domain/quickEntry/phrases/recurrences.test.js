@@ -217,3 +217,9 @@ test.each([
     expectEntry(line, { title, dueDate, repeatRule, notice });
   },
 );
+
+test('applies neither of two schedules on one line', () => {
+  expectEntry('wake at 7 on weekdays and 9 on weekends', {
+    notice: 'severalTimes',
+  });
+});

@@ -10,7 +10,7 @@ import { DAY_PARTS, MONTHS, WEEKDAYS } from '../lexicon/calendarWords';
 import { getDateOutcome, getShortFormOutcome } from '../outcomes';
 import { createPhraseTable } from '../phraseTable';
 import { startsWithDigit } from '../splitWords';
-import { findNextDate, UNREAD_DATE } from './calendarDates';
+import { findNextDate, UNREAD_DATE } from './calendarMatch';
 import { ORDINAL } from './numbers';
 import { findWeekdayDate } from './weekdays';
 

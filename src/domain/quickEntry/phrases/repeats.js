@@ -1,13 +1,9 @@
-import { ALL_WEEKDAYS } from '../../../utils/dates';
+import { ALL_WEEKDAYS, WEEKEND_DAYS } from '../../../utils/dates';
 import { getMinimumInterval } from '../../tasks/recurrence';
 import { DAY_PARTS } from '../lexicon/calendarWords';
-import {
-  applyOrSuggest,
-  getShortFormOutcome,
-  SUGGESTED,
-  TEXT,
-} from '../outcomes';
+import { getShortFormOutcome } from '../outcomes';
 import { createPhraseTable } from '../phraseTable';
+import { startsWithDigit } from '../splitWords';
 import { CALENDAR_DATE } from './calendarDates';
 import { DAY_OF_MONTH_NUMBER } from './daysOfMonth';
 import { DURATION, isCalendarDuration, NUMBER, PERIODS } from './numbers';
@@ -16,18 +12,17 @@ import { WEEKDAY_LIST } from './weekdayLists';
 
 const LAST_DAY_OF_MONTH = 31;
 const MAX_INTERVALS = { day: 365, week: 99, month: 99, year: 99 };
-const MIN_BARE_LIST_LENGTH = 3;
-const PLURAL_PATTERN = /(?:day|end|weeknight)s$|^(?:mwf|tth|m-f)$|\//;
 
 /** A habit. `weekdays` is empty for "every week", which names no day. */
 export function createHabitMatch(weekdays) {
   return { type: 'repeat', weekdays };
 }
 
-const DAILY = createHabitMatch(ALL_WEEKDAYS);
+export const DAILY = createHabitMatch(ALL_WEEKDAYS);
+export const WEEKLY = createHabitMatch([]);
 
 /** `firstDay` holds the `weekday`, `dayOfMonth` or `resolveDate` that the phrase names. */
-function createIntervalMatch(unit, interval, firstDay) {
+export function createIntervalMatch(unit, interval, firstDay) {
   const isSupported =
     Number.isInteger(interval) &&
     interval >= 1 &&
@@ -36,7 +31,7 @@ function createIntervalMatch(unit, interval, firstDay) {
     return UNSUPPORTED_REPEAT;
   }
   if (interval < getMinimumInterval(unit)) {
-    return unit === 'day' ? DAILY : createHabitMatch([]);
+    return unit === 'day' ? DAILY : WEEKLY;
   }
   return { type: 'repeat', recurrence: { unit, interval }, ...firstDay };
 }
@@ -59,41 +54,7 @@ function matchAlternateWeeks({ list }) {
     : UNSUPPORTED_REPEAT;
 }
 
-// "fridays", "mon/wed" and "mon wed fri" repeat; "thursday and friday" are dates.
-function matchBareList({ list }, { words, index, endIndex, previousWord }) {
-  const listWords = words.slice(index, endIndex);
-  const isPlural = listWords.some(word => PLURAL_PATTERN.test(word));
-  if (
-    (listWords.includes('days') && previousWord !== 'on') ||
-    !(isPlural || list.itemCount >= MIN_BARE_LIST_LENGTH)
-  ) {
-    return null;
-  }
-  return {
-    ...createHabitMatch(list.weekdays),
-    explicitText: `on ${listWords.join(' ').replace(/ ([,/]) ?/g, '$1')}`,
-    getOutcome: ({ isComplete, hasTime }) =>
-      applyOrSuggest(
-        previousWord === 'on' ||
-          (isComplete &&
-            (hasTime || !['for', 'hate', 'love'].includes(previousWord))),
-      ),
-  };
-}
-
-// An adverb at the end of the title is an adjective anywhere else.
-function createOneWordRow(pattern, explicitText, match) {
-  const canLead = match.weekdays !== undefined;
-  const getOutcome = ({ isTitleEnd, isLineStart, hasTime, hasWeekday }) =>
-    applyOrSuggest(
-      isTitleEnd || (canLead && isLineStart && (hasTime || hasWeekday)),
-    );
-  return [pattern, { ...match, explicitText, getOutcome }];
-}
-
-const QUARTERLY = createIntervalMatch('month', 3);
-const WEEKLY = createHabitMatch([]);
-
+/** A repeat with "every" or "once", and the exceptions and length of a habit. */
 export const REPEAT = createPhraseTable(
   {
     list: WEEKDAY_LIST,
@@ -114,9 +75,13 @@ export const REPEAT = createPhraseTable(
     ['every early|late? {dayPart}', { ...DAILY, wordCount: 1 }],
     ['every single? {list}', matchList],
     ['every week on? {list}', matchList],
-    ['weekly on|every? {list}', matchList],
+    ['weekly on|every {list}', matchList],
+    [
+      'weekly {list}',
+      values => ({ ...matchList(values), getOutcome: getShortFormOutcome }),
+    ],
     ['{list} of? every week', matchList],
-    ['{list}', matchBareList],
+    ['on the weekends', createHabitMatch(WEEKEND_DAYS)],
     [
       '{list} mornings|afternoons|evenings|nights',
       (values, { index, endIndex }) => ({
@@ -138,12 +103,16 @@ export const REPEAT = createPhraseTable(
     ['on? alternate days', createIntervalMatch('day', 2)],
     ['every other|alternate {list}', matchAlternateWeeks],
     ['on? alternate {list}', matchAlternateWeeks],
-    ['every quarter', QUARTERLY],
+    ['every quarter', createIntervalMatch('month', 3)],
     ['{day} day? of? every month', matchMonthly],
     ['every {day} day? of the|every month', matchMonthly],
+    // "every second" is no day of the month.
     [
       'every {day}',
-      values => ({ ...matchMonthly(values), getOutcome: getShortFormOutcome }),
+      (values, { words, index }) =>
+        startsWithDigit(words[index + 1])
+          ? { ...matchMonthly(values), getOutcome: getShortFormOutcome }
+          : null,
     ],
     ['the? last day of every month', matchMonthly],
     ['every last day of the month', matchMonthly],
@@ -156,32 +125,6 @@ export const REPEAT = createPhraseTable(
         date.resolveDate
           ? createIntervalMatch('year', 1, { resolveDate: date.resolveDate })
           : UNSUPPORTED_REPEAT,
-    ],
-    createOneWordRow('daily', 'every day', DAILY),
-    createOneWordRow('nightly', 'every night', { ...DAILY, dayPart: 'night' }),
-    createOneWordRow('weekly', 'every week', WEEKLY),
-    createOneWordRow(
-      'fortnightly|biweekly|bi-weekly',
-      'every 2 weeks',
-      createIntervalMatch('week', 2),
-    ),
-    createOneWordRow('monthly', 'every month', createIntervalMatch('month', 1)),
-    createOneWordRow('quarterly', 'every 3 months', QUARTERLY),
-    createOneWordRow(
-      'yearly|annually',
-      'every year',
-      createIntervalMatch('year', 1),
-    ),
-    [
-      'a|per day',
-      (_, { previousWord }) =>
-        previousWord === 'it' || previousWord === 'in' || previousWord === 'for'
-          ? null
-          : {
-              ...DAILY,
-              explicitText: 'every day',
-              getOutcome: ({ isTitleEnd }) => (isTitleEnd ? SUGGESTED : TEXT),
-            },
     ],
     [
       'except|excluding|but not? on|for? {list}',

@@ -14,6 +14,7 @@ test.each([
   ['weekdays', 'weekdays', []],
   ['every mon-fri', 'weekdays', []],
   ['every weekend', 'weekly', [0, 6]],
+  ['on the weekends', 'weekly', [0, 6]],
   ['on weekends', 'weekly', [0, 6]],
   ['every week', 'weekly', [1]],
   ['every week on friday', 'weekly', [5]],
@@ -81,6 +82,7 @@ test.each([
   'clean every room',
   'call it a day',
   'count work days',
+  'enjoy every second',
   'every',
 ])('keeps as text: %s', line => {
   expect(parseLine(line)).toEqual(createTextResult(line));

@@ -3,6 +3,7 @@ import { isDay } from '../outcomes';
 import { createPhraseTable, joinReaders } from '../phraseTable';
 import { NAMED_DATE } from './dates';
 import { REPEAT } from './repeats';
+import { SHORT_REPEAT } from './shortRepeats';
 import { DAY_PART, isPhraseEnd, TIME } from './times';
 import { isUnambiguous } from './timesOfDay';
 
@@ -26,7 +27,7 @@ const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
 ]);
 
 const DATED_ITEM = createPhraseTable(
-  { time: TIME, day: joinReaders([REPEAT, NAMED_DATE]) },
+  { time: TIME, day: joinReaders([REPEAT, SHORT_REPEAT, NAMED_DATE]) },
   [
     ['{day} at? {time}', createDatedItem],
     ['{time} on? {day}', createDatedItem],

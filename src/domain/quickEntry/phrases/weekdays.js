@@ -14,7 +14,8 @@ import {
   TEXT,
 } from '../outcomes';
 import { createPhraseTable } from '../phraseTable';
-import { CALENDAR_DATE, UNREAD_DATE } from './calendarDates';
+import { CALENDAR_DATE } from './calendarDates';
+import { UNREAD_DATE } from './calendarMatch';
 import { DAY_OF_MONTH } from './daysOfMonth';
 
 const NIGHT_END_TIME = '04:00';
