@@ -25,14 +25,16 @@ export const DANGLING_WORDS = createWordSet(
 export const FUNCTION_WORDS = createWordSet(
   'with w w/ to for in on at about by from before after until through near via',
   'into over during around outside inside behind without re regarding due starting',
-  'and or but if then so because as when while unless that',
+  'of under between among across along against towards beside upon within since',
+  'and or nor but yet if then so because as when while unless although whether that',
+  'who which where its these those someone everyone',
   'a an the i we you he she they it me us him them my our your his her their',
   "this i'm i’m i'll i’ll is are will can please pls plz thanks remind",
   'asap sometime maybe again too instead latest ok lunchtime',
 );
 
 /** Function words that continue a quantity: "2 or 3", "at 5 a piece". */
-export const QUANTITY_LINKS = createWordSet('or a an that');
+export const QUANTITY_LINKS = createWordSet('of or a an that which');
 
 /** A number before one of these is a quantity: "1/2 cup", "march 5 miles". */
 export const UNIT_WORDS = createWordSet(
