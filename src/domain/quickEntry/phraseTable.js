@@ -101,24 +101,29 @@ function acceptRow({ result, rank }, endIndex, search) {
   }
 }
 
+function followEdge(edge, { value, endIndex }, search) {
+  edge.node ??= createNode(edge.nextRows, edge.slots);
+  const { finalRows, edgesByKey } = edge.node;
+  const nextEdges = edgesByKey.get(search.line.keys[endIndex]);
+  if (nextEdges === undefined && finalRows.length === 0) {
+    return;
+  }
+  search.values[edge.name] = value;
+  if (nextEdges !== undefined) {
+    searchEdges(nextEdges, endIndex, search);
+  }
+  for (let rowIndex = 0; rowIndex < finalRows.length; rowIndex += 1) {
+    acceptRow(finalRows[rowIndex], endIndex, search);
+  }
+  search.values[edge.name] = undefined;
+}
+
 function searchEdges(edges, index, search) {
   for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
-    const edge = edges[edgeIndex];
-    const result = edge.reader.read(search.line, index);
-    if (result === null) {
-      continue;
+    const result = edges[edgeIndex].reader.read(search.line, index);
+    if (result !== null) {
+      followEdge(edges[edgeIndex], result, search);
     }
-    edge.node ??= createNode(edge.nextRows, edge.slots);
-    const { finalRows, edgesByKey } = edge.node;
-    search.values[edge.name] = result.value;
-    const nextEdges = edgesByKey.get(search.line.keys[result.endIndex]);
-    if (nextEdges) {
-      searchEdges(nextEdges, result.endIndex, search);
-    }
-    for (let rowIndex = 0; rowIndex < finalRows.length; rowIndex += 1) {
-      acceptRow(finalRows[rowIndex], result.endIndex, search);
-    }
-    search.values[edge.name] = undefined;
   }
 }
 

@@ -28,7 +28,7 @@ const PHRASE = joinReaders([
 
 // A list can start wherever a date or time can, so only a line with a link is searched for one.
 const PHRASE_OR_LIST = joinReaders([PHRASE, TIME_LIST]);
-const LIST_LINKS = ['and', 'or', ','];
+
 const FIRST_KEYS = new Set(PHRASE.firstKeys);
 
 export const SCHEDULE_TYPES = ['date', 'time', 'timeList', 'repeat'];
@@ -86,9 +86,10 @@ function readPhrase(reader, line, index) {
  */
 export function scanLine(line) {
   const matches = [];
-  const reader = LIST_LINKS.some(link => line.words.includes(link))
-    ? PHRASE_OR_LIST
-    : PHRASE;
+  const { words } = line;
+  const hasLink =
+    words.includes('and') || words.includes(',') || words.includes('or');
+  const reader = hasLink ? PHRASE_OR_LIST : PHRASE;
   let minIndex = 0;
   let index = 0;
   while (index < line.words.length) {

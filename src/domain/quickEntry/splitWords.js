@@ -44,8 +44,9 @@ export function isPunctuation(word) {
   return word.length === 1 && PUNCTUATION_PATTERN.test(word);
 }
 
-export function startsWithDigit(word = '') {
-  return word[0] >= '0' && word[0] <= '9';
+export function startsWithDigit(word) {
+  const code = word?.charCodeAt(0);
+  return code >= 0x30 && code <= 0x39;
 }
 
 export const DIGIT_KEY = '0';
