@@ -30,7 +30,7 @@ export const FUNCTION_WORDS = createWordSet(
   'who which where its these those someone everyone',
   'a an the i we you he she they it me us him them my our your his her their',
   "this i'm i’m i'll i’ll is are will can please pls plz thanks remind",
-  'asap sometime maybe again too instead latest ok lunchtime',
+  'asap sometime maybe again too instead next latest ok lunchtime',
 );
 
 /** Function words that continue a quantity: "2 or 3", "at 5 a piece". */

@@ -73,6 +73,7 @@ export const REPEAT = createPhraseTable(
     ['on a weekly basis', WEEKLY],
     // The part of day is left to be read as a time.
     ['every early|late? {dayPart}', { ...DAILY, wordCount: 1 }],
+    ['every single {dayPart}', { ...DAILY, wordCount: 2 }],
     ['every single? {list}', matchList],
     ['every week on? {list}', matchList],
     ['weekly on|every {list}', matchList],

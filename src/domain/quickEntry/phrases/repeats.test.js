@@ -39,6 +39,7 @@ test.each([
   ['every day at 7', null, '07:00'],
   ['every weekday 9:30', null, '09:30'],
   ['every morning', null, '09:00'],
+  ['every single morning', null, '09:00'],
   ['every night at 10', null, '22:00'],
   ['every monday evening', null, '18:00'],
 ])(
