@@ -140,7 +140,11 @@ describe('a habit saved from a reminder that opened above the paywall', () => {
   async function saveHabitAbovePaywall() {
     const services = await renderAtLimits();
     await submitEntry('meditate every day');
-    const reminderId = createReminderId(DATA_AT_LIMITS.tasks[0].id, TODAY);
+    const reminderId = createReminderId({
+      taskId: DATA_AT_LIMITS.tasks[0].id,
+      date: TODAY,
+      time: '10:00',
+    });
     act(() => services.notifier.press(reminderId));
     await waitForAnimations();
     await chooseRepeat('Every day');
