@@ -4,11 +4,11 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { AppNotices } from './src/components/AppNotices';
-import { CrashBoundary } from './src/components/CrashBoundary';
+import { AppNotices } from './src/components/notices/AppNotices';
+import { CrashBoundary } from './src/components/notices/CrashBoundary';
 import { OverlayHost } from './src/components/overlays/OverlayHost';
 import { ToastHost } from './src/components/overlays/ToastHost';
-import { UpdateRequiredScreen } from './src/components/UpdateRequiredScreen';
+import { UpdateRequiredScreen } from './src/components/notices/UpdateRequiredScreen';
 import { DoubleTapProvider } from './src/context/DoubleTapContext';
 import { OverlayProvider } from './src/context/OverlayContext';
 import { ServicesContext } from './src/context/ServicesContext';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from './AppText';
-import { useHasLargeText } from './hooks/useHasLargeText';
+import { useHasLargeText } from './layout/useHasLargeText';
 import { Icon } from './Icon';
 
 /** A warning box in a dialog, with one line for each `{ icon, text }`. */

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
-import { useHasLargeText } from './hooks/useHasLargeText';
+import { useHasLargeText } from './layout/useHasLargeText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { useNotificationPresses } from '../components/hooks/useNotificationPresses';
+import { useNotificationPresses } from '../components/navigation/useNotificationPresses';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { TaskEditorScreen } from '../screens/editor/TaskEditorScreen';

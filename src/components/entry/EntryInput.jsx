@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { TYPE_SCALE } from '../../constants/tokens';
 import { MAX_FONT_SCALE } from '../AppText';
-import { AppTextInput } from '../AppTextInput';
+import { AppTextInput } from '../forms/AppTextInput';
 import { Icon } from '../Icon';
 
 const MAX_LINE_COUNT = 3;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useActions } from '../../context/StoreContext';
 import { isHabit } from '../../domain/habits/schedule';
 import { findTaskError } from '../../domain/tasks/task';
-import { useConfirm } from '../hooks/useConfirm';
+import { useConfirm } from '../overlays/useConfirm';
 import { useFeatureGate } from '../premium/useFeatureGate';
 import { dismissToken } from './draft';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isValidFocusLength } from '../../domain/focus/session';
 import { Button } from '../Button';
-import { useTextField } from '../hooks/useTextField';
+import { useTextField } from '../forms/useTextField';
 import { Sheet } from '../overlays/Sheet';
 import { FocusPresets } from './FocusPresets';
 import { MinutesField } from './MinutesField';

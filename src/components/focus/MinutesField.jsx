@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../TextField';
+import { TextField } from '../forms/TextField';
 
 /** The typed length of a session. */
 export const MinutesField = props => {

@@ -19,9 +19,9 @@ import {
 } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { FieldError } from '../FieldError';
+import { FieldError } from '../forms/FieldError';
 import { Sheet } from '../overlays/Sheet';
-import { PickerRow } from '../PickerRow';
+import { PickerRow } from '../forms/PickerRow';
 import { RowGroup } from '../RowGroup';
 import { FocusPresets } from './FocusPresets';
 import { LinkedTaskCard } from './LinkedTaskCard';

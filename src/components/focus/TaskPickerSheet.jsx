@@ -20,7 +20,7 @@ import { OptionRow } from '../overlays/OptionRow';
 import { Sheet } from '../overlays/Sheet';
 import { useSheetScrollProps } from '../overlays/SheetBody';
 import { CardSlice } from '../tasks/CardSlice';
-import { TextField } from '../TextField';
+import { TextField } from '../forms/TextField';
 
 const NO_TASK = { id: null };
 

@@ -10,7 +10,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSingleTap } from '../../context/DoubleTapContext';
 import { IsClosingContext } from '../../context/OverlayContext';
-import { useKeyboardInset } from '../hooks/useKeyboardInset';
+import { useKeyboardInset } from '../layout/useKeyboardInset';
 
 const TOP_MARGIN = 16;
 

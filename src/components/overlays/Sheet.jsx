@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS_MS, SIZES } from '../../constants/tokens';
 import { useReportUnsavedChanges } from '../../context/OverlayContext';
 import { AppText } from '../AppText';
-import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
+import { useConfirmDiscard } from './useConfirm';
 import { IconButton } from '../IconButton';
 import { OverlayFrame } from './OverlayFrame';
 import { SheetBody } from './SheetBody';

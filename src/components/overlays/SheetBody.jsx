@@ -2,9 +2,9 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../constants/tokens';
 import { useToastLayout } from '../../context/ToastContext';
-import { EdgeFade } from '../EdgeFade';
-import { useKeyboardInset } from '../hooks/useKeyboardInset';
-import { useTabBarLayout } from '../hooks/useTabBarLayout';
+import { EdgeFade } from '../layout/EdgeFade';
+import { useKeyboardInset } from '../layout/useKeyboardInset';
+import { useTabBarLayout } from '../layout/useTabBarLayout';
 import { ToastDock } from './ToastDock';
 
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 700;

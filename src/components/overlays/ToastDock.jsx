@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useToastCommands, useToastLayout } from '../../context/ToastContext';
-import { useKeyboardInset } from '../hooks/useKeyboardInset';
-import { useTabBarLayout } from '../hooks/useTabBarLayout';
+import { useKeyboardInset } from '../layout/useKeyboardInset';
+import { useTabBarLayout } from '../layout/useTabBarLayout';
 
 export const TOAST_GAP = 8;
 

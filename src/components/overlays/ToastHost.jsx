@@ -11,8 +11,8 @@ import {
 } from '../../context/ToastContext';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { useKeyboardInset } from '../hooks/useKeyboardInset';
-import { useTabBarLayout } from '../hooks/useTabBarLayout';
+import { useKeyboardInset } from '../layout/useKeyboardInset';
+import { useTabBarLayout } from '../layout/useTabBarLayout';
 import { Icon } from '../Icon';
 import { TOAST_GAP } from './ToastDock';
 import { WindowLayer } from './WindowLayer';

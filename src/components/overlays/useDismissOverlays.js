@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useOverlayCommands } from '../../context/OverlayContext';
-import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
+import { useConfirmDiscard } from './useConfirm';
 
 /**
  * Returns a function that closes the keyboard and every sheet and dialog. It

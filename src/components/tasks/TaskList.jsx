@@ -15,7 +15,7 @@ import {
   isLate,
 } from '../../domain/tasks/filters';
 import { findById } from '../../utils/collections';
-import { useScrollProps } from '../hooks/useScrollProps';
+import { useScrollProps } from '../layout/useScrollProps';
 import { TaskRow } from './TaskRow';
 import { TaskSectionHeader } from './TaskSectionHeader';
 import { useCurrentMinute } from './useCurrentMinute';

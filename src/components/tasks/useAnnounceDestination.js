@@ -11,7 +11,7 @@ import { useFormatOptions } from '../../context/useFormatOptions';
 import { findDestinationList, isInList } from '../../domain/tasks/lists';
 import { findById } from '../../utils/collections';
 import { formatInlineDate } from '../../utils/formatting';
-import { useOpenList } from './useOpenList';
+import { useOpenList } from '../navigation/useOpenList';
 
 /** @returns {List | undefined} the list in the selected tab, under any editor */
 function findCurrentList(container) {

@@ -11,7 +11,7 @@ import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { isHabit } from '../../domain/habits/schedule';
 import { needsPremiumToResume } from '../../domain/premium/limits';
 import { formatInlineDate } from '../../utils/formatting';
-import { useConfirm } from '../hooks/useConfirm';
+import { useConfirm } from '../overlays/useConfirm';
 import { useFeatureGate } from '../premium/useFeatureGate';
 import { DeleteTaskDialog } from './DeleteTaskDialog';
 

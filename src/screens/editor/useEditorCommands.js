@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useConfirmDiscard } from '../../components/hooks/useConfirmDiscard';
+import { useConfirmDiscard } from '../../components/overlays/useConfirm';
 import { useFeatureGate } from '../../components/premium/useFeatureGate';
 import { useAnnounceDestination } from '../../components/tasks/useAnnounceDestination';
 import { useTaskCommands } from '../../components/tasks/useTaskCommands';

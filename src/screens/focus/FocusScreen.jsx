@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { TabHeader } from '../../components/TabHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TabHeader } from '../../components/layout/TabHeader';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { useScreenData } from '../../context/useScreenData';
 import { findCompletedSession } from '../../domain/focus/completion';

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useRestorePurchases } from '../../components/premium/useRestorePurchases';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useAppState } from '../../context/StoreContext';
 import { BenefitList } from './components/BenefitList';
 import { Headline } from './components/Headline';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { PageHeader } from '../../components/PageHeader';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { AboutRows } from './components/AboutRows';
 import { DataRows } from './components/DataRows';
 import { NotificationBanner } from './components/NotificationBanner';

@@ -1,7 +1,7 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/hooks/useConfirm';
+import { useConfirm } from '../../components/overlays/useConfirm';
 import { useFeatureGate } from '../../components/premium/useFeatureGate';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/limits';
 import { usePresentOverlay } from '../../context/OverlayContext';

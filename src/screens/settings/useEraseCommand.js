@@ -1,7 +1,7 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/hooks/useConfirm';
+import { useConfirm } from '../../components/overlays/useConfirm';
 import { usePresentOverlay } from '../../context/OverlayContext';
 import { useActions } from '../../context/StoreContext';
 import { useShowToast } from '../../context/ToastContext';

@@ -1,11 +1,11 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useGoBackWhen } from '../../components/hooks/useGoBackWhen';
+import { useGoBackWhen } from '../../components/navigation/useGoBackWhen';
 import { IconButton } from '../../components/IconButton';
-import { PageHeader } from '../../components/PageHeader';
-import { Screen } from '../../components/Screen';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { PageHeader } from '../../components/layout/PageHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useScreenData } from '../../context/useScreenData';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { hasHabitHistory } from '../../domain/habits/schedule';

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CardSlice } from '../../components/tasks/CardSlice';
 import { useSectionCount } from '../../components/tasks/TaskSectionHeader';
-import { useOpenList } from '../../components/tasks/useOpenList';
+import { useOpenList } from '../../components/navigation/useOpenList';
 import { useTaskCommands } from '../../components/tasks/useTaskCommands';
 import { Touchable } from '../../components/Touchable';
 import {

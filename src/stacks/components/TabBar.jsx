@@ -1,9 +1,9 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EdgeFade } from '../../components/EdgeFade';
-import { useKeyboardInset } from '../../components/hooks/useKeyboardInset';
-import { useTabBarLayout } from '../../components/hooks/useTabBarLayout';
+import { EdgeFade } from '../../components/layout/EdgeFade';
+import { useKeyboardInset } from '../../components/layout/useKeyboardInset';
+import { useTabBarLayout } from '../../components/layout/useTabBarLayout';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { TAB_BAR } from '../../constants/tokens';

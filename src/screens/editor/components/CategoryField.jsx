@@ -1,6 +1,6 @@
 import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { useTranslation } from 'react-i18next';
-import { useCreateCategory } from '../../../components/hooks/useCreateCategory';
+import { useCreateCategory } from '../../../components/categories/useCreateCategory';
 import { ListRow } from '../../../components/ListRow';
 import { usePresentOverlay } from '../../../context/OverlayContext';
 import { useAppState } from '../../../context/StoreContext';

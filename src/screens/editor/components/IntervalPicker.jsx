@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import {
   getMinimumInterval,

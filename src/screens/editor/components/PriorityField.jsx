@@ -1,7 +1,7 @@
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChoiceChip } from '../../../components/ChoiceChip';
+import { ChoiceChip } from '../../../components/forms/ChoiceChip';
 import { StaticRow } from '../../../components/ListRow';
 import { PRIORITIES } from '../../../constants/app';
 import { PRIORITY_TONES } from '../../../constants/tokens';

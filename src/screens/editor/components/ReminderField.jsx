@@ -1,6 +1,6 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { useTranslation } from 'react-i18next';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { useAppState } from '../../../context/StoreContext';
 
 /** Why no reminder would arrive, as a text key, or null. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { FieldError } from '../../../components/FieldError';
+import { FieldError } from '../../../components/forms/FieldError';
 import { OptionRow } from '../../../components/overlays/OptionRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { RowGroup } from '../../../components/RowGroup';

@@ -1,6 +1,6 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useTranslation } from 'react-i18next';
-import { PickerRow } from '../../../components/PickerRow';
+import { PickerRow } from '../../../components/forms/PickerRow';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { AppTextInput } from '../../../components/AppTextInput';
+import { AppTextInput } from '../../../components/forms/AppTextInput';
 import { Card } from '../../../components/Card';
-import { FieldError } from '../../../components/FieldError';
-import { useTaskErrorMessage } from '../../../components/hooks/useTaskErrorMessage';
+import { FieldError } from '../../../components/forms/FieldError';
+import { useTaskErrorMessage } from '../../../components/tasks/useTaskErrorMessage';
 import { CheckCircle } from '../../../components/tasks/CheckCircle';
 import { Touchable } from '../../../components/Touchable';
 import { useAppState } from '../../../context/StoreContext';

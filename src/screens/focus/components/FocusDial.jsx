@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { useTimerSeconds } from '../../../components/focus/useTimerSeconds';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import { useAnnouncement } from '../../../components/forms/useAnnouncement';
 import { BREAK_MINUTES } from '../../../constants/limits';
 import { TYPE_SCALE } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeContext';

@@ -2,7 +2,7 @@ import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCreateCategory } from '../../../components/hooks/useCreateCategory';
+import { useCreateCategory } from '../../../components/categories/useCreateCategory';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
+import { useHasLargeText } from '../../../components/layout/useHasLargeText';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount } from '../../../utils/formatting';

@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import { useAnnouncement } from '../../../components/forms/useAnnouncement';
 import { IconTile } from '../../../components/IconTile';
 import { useTheme } from '../../../context/ThemeContext';
 import { OFFER_HEIGHT_CLASS } from './PlanCard';

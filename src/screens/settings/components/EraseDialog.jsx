@@ -1,9 +1,9 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { useTextField } from '../../../components/hooks/useTextField';
+import { useTextField } from '../../../components/forms/useTextField';
 import { Dialog } from '../../../components/overlays/Dialog';
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/forms/TextField';
 
 /** Closes with true once the user has typed the word, in any letter case. */
 export const EraseDialog = ({ onClose }) => {

@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/overlays/OptionSheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { THEMES, WEEK_STARTS } from '../../../constants/app';
 import { usePresentOverlay } from '../../../context/OverlayContext';
 import { useActions, useAppState } from '../../../context/StoreContext';

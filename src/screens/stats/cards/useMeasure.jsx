@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { createCountAxis, createDurationAxis } from '../charts/axes';
 

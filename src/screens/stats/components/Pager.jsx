@@ -3,7 +3,7 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import { useAnnouncement } from '../../../components/forms/useAnnouncement';
 import { IconButton } from '../../../components/IconButton';
 import { joinPhrases } from '../headings';
 

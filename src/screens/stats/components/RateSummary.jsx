@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ColorDot } from '../../../components/ColorDot';
-import { useHasLargeText } from '../../../components/hooks/useHasLargeText';
+import { useHasLargeText } from '../../../components/layout/useHasLargeText';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatRate } from '../../../utils/statisticsFormatting';

@@ -4,7 +4,7 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { useTaskCommands } from '../../../components/tasks/useTaskCommands';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { getUnmarkedStatus } from '../../../domain/habits/calendar';

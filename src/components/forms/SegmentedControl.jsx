@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
-import { AppText } from './AppText';
-import { useHasLargeText } from './hooks/useHasLargeText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText';
+import { useHasLargeText } from '../layout/useHasLargeText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 
 // Palette roles. A screen has at most one solid control.
 const VARIANTS = {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePresentOverlay } from '../context/OverlayContext';
-import { useActions, useAppState } from '../context/StoreContext';
-import { useShowToast } from '../context/ToastContext';
+import { usePresentOverlay } from '../../context/OverlayContext';
+import { useActions, useAppState } from '../../context/StoreContext';
+import { useShowToast } from '../../context/ToastContext';
 import { RecoveryDialog } from './RecoveryDialog';
 import { useExactAlarmNotice } from './useExactAlarmNotice';
 

@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { useScrollProps } from './hooks/useScrollProps';
+import { useScrollProps } from './useScrollProps';
 import { Screen } from './Screen';
 
 /** A screen whose `children` scroll under an optional fixed `header`. */

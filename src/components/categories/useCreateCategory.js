@@ -1,5 +1,5 @@
 import { usePresentOverlay } from '../../context/OverlayContext';
-import { CategorySheet } from '../CategorySheet';
+import { CategorySheet } from './CategorySheet';
 import { useFeatureGate } from '../premium/useFeatureGate';
 
 /** Returns a function that resolves to the new category, or to undefined. */

@@ -2,8 +2,8 @@ import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 
 /** The first child of a tab's scrolling content. */
 export const TabHeader = ({

@@ -2,8 +2,8 @@ import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 
 /** The fixed header of a pushed screen. */
 export const PageHeader = ({ title, accessory }) => {

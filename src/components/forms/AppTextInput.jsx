@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
-import { MAX_FONT_SCALE } from './AppText';
+import { useTheme } from '../../context/ThemeContext';
+import { MAX_FONT_SCALE } from '../AppText';
 
 // The surrounding card shows the focus.
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
-import { useTheme } from '../context/ThemeContext';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 
 /** One of a row of choices on a card. `tone` colours its icon, and all of it when selected. */
 export const ChoiceChip = ({

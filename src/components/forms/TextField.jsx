@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldError';
 

@@ -1,18 +1,18 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../context/StoreContext';
-import { useShowToast } from '../context/ToastContext';
-import { getLeastUsedColor } from '../domain/categories/category';
-import { isHabit } from '../domain/habits/schedule';
-import { isOpenOneOff } from '../domain/tasks/filters';
-import { formatCount } from '../utils/formatting';
-import { Button } from './Button';
+import { useAppStore } from '../../context/StoreContext';
+import { useShowToast } from '../../context/ToastContext';
+import { getLeastUsedColor } from '../../domain/categories/category';
+import { isHabit } from '../../domain/habits/schedule';
+import { isOpenOneOff } from '../../domain/tasks/filters';
+import { formatCount } from '../../utils/formatting';
+import { Button } from '../Button';
 import { ColorPicker } from './ColorPicker';
-import { useConfirm } from './hooks/useConfirm';
-import { useTextField } from './hooks/useTextField';
-import { Sheet } from './overlays/Sheet';
-import { TextField } from './TextField';
+import { useConfirm } from '../overlays/useConfirm';
+import { useTextField } from '../forms/useTextField';
+import { Sheet } from '../overlays/Sheet';
+import { TextField } from '../forms/TextField';
 
 /** Only open one-off tasks reach Inbox, so each kind of item has its own sentence. */
 function describeDeletion(category, tasks, t) {

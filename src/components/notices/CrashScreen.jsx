@@ -2,10 +2,10 @@ import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../context/ServicesContext';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { ScrollScreen } from './ScrollScreen';
+import { useServices } from '../../context/ServicesContext';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ScrollScreen } from '../layout/ScrollScreen';
 
 export const CrashScreen = ({ onRetry }) => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { SIZES } from '../constants/tokens';
-import { useTheme } from '../context/ThemeContext';
+import { SIZES } from '../../constants/tokens';
+import { useTheme } from '../../context/ThemeContext';
 
 const styles = StyleSheet.create({ fade: { pointerEvents: 'none' } });
 

@@ -1,7 +1,7 @@
 import { Switch } from 'react-native';
-import { useSingleTap } from '../context/DoubleTapContext';
-import { useTheme } from '../context/ThemeContext';
-import { StaticRow } from './ListRow';
+import { useSingleTap } from '../../context/DoubleTapContext';
+import { useTheme } from '../../context/ThemeContext';
+import { StaticRow } from '../ListRow';
 
 /** Disabled, the row's text stays readable. */
 export const SwitchRow = ({ isOn, disabled, onChange, ...rowProps }) => {

@@ -1,11 +1,11 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CATEGORY_COLORS } from '../constants/tokens';
-import { Card } from './Card';
-import { Icon } from './Icon';
-import { SectionHeader } from './SectionHeader';
-import { Touchable } from './Touchable';
+import { CATEGORY_COLORS } from '../../constants/tokens';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { SectionHeader } from '../SectionHeader';
+import { Touchable } from '../Touchable';
 
 export const ColorPicker = ({ color, onChange }) => {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EdgeFade } from './EdgeFade';
-import { useKeyboardInset } from './hooks/useKeyboardInset';
-import { useIsInTab } from './hooks/useTabBarLayout';
-import { ToastDock } from './overlays/ToastDock';
+import { useKeyboardInset } from './useKeyboardInset';
+import { useIsInTab } from './useTabBarLayout';
+import { ToastDock } from '../overlays/ToastDock';
 
 /**
  * The page behind a screen, clear of the status bar, cut-outs and keyboard.

@@ -2,11 +2,11 @@ import { faCircleUp } from '@fortawesome/free-solid-svg-icons/faCircleUp';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { useServices } from '../context/ServicesContext';
-import { logError } from '../utils/logError';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { ScrollScreen } from './ScrollScreen';
+import { useServices } from '../../context/ServicesContext';
+import { logError } from '../../utils/logError';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ScrollScreen } from '../layout/ScrollScreen';
 
 const GOOGLE_PLAY = {
   labelKey: 'updateRequired.openGooglePlay',

@@ -1,11 +1,11 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { IconButton } from './IconButton';
-import { ListRow } from './ListRow';
-import { useServices } from '../context/ServicesContext';
-import { useTheme } from '../context/ThemeContext';
-import { useFormatOptions } from '../context/useFormatOptions';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useFormatOptions } from '../../context/useFormatOptions';
 
 /**
  * A row that opens the system's picker. `onClear` adds a clear button, and

@@ -1,5 +1,5 @@
-import { AppText } from './AppText';
-import { useAnnouncement } from './hooks/useAnnouncement';
+import { AppText } from '../AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The message beside an invalid field; renders nothing without one. */
 export const FieldError = ({ message, className = '' }) => {

@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { logError } from '../utils/logError';
+import { logError } from '../../utils/logError';
 import { CrashScreen } from './CrashScreen';
 
 /** Replaces its children after a render error. Retry mounts them again. */

@@ -5,13 +5,13 @@ import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useTranslation } from 'react-i18next';
-import { useActions } from '../context/StoreContext';
-import { useShowToast } from '../context/ToastContext';
-import { formatCount } from '../utils/formatting';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { DetailList } from './DetailList';
-import { Dialog } from './overlays/Dialog';
+import { useActions } from '../../context/StoreContext';
+import { useShowToast } from '../../context/ToastContext';
+import { formatCount } from '../../utils/formatting';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { DetailList } from '../DetailList';
+import { Dialog } from '../overlays/Dialog';
 
 const ICON_BY_KEY = {
   tasks: faCircleCheck,

@@ -1,10 +1,10 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../context/ServicesContext';
-import { useAppState } from '../context/StoreContext';
-import { logError } from '../utils/logError';
-import { useConfirm } from './hooks/useConfirm';
+import { useServices } from '../../context/ServicesContext';
+import { useAppState } from '../../context/StoreContext';
+import { logError } from '../../utils/logError';
+import { useConfirm } from '../overlays/useConfirm';
 
 /** Offers Android's exact alarm permission once per device, when first needed. */
 export function useExactAlarmNotice() {
