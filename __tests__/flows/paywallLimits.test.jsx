@@ -145,7 +145,7 @@ describe('a habit saved from a reminder that opened above the paywall', () => {
       date: TODAY,
       time: '10:00',
     });
-    act(() => services.notifier.press(reminderId));
+    await act(async () => services.notifier.press(reminderId));
     await waitForAnimations();
     await chooseRepeat('Every day');
     await pressButton('Save');

@@ -4,7 +4,7 @@ import { useTheme } from '../context/ThemeContext';
 const VARIANT_CLASSES = {
   timer: 'text-timer font-bold',
   title: 'text-title font-bold',
-  figure: 'text-figure font-bold',
+  headline: 'text-headline font-bold',
   heading: 'text-heading font-bold',
   button: 'text-row font-bold',
   row: 'text-row font-medium',
@@ -18,7 +18,7 @@ const VARIANT_CLASSES = {
 };
 
 // Text that is already large grows less, as the systems' own titles do.
-const MAX_FONT_SCALES = { timer: 1, title: 1.4, figure: 1.6 };
+const MAX_FONT_SCALES = { timer: 1, title: 1.4, headline: 1.6 };
 export const MAX_FONT_SCALE = 2;
 
 const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } });

@@ -10,12 +10,12 @@ function getRoles(variant, tone) {
   return {
     filled: { background: tone, content: 'on-primary' },
     tinted: { background: `${tone}-surface`, content: tone },
-    quiet: { background: 'border', content: 'foreground' },
+    neutral: { background: 'border', content: 'foreground' },
     plain: { background: null, content: tone },
   }[variant];
 }
 
-/** `variant` is 'filled', 'tinted', 'quiet' or 'plain'; `tone` is a palette role. */
+/** `variant` is 'filled', 'tinted', 'neutral' or 'plain'; `tone` is a palette role. */
 export const Button = ({
   label,
   detail,

@@ -30,7 +30,7 @@ export const LegalSheet = ({ page, onClose }) => {
   });
   return (
     <Sheet title={title} onDismiss={onClose}>
-      <AppText variant="figure" className="px-1 pb-4 pt-1">
+      <AppText variant="headline" className="px-1 pb-4 pt-1">
         {summary}
       </AppText>
       {/* Focusable, so that a hardware keyboard can scroll the text. */}

@@ -78,7 +78,7 @@ export const PRIORITY_TONES = ['outline', 'focus', 'streak', 'danger'];
 export const TYPE_SCALE = {
   timer: [60, 70],
   title: [30, 36],
-  figure: [22, 28],
+  headline: [22, 28],
   heading: [17, 22],
   row: [16, 21],
   section: [15, 20],

@@ -5,10 +5,10 @@ import { useHasLargeText } from '../layout/useHasLargeText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-// Palette roles. A screen has at most one solid control.
+// Palette roles. A screen has at most one filled control.
 const VARIANTS = {
-  solid: { track: 'card', selected: 'primary', selectedText: 'on-primary' },
-  quiet: {
+  filled: { track: 'card', selected: 'primary', selectedText: 'on-primary' },
+  neutral: {
     track: 'card-muted',
     selected: 'selected',
     selectedText: 'foreground',
@@ -32,7 +32,7 @@ export const SegmentedControl = ({
   label,
   options,
   value,
-  variant = 'solid',
+  variant = 'filled',
   size = 'large',
   trackTone = VARIANTS[variant].track,
   onChange,
@@ -52,7 +52,7 @@ export const SegmentedControl = ({
       className={`flex-row rounded-control p-1 ${isSmall ? '' : 'flex-wrap'}`}
       style={[
         { backgroundColor: colors[trackTone] },
-        variant === 'solid' && shadows.card,
+        variant === 'filled' && shadows.card,
       ]}
     >
       {options.map(option => {

@@ -18,7 +18,7 @@ export const PageHeader = ({ title, accessory }) => {
       />
       <AppText
         role="heading"
-        variant="figure"
+        variant="headline"
         className="flex-1"
         numberOfLines={1}
       >

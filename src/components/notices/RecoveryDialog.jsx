@@ -65,7 +65,7 @@ export const RecoveryDialog = ({ notice, onClose }) => {
       <Button label={t('common.ok')} onPress={() => onClose(true)} />
       <Button
         label={t('recovery.share')}
-        variant="quiet"
+        variant="neutral"
         onPress={shareRecoveryCopies}
       />
     </Dialog>

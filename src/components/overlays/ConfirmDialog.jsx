@@ -23,7 +23,7 @@ export const ConfirmDialog = ({
       {confirmLabel && (
         <Button
           label={cancelLabel ?? t('common.cancel')}
-          variant="quiet"
+          variant="neutral"
           onPress={() => onClose(false)}
         />
       )}

@@ -49,7 +49,7 @@ export const DeleteTaskDialog = ({ task, checkCount, onClose }) => {
       />
       <Button
         label={t('common.cancel')}
-        variant="quiet"
+        variant="neutral"
         onPress={() => onClose()}
       />
     </Dialog>

@@ -79,7 +79,7 @@ export const CategoryListScreen = ({ navigation, route }) => {
             {sections.length > 0 && (
               <SegmentedControl
                 label={t('lists.sortBy')}
-                variant="quiet"
+                variant="neutral"
                 trackTone="border"
                 options={SORT_ORDERS.map(value => ({
                   value,

@@ -50,7 +50,7 @@ export const IntervalPicker = ({ value, onChange }) => {
         />
       </View>
       <SegmentedControl
-        variant="quiet"
+        variant="neutral"
         label={t('editor.unit')}
         options={UNITS.map(name => ({
           value: name,

@@ -44,7 +44,7 @@ export const TitleCard = ({ editor, onToggle }) => {
           label={t('editor.title')}
           placeholder={t('editor.title')}
           value={changes.title ?? task.title}
-          className="max-h-56 pb-1 pt-3.5 text-figure font-bold"
+          className="max-h-56 pb-1 pt-3.5 text-headline font-bold"
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onChangeText={title => editFields({ title })}

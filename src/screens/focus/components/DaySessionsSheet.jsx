@@ -52,7 +52,7 @@ export const DaySessionsSheet = ({ onClose }) => {
     <Sheet title={t('focus.sessions.title')} onDismiss={onClose}>
       <Card className="mb-3 p-4">
         <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
-          <AppText variant="figure">
+          <AppText variant="headline">
             {formatDuration(sumFocusSeconds(sessions))}
           </AppText>
           <AppText variant="caption" tone="foreground-muted">

@@ -35,7 +35,7 @@ function useDialSize() {
 }
 
 /** Text that scales with the dial, which has no room for the system's text size. */
-const DialFigure = ({ variant, scale, ...textProps }) => {
+const DialText = ({ variant, scale, ...textProps }) => {
   const [fontSize, lineHeight] = TYPE_SCALE[variant].map(size => size * scale);
   return (
     <AppText
@@ -47,7 +47,7 @@ const DialFigure = ({ variant, scale, ...textProps }) => {
   );
 };
 
-const CompletedFigure = ({ text, scale }) => {
+const CompletedSummary = ({ text, scale }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   useAnnouncement(t('focus.captions.completed'));
@@ -63,9 +63,9 @@ const CompletedFigure = ({ text, scale }) => {
           strokeLinejoin="round"
         />
       </Svg>
-      <DialFigure variant="figure" scale={Math.max(scale, MIN_WORD_SCALE)}>
+      <DialText variant="headline" scale={Math.max(scale, MIN_WORD_SCALE)}>
         {text}
-      </DialFigure>
+      </DialText>
     </>
   );
 };
@@ -102,11 +102,11 @@ export const FocusDial = ({ mode, timer, minutes, completedSession }) => {
         hasKnob={timer !== null}
       >
         {isCompleted ? (
-          <CompletedFigure text={text} scale={scale} />
+          <CompletedSummary text={text} scale={scale} />
         ) : (
-          <DialFigure variant="timer" scale={scale}>
+          <DialText variant="timer" scale={scale}>
             {text}
-          </DialFigure>
+          </DialText>
         )}
         <AppText
           variant={scale < MIN_WORD_SCALE ? 'caption' : 'body'}

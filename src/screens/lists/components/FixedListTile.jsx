@@ -23,7 +23,7 @@ export const FixedListTile = ({ listName, count }) => {
         <AppText variant="button">{t(`lists.${listName}`)}</AppText>
         <View className="flex-row flex-wrap items-center justify-between">
           <IconTile icon={icon} tone={tone} size={40} />
-          <AppText variant="figure">{formatCount(count)}</AppText>
+          <AppText variant="headline">{formatCount(count)}</AppText>
         </View>
       </Card>
     </Touchable>

@@ -36,7 +36,7 @@ export const PlanCard = ({ plan, isSelected, ...touchableProps }) => {
         <AppText variant="section">{period}</AppText>
         <RadioMark isSelected={isSelected} />
       </View>
-      <AppText variant="figure">{price}</AppText>
+      <AppText variant="headline">{price}</AppText>
       <AppText variant="caption" tone="foreground-muted">
         {unit}
       </AppText>

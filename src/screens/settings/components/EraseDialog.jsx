@@ -42,7 +42,7 @@ export const EraseDialog = ({ onClose }) => {
       />
       <Button
         label={t('common.cancel')}
-        variant="quiet"
+        variant="neutral"
         onPress={() => onClose(false)}
       />
     </Dialog>

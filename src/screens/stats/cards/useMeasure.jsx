@@ -41,7 +41,7 @@ export function useMeasure(cardTitle, periodKey, hasData) {
       t(`stats.measures.${name}.total`, { total: formatValue(value) }),
     control: (
       <SegmentedControl
-        variant="quiet"
+        variant="neutral"
         size="small"
         label={t('stats.measures.label', { card: cardTitle })}
         options={MEASURE_NAMES.map(value => ({

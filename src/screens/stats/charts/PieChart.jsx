@@ -73,7 +73,7 @@ export const PieChart = ({
       <View className="absolute inset-7 items-center justify-center">
         <AppText
           variant={
-            centerValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'figure'
+            centerValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'headline'
           }
           maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
           className="text-center"

@@ -12,7 +12,7 @@ export const ChartCard = ({ testID, heading, accessory, children }) => (
           {joinPhrases(heading.title, heading.scope)}
         </AppText>
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-          <AppText variant="figure">{heading.value}</AppText>
+          <AppText variant="headline">{heading.value}</AppText>
           <AppText variant="caption" tone="foreground-muted" className="shrink">
             {heading.detail}
           </AppText>

@@ -27,7 +27,7 @@ const RateRing = ({ totals, size }) => {
       trackTone="card-muted"
       label={`${t('stats.summary.rate')}, ${spokenRate}`}
     >
-      <AppText variant="figure" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
+      <AppText variant="headline" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
         {rateText}
       </AppText>
     </ProgressRing>

@@ -43,7 +43,7 @@ export const DayControl = ({ habit, checkedDates, date }) => {
       </AppText>
       {canSetHabitDay(habit, date, today) ? (
         <SegmentedControl
-          variant="quiet"
+          variant="neutral"
           label={label}
           options={options}
           value={status}
