@@ -6,11 +6,13 @@ import { getLocalDate } from '../utils/dates';
 import { logError } from '../utils/logError';
 import { createBackupActions } from './actions/backupActions';
 import { createCategoryActions } from './actions/categoryActions';
+import { createEraseActions } from './actions/eraseActions';
 import { createFocusActions } from './actions/focusActions';
 import { createHabitActions } from './actions/habitActions';
 import { createOccurrenceActions } from './actions/occurrenceActions';
 import { createPremiumActions } from './actions/premiumActions';
 import { createRecoveryActions } from './actions/recoveryActions';
+import { createSessionActions } from './actions/sessionActions';
 import { createSettingsActions } from './actions/settingsActions';
 import { createTaskActions } from './actions/taskActions';
 import { createPersistence } from './persistence/createPersistence';
@@ -69,10 +71,9 @@ export function createAppStore(services) {
   const store = createStore(() => createInitialState(persistence, services));
   const { getState, setState } = store;
 
-  /** The state with `today` and `isPremium` as of this instant. */
-  function getCurrentState() {
+  /** Sets `today` and `isPremium` to their values at `now`. */
+  function refreshTimeState(now) {
     const state = getState();
-    const now = services.clock.getNow();
     const timeState = deriveTimeState(state.settings, now);
     if (
       timeState.today !== state.today ||
@@ -80,6 +81,13 @@ export function createAppStore(services) {
     ) {
       setState(timeState);
     }
+    return {};
+  }
+
+  /** Every action starts here, since the clock can pass a deadline before its timeout fires. */
+  function refreshAndGetState() {
+    const now = services.clock.getNow();
+    refreshTimeState(now);
     return { ...getState(), now };
   }
 
@@ -122,7 +130,7 @@ export function createAppStore(services) {
     services,
     syncNotifications,
     persistence,
-    getCurrentState,
+    refreshAndGetState,
     setState,
     commitChanges,
     storeChanges,
@@ -133,10 +141,13 @@ export function createAppStore(services) {
     ...createHabitActions(context),
     ...createCategoryActions(context),
     ...createFocusActions(context),
+    ...createSessionActions(context),
     ...createSettingsActions(context),
+    ...createEraseActions(context),
     ...createPremiumActions(context),
     ...createBackupActions(context),
     ...createRecoveryActions(context),
+    refreshTimeState,
     syncNotifications,
   };
   services.notifier.setEventHandler(

@@ -1,6 +1,6 @@
 /* global performance */
 
-// The two clocks are read one after the other, so they differ by a little.
+// The two clocks are read in sequence, so a smaller difference is measurement error.
 const TOLERANCE_MS = 1000;
 
 /**

@@ -5,6 +5,8 @@ import { getUtcOffset } from './timeZone';
 // ISO string with a UTC offset, an `instant` is a Date, and a `dayNumber`
 // counts calendar days since 1970-01-01.
 
+export const HOURS_PER_DAY = 24;
+export const SECONDS_PER_HOUR = 3600;
 export const MILLISECONDS_PER_MINUTE = 60000;
 export const MILLISECONDS_PER_DAY = 86400000;
 
@@ -105,11 +107,11 @@ export function getLaterDate(firstDate, secondDate) {
   return firstDate > secondDate ? firstDate : secondDate;
 }
 
-/** @returns {string | null} the earliest of `dates` from `lowerBound` on */
-export function findEarliestDate(dates, lowerBound = '') {
+/** @returns {string | null} null when `dates` is empty */
+export function findEarliestDate(dates) {
   let earliestDate = null;
   dates.forEach(date => {
-    if ((earliestDate === null || date < earliestDate) && date >= lowerBound) {
+    if (earliestDate === null || date < earliestDate) {
       earliestDate = date;
     }
   });

@@ -1,4 +1,8 @@
-import { memoizeByIdentity, replaceRecord } from '../../utils/collections';
+import {
+  memoizeByIdentity,
+  omitFields,
+  replaceRecord,
+} from '../../utils/collections';
 
 const COMPLETION_LIFETIME_MS = 12 * 60 * 60 * 1000;
 
@@ -17,9 +21,7 @@ export function getCompletionExpiryMs(focusSessions) {
 }
 
 export function omitCompletion(session) {
-  const nextSession = { ...session };
-  delete nextSession.showsCompletion;
-  return nextSession;
+  return omitFields(session, ['showsCompletion']);
 }
 
 /** Closes the completion view. Without one, `focusSessions` keeps its identity. */

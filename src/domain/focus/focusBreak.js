@@ -5,7 +5,7 @@ import {
   createEndTimestamp,
 } from './countdown';
 
-export const BREAK_SECONDS = BREAK_MINUTES * 60;
+const BREAK_SECONDS = BREAK_MINUTES * 60;
 
 export function createBreak(now) {
   return { endsAt: createEndTimestamp(now, BREAK_SECONDS) };

@@ -3,7 +3,7 @@ import {
   MIN_FOCUS_MINUTES,
   MIN_SAVED_FOCUS_SECONDS,
 } from '../../constants/limits';
-import { memoizeByIdentity } from '../../utils/collections';
+import { memoizeByIdentity, omitFields } from '../../utils/collections';
 import { addSeconds, createTimestamp } from '../../utils/dates';
 import {
   correctCountdown,
@@ -47,10 +47,7 @@ export function getRemainingSeconds(session, now) {
 }
 
 function changeState(session, fields) {
-  const nextSession = { ...session };
-  delete nextSession.endsAt;
-  delete nextSession.pausedAt;
-  return { ...nextSession, ...fields };
+  return { ...omitFields(session, ['endsAt', 'pausedAt']), ...fields };
 }
 
 export function resumeSession(session, now) {

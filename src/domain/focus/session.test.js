@@ -94,7 +94,7 @@ test('completes at its end time with the planned length, however late it is noti
   );
 });
 
-test('loses no banked seconds when the clock is set back', () => {
+test('loses no activeSeconds when the clock is set back', () => {
   const resumed = resumeSession(
     pauseSession(session, getInstant(100)),
     getInstant(100),

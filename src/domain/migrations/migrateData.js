@@ -1,4 +1,5 @@
 import { FORMAT_VERSION } from '../../constants/app';
+import { omitFields } from '../../utils/collections';
 
 export const FIRST_FORMAT_VERSION = 1;
 
@@ -16,8 +17,7 @@ const MIGRATIONS = {
     if (data.settings?.exactAlarmsExplained === undefined) {
       return data;
     }
-    const settings = { ...data.settings };
-    delete settings.exactAlarmsExplained;
+    const settings = omitFields(data.settings, ['exactAlarmsExplained']);
     return { ...data, settings };
   },
 };

@@ -27,7 +27,7 @@ function toNotification({ task, date, at }) {
   };
 }
 
-/** When they do not all fit, the last slot announces the first one left out. */
+/** With more than `slotCount` reminders, the last slot is the refill notice, at the first omitted one's time. */
 function deriveReminders({ tasks, habitChecks }, now, slotCount) {
   const reminders = listReminders(
     listRemindedTasks(tasks),

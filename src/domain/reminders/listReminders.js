@@ -12,7 +12,7 @@ import { buildSchedule, findNextPendingDay, isHabit } from '../habits/schedule';
 import { listLaterOccurrenceDates } from '../tasks/recurrence';
 import { isReminderOpen } from './openReminders';
 
-/** Walks whole days until the occurrences after `today` alone reach `count`. */
+/** Iterates over whole days until the occurrences after `today` alone reach `count`. */
 function listHabitOccurrences(habits, habitChecks, today, count) {
   const todayNumber = toDayNumber(today);
   const cursors = habits.map(task => {

@@ -1,8 +1,7 @@
 import { findById } from '../../utils/collections';
 import { addDays } from '../../utils/dates';
-import { getCheckedDates } from '../habits/checkIndex';
-import { getHabitStatusOn } from '../habits/days';
 import { isHabit } from '../habits/schedule';
+import { getRowStatus } from '../tasks/filters';
 import { listLaterOccurrenceDates } from '../tasks/recurrence';
 
 export function hasReminder(task) {
@@ -31,8 +30,7 @@ export function isReminderOpen(task, habitChecks, date) {
     return false;
   }
   if (isHabit(task)) {
-    const checkedDates = getCheckedDates(habitChecks, task.id);
-    return getHabitStatusOn(task, checkedDates, date, date) === 'pending';
+    return getRowStatus(task, habitChecks, date) === 'pending';
   }
   return task.dueDate === date || isLaterSeriesDate(task, date);
 }

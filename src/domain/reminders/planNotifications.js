@@ -10,7 +10,7 @@ import { findOpenReminderTask } from './openReminders';
 
 // The library itself discards an alarm that is later than this.
 const MAX_REMINDER_DELAY_MS = MILLISECONDS_PER_DAY;
-// Beyond this, the completion view has already told the user.
+// After this delay, the alert would only repeat the completion view.
 const MAX_FOREGROUND_ALERT_DELAY_MS = 5000;
 // The timer's alert and the refill notice always need a slot.
 const MAX_LATE_COUNT = MAX_PENDING_NOTIFICATIONS - 2;
@@ -22,7 +22,7 @@ function isOpenReminderId(state, id) {
   );
 }
 
-function isWorthDelivering(state, id, delayMs) {
+function shouldStayPending(state, id, delayMs) {
   const isAlert = isTimerAlertId(id);
   const maxDelayMs =
     isAlert && state.isForeground
@@ -60,7 +60,7 @@ function listWithdrawnIds(state, deliveredIds, nowMs) {
 }
 
 /**
- * Compares the system's notifications with those that `state` calls for.
+ * Compares the system's notifications with those derived from `state`.
  * @param state the store's, with `isForeground`
  * @param {{pending: {id: string, at: number}[], deliveredIds: string[],
  *   canScheduleExactly: boolean, keepsLate: boolean}} system
@@ -75,7 +75,7 @@ export function planNotifications(state, system, now) {
     .filter(
       ({ id, at }) =>
         keepsLate &&
-        isWorthDelivering(state, id, nowMs - at) &&
+        shouldStayPending(state, id, nowMs - at) &&
         !deliveredIds.includes(id) &&
         !upcoming.some(notification => notification.id === id),
     )

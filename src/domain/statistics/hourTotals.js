@@ -1,12 +1,15 @@
-import { getTimestampHour, listWeekdays } from '../../utils/dates';
+import {
+  HOURS_PER_DAY,
+  SECONDS_PER_HOUR,
+  getTimestampHour,
+  listWeekdays,
+} from '../../utils/dates';
 import { findPeakIndex, findUniquePeakIndex, sumBy } from './arithmetic';
 import { getCheckTimestamp } from './recordDates';
 
 // `weekHours` holds one value per hour of the week, from Sunday 00:00.
 
-const HOURS_PER_DAY = 24;
 const HOURS_PER_WEEK = 7 * HOURS_PER_DAY;
-const SECONDS_PER_HOUR = 3600;
 
 function getSecondOfDay(timestamp) {
   return (

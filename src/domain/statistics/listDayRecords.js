@@ -5,7 +5,7 @@ import { getCheckTimestamp, getCompletionDate } from './recordDates';
 import { summarizeDays } from './summarizeDays';
 
 /**
- * @typedef {object} DayEntry
+ * @typedef {object} DayListItem
  * @property {string} id of the task or check
  * @property {'task' | 'habit'} type
  * @property {?object} task null for the check of a missing task
@@ -29,7 +29,7 @@ function sortByTimestamp(entries) {
 /**
  * The totals of `date`, which is at most `today`, and the records behind them.
  * @param {{tasks, habitChecks, focusSessions}} data
- * @returns {Totals & {done: DayEntry[], notDone: DayEntry[], doneOnOtherDay: DayEntry[]}}
+ * @returns {Totals & {done: DayListItem[], notDone: DayListItem[], doneOnOtherDay: DayListItem[]}}
  * `notDone` and `doneOnOtherDay` were planned for `date`
  */
 export function listDayRecords(data, date, today) {

@@ -7,7 +7,7 @@ import { getRowStatus, isListedToday } from './filters';
  * when no row is open
  */
 export function computeTodayProgress({ tasks, habitChecks }, today) {
-  // Comparing the timestamp first spares getCompletionDate on years of tasks.
+  // Comparing the timestamp first avoids getCompletionDate for every earlier task.
   const completedCount =
     habitChecks.filter(check => check.date === today).length +
     tasks.filter(

@@ -33,7 +33,7 @@ function revertTask(task, { before, after }) {
 
 /**
  * Restores only the fields that each update changed, so that later edits stay.
- * A task that was deleted or rescheduled since is left alone.
+ * A task that was deleted or rescheduled since is unchanged.
  * @param {{before: object, after: object}[]} updates
  * @returns {?object[]} null when no update can be reverted
  */

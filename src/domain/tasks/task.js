@@ -93,7 +93,7 @@ export function reopenTask(task) {
   };
 }
 
-/** Moves this occurrence alone: a series keeps its anchor. */
+/** Moves only this occurrence: a series keeps its anchor. */
 export function moveTask(task, dueDate) {
   return { ...omitFields(task, ['snooze']), dueDate };
 }

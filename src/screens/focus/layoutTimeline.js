@@ -1,13 +1,20 @@
-import { getTimestampTime } from '../../utils/dates';
+import {
+  HOURS_PER_DAY,
+  SECONDS_PER_HOUR,
+  getTimestampTime,
+} from '../../utils/dates';
 
-const HOURS_PER_DAY = 24;
 const LABEL_COUNT = 6;
 
 // As in the statistics, a session's time lies directly before its end.
 function getHourSpan({ id, endedAt, activeSeconds }) {
   const [hour, minute] = getTimestampTime(endedAt).split(':').map(Number);
   const end = hour + minute / 60;
-  return { id, start: Math.max(0, end - activeSeconds / 3600), end };
+  return {
+    id,
+    start: Math.max(0, end - activeSeconds / SECONDS_PER_HOUR),
+    end,
+  };
 }
 
 /**

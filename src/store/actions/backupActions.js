@@ -12,8 +12,8 @@ import { replaceAllData } from './replaceAllData';
 const LOCKED_RESULT = { error: 'backupLocked' };
 
 export function createBackupActions(context) {
-  const { services, persistence, getCurrentState } = context;
-  const isLocked = () => !isFeatureAllowed('backup', getCurrentState());
+  const { services, persistence, refreshAndGetState } = context;
+  const isLocked = () => !isFeatureAllowed('backup', refreshAndGetState());
 
   /**
    * Resolves to `{ isShared, isTooLarge }`. `isShared` is false when the sheet
@@ -23,7 +23,7 @@ export function createBackupActions(context) {
     if (isLocked()) {
       return LOCKED_RESULT;
     }
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     try {
       const file = createBackup(state, state.now);
       const isTooLarge = exceedsBackupSize(file.text);

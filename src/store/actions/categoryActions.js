@@ -19,9 +19,9 @@ export function prepareCategory({ name, color }, state) {
     : { error: 'categoryLimit' };
 }
 
-export function createCategoryActions({ getCurrentState, commitChanges }) {
+export function createCategoryActions({ refreshAndGetState, commitChanges }) {
   function addCategory(fields) {
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     const { category, error } = prepareCategory(fields, state);
     if (error) {
       return { error };
@@ -33,7 +33,7 @@ export function createCategoryActions({ getCurrentState, commitChanges }) {
   }
 
   function updateCategory(categoryId, changes) {
-    const { categories } = getCurrentState();
+    const { categories } = refreshAndGetState();
     const category = findById(categories, categoryId);
     if (!category) {
       return { error: 'categoryMissing' };
@@ -56,7 +56,7 @@ export function createCategoryActions({ getCurrentState, commitChanges }) {
   }
 
   function deleteCategory(categoryId) {
-    const { categories, tasks } = getCurrentState();
+    const { categories, tasks } = refreshAndGetState();
     const isInCategory = task => task.categoryId === categoryId;
     return commitChanges({
       categories: removeById(categories, categoryId),

@@ -1,12 +1,24 @@
+import { findTaskError } from '../../domain/tasks/task';
+import {
+  isActivatingHabit,
+  isFeatureAllowed,
+} from '../../domain/premium/limits';
 import { findById, replaceRecord } from '../../utils/collections';
 import { createTimestamp } from '../../utils/dates';
-import { findSaveError } from './findSaveError';
 
-export function createTaskActionHelpers({ getCurrentState, commitChanges }) {
+/** @param previousTask the stored version of `task`, or null for a new task */
+export function findSaveError(task, previousTask, state) {
+  const isOverLimit =
+    isActivatingHabit(task, previousTask, state.today) &&
+    !isFeatureAllowed('habits', state);
+  return findTaskError(task) ?? (isOverLimit ? 'habitLimit' : null);
+}
+
+export function createTaskActionHelpers({ refreshAndGetState, commitChanges }) {
   /** Turns `(task, state, ...rest)` into an action that takes a task id. */
   function createTaskAction(runAction) {
     return (taskId, ...rest) => {
-      const state = getCurrentState();
+      const state = refreshAndGetState();
       const task = findById(state.tasks, taskId);
       return task ? runAction(task, state, ...rest) : { error: 'taskMissing' };
     };

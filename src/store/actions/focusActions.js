@@ -12,15 +12,14 @@ import {
 import { advanceTimerState, findTimer } from '../../domain/focus/timer';
 import { removeById, replaceRecord } from '../../utils/collections';
 import { createClockMonitor } from '../createClockMonitor';
-import { createSessionActions, resolveTaskId } from './sessionActions';
+import { resolveTaskId } from './sessionActions';
 
-export function createFocusActions(context) {
-  const { getCurrentState, commitChanges } = context;
+export function createFocusActions({ refreshAndGetState, commitChanges }) {
   const clockMonitor = createClockMonitor();
 
   /** Writes only when something has ended or the clock was set back. */
   function advanceTimer() {
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     const setbackMs = findTimer(state)?.endsAt
       ? clockMonitor.consumeSetbackMs(state.now)
       : 0;
@@ -38,7 +37,7 @@ export function createFocusActions(context) {
       if (error) {
         return { error };
       }
-      const state = getCurrentState();
+      const state = refreshAndGetState();
       // The action may start a countdown, whose setbacks count from here.
       clockMonitor.setReference(state.now);
       return runAction(state, findLiveSession(state.focusSessions), options);
@@ -92,7 +91,6 @@ export function createFocusActions(context) {
   );
 
   return {
-    ...createSessionActions(context),
     advanceTimer,
     startFocus,
     pauseFocus: createLiveSessionAction(['running'], pauseSession),
@@ -103,7 +101,7 @@ export function createFocusActions(context) {
     endBreak: () => commitChanges({ focusBreak: null }),
     dismissCompletion: () =>
       commitChanges({
-        focusSessions: clearCompletion(getCurrentState().focusSessions),
+        focusSessions: clearCompletion(refreshAndGetState().focusSessions),
       }),
   };
 }

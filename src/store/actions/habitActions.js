@@ -15,7 +15,7 @@ import { createUndo } from './createUndo';
 const DAY_STATUSES = ['done', 'skipped', 'none'];
 
 export function createHabitActions(context) {
-  const { getCurrentState, commitChanges } = context;
+  const { refreshAndGetState, commitChanges } = context;
   const { createTaskAction, saveTask } = createTaskActionHelpers(context);
 
   const setHabitDay = createTaskAction((task, state, date, status) => {
@@ -32,7 +32,7 @@ export function createHabitActions(context) {
       date,
       now: state.now,
     });
-    const undo = createUndo(getCurrentState, laterState => {
+    const undo = createUndo(refreshAndGetState, laterState => {
       const laterTask = findById(laterState.tasks, task.id);
       const isUnchanged =
         laterTask &&

@@ -1,13 +1,15 @@
 import { v4 as createId } from 'uuid';
-import { getCheckedDates } from '../../domain/habits/checkIndex';
 import {
   changeDayEntry,
   readDayEntry,
   writeDayEntry,
 } from '../../domain/habits/dayEntry';
-import { getHabitStatusOn } from '../../domain/habits/days';
 import { isHabit } from '../../domain/habits/schedule';
-import { isOpenOneOff, isOverdue } from '../../domain/tasks/filters';
+import {
+  getRowStatus,
+  isOpenOneOff,
+  isOverdue,
+} from '../../domain/tasks/filters';
 import { LAST_DATE } from '../../domain/tasks/recurrence';
 import { removeTask } from '../../domain/tasks/removeTask';
 import {
@@ -42,7 +44,7 @@ function revertUpdates(state, updates, nextTask) {
 
 /** The actions that complete or move a task. */
 export function createOccurrenceActions(context) {
-  const { getCurrentState, commitChanges } = context;
+  const { refreshAndGetState, commitChanges } = context;
   const { createTaskAction } = createTaskActionHelpers(context);
 
   /** Replaces each of `tasks` by `changeTask(task)`, in one write with one Undo. */
@@ -53,7 +55,7 @@ export function createOccurrenceActions(context) {
       after: { ...changeTask(before), updatedAt },
     }));
     const changedTasks = updates.map(({ after }) => after);
-    const undo = createUndo(getCurrentState, laterState => {
+    const undo = createUndo(refreshAndGetState, laterState => {
       const changes = revertUpdates(laterState, updates, nextTask);
       return changes && commitChanges(changes);
     });
@@ -67,8 +69,7 @@ export function createOccurrenceActions(context) {
 
   function toggleHabit(habit, state) {
     const { habitChecks, today: date, now } = state;
-    const checkedDates = getCheckedDates(habitChecks, habit.id);
-    const status = getHabitStatusOn(habit, checkedDates, date, date);
+    const status = getRowStatus(habit, habitChecks, date);
     if (status === 'unscheduled') {
       return { error: 'notScheduled' };
     }
@@ -115,7 +116,7 @@ export function createOccurrenceActions(context) {
   });
 
   function moveOverdueToToday() {
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     const { tasks, today } = state;
     const overdueTasks = tasks.filter(task => isOverdue(task, today));
     return overdueTasks.length > 0

@@ -19,13 +19,13 @@ function catchBillingError(runAction) {
 }
 
 export function createPremiumActions(context) {
-  const { services, getCurrentState, setState, commitChanges } = context;
+  const { services, refreshAndGetState, setState, commitChanges } = context;
   const { billing } = services;
   let statusRevision = 0;
 
   function applyPremiumStatus(status) {
     statusRevision += 1;
-    const { settings, now } = getCurrentState();
+    const { settings, now } = refreshAndGetState();
     const mergedSettings = mergeBillingStatus(settings, status, now);
     setState({ isPlanSuspended: Boolean(status.isSuspended) });
     return mergedSettings === settings
@@ -52,7 +52,7 @@ export function createPremiumActions(context) {
    * purchase must not start while the first can still be charged.
    */
   async function purchasePlan(planId) {
-    if (getCurrentState().isPurchasing) {
+    if (refreshAndGetState().isPurchasing) {
       return { error: 'purchaseInProgress' };
     }
     setState({ isPurchasing: true });
@@ -78,7 +78,7 @@ export function createPremiumActions(context) {
       return { outcome };
     }
     const result = applyPremiumStatus(status);
-    return { active: getCurrentState().isPremium, ...result };
+    return { active: refreshAndGetState().isPremium, ...result };
   }
 
   return {

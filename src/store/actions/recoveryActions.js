@@ -4,7 +4,7 @@ import { logError } from '../../utils/logError';
 export function createRecoveryActions({
   services,
   persistence,
-  getCurrentState,
+  refreshAndGetState,
   setState,
 }) {
   /** After a failed write the notice shows again at the next launch. */
@@ -22,7 +22,7 @@ export function createRecoveryActions({
   async function shareRecoveryCopies() {
     try {
       const copies = persistence.readRecoveryCopies();
-      const file = createRecoveryFile(copies, getCurrentState().now);
+      const file = createRecoveryFile(copies, refreshAndGetState().now);
       return { isShared: await services.backupFiles.shareFile(file) };
     } catch (error) {
       logError('shareRecoveryCopies', error);

@@ -6,12 +6,12 @@ import { getPreferences } from '../../domain/settings';
  * @param writeData the function of the persistence that stores it
  */
 export function replaceAllData(
-  { getCurrentState, storeChanges },
+  { refreshAndGetState, storeChanges },
   data,
   writeData,
 ) {
   const { tasks, habitChecks, categories, focusSessions } = data;
-  const state = getCurrentState();
+  const state = refreshAndGetState();
   const settings = { ...state.settings, ...getPreferences(data.settings) };
   return storeChanges(
     {

@@ -15,10 +15,10 @@ export function resolveTaskId({ tasks }, taskId) {
 }
 
 /** The corrections of focus sessions. */
-export function createSessionActions({ getCurrentState, commitChanges }) {
+export function createSessionActions({ refreshAndGetState, commitChanges }) {
   /** @param {{taskId: ?string, minutes: number, endInstant: Date}} fields */
   function addSession({ taskId, minutes, endInstant }) {
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     if (!isValidFocusLength(minutes)) {
       return { error: 'focusLengthInvalid' };
     }
@@ -39,7 +39,7 @@ export function createSessionActions({ getCurrentState, commitChanges }) {
 
   /** An absent field stays. Only a finished session takes other `minutes`. */
   function updateSession(sessionId, { taskId, minutes }) {
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     const session = findById(state.focusSessions, sessionId);
     const isResized = minutes !== undefined;
     if (!session || (isResized && isLiveSession(session))) {
@@ -71,13 +71,13 @@ export function createSessionActions({ getCurrentState, commitChanges }) {
   }
 
   function deleteSession(sessionId) {
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     const { focusSessions } = state;
     const session = findById(focusSessions, sessionId);
     if (!session || isLiveSession(session)) {
       return { error: 'sessionMissing' };
     }
-    const undo = createUndo(getCurrentState, laterState =>
+    const undo = createUndo(refreshAndGetState, laterState =>
       restoreSession(session, laterState),
     );
     return commitChanges(

@@ -1,55 +1,12 @@
 import { isValidFocusLength } from '../../domain/focus/session';
-import { createDefaultSettings } from '../../domain/settings';
-import { logError } from '../../utils/logError';
-import { replaceAllData } from './replaceAllData';
 
-export function createSettingsActions(context) {
-  const { services, persistence, getCurrentState, setState, commitChanges } =
-    context;
-
+export function createSettingsActions({ refreshAndGetState, commitChanges }) {
   function updateSettings(changes) {
-    const settings = { ...getCurrentState().settings, ...changes };
+    const settings = { ...refreshAndGetState().settings, ...changes };
     return isValidFocusLength(settings.defaultFocusMin)
       ? commitChanges({ settings })
       : { error: 'focusLengthInvalid' };
   }
 
-  /** Asynchronous, so that a failure rejects like that of the other erase steps. */
-  async function purgeStorage() {
-    persistence.purgeOldData();
-    setState({ recoveryNotice: {}, hasRecoveryCopies: false });
-  }
-
-  async function clearNotifications() {
-    const { error } = await context.syncNotifications();
-    if (error) {
-      throw new Error('syncNotifications left notifications in place');
-    }
-  }
-
-  /** 'eraseIncomplete' means that the records are gone, but a copy may remain. */
-  async function eraseAllData() {
-    const emptyData = {
-      tasks: [],
-      habitChecks: [],
-      categories: [],
-      focusSessions: [],
-      settings: createDefaultSettings(getCurrentState().locale.weekStart),
-    };
-    const result = replaceAllData(context, emptyData, persistence.eraseData);
-    if (result.error) {
-      return result;
-    }
-    // Each step runs even if another one fails.
-    const outcomes = await Promise.allSettled([
-      purgeStorage(),
-      services.backupFiles.deleteCachedFiles(),
-      clearNotifications(),
-    ]);
-    const failures = outcomes.filter(({ status }) => status === 'rejected');
-    failures.forEach(({ reason }) => logError('eraseAllData', reason));
-    return failures.length > 0 ? { error: 'eraseIncomplete' } : {};
-  }
-
-  return { updateSettings, eraseAllData };
+  return { updateSettings };
 }

@@ -10,11 +10,13 @@ import { editTask } from '../../domain/tasks/editTask';
 import { removeTask, restoreTask } from '../../domain/tasks/removeTask';
 import { createTask } from '../../domain/tasks/task';
 import { prepareCategory } from './categoryActions';
-import { createTaskActionHelpers } from './createTaskActionHelpers';
+import {
+  createTaskActionHelpers,
+  findSaveError,
+} from './createTaskActionHelpers';
 import { createUndo } from './createUndo';
-import { findSaveError } from './findSaveError';
 
-/** The category may have been added while the draft waited behind a prompt. */
+/** Reuses a category called `name`, which may have been added since the entry was parsed. */
 function resolveCategory(name, state) {
   const { categories } = state;
   const existingCategory = findCategoryByName(categories, name);
@@ -28,8 +30,8 @@ function resolveCategory(name, state) {
 }
 
 /**
- * Whether a habit added since the deletion of `task` has taken its place within
- * the free limit. After a lapse, the count from before the deletion is allowed.
+ * Whether restoring `task` would exceed both the free limit and the count of
+ * active habits in `stateBefore`, which a lapsed subscriber may keep.
  */
 function isRestoreOverLimit(task, stateBefore, state) {
   return (
@@ -40,12 +42,12 @@ function isRestoreOverLimit(task, stateBefore, state) {
 }
 
 export function createTaskActions(context) {
-  const { getCurrentState, commitChanges } = context;
+  const { refreshAndGetState, commitChanges } = context;
   const { createTaskAction, saveTask } = createTaskActionHelpers(context);
 
   /** Also creates the category `entry.newCategoryName`, when it is set. */
   function addTask(entry) {
-    const state = getCurrentState();
+    const state = refreshAndGetState();
     const {
       categoryId,
       categories,
@@ -74,7 +76,7 @@ export function createTaskActions(context) {
   /** Over the free limit, its `undo` restores a habit paused, and says so. */
   const deleteTask = createTaskAction((task, state) => {
     const { changes, removal } = removeTask(state, task.id);
-    const undo = createUndo(getCurrentState, laterState => {
+    const undo = createUndo(refreshAndGetState, laterState => {
       const isPaused = isRestoreOverLimit(task, state, laterState);
       const restoredTask = isPaused ? pauseHabit(task, laterState.today) : task;
       return commitChanges(

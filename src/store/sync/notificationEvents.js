@@ -10,7 +10,7 @@ import { createTimestamp, MILLISECONDS_PER_MINUTE } from '../../utils/dates';
  * process alive only until the handler resolves.
  */
 export function createNotificationEventHandler(context, actions) {
-  const { getCurrentState, commitChanges, syncNotifications } = context;
+  const { refreshAndGetState, commitChanges, syncNotifications } = context;
 
   /** On a series' later date, this completes the open, earlier occurrence. */
   function completeReminder(task, { date }) {
@@ -20,7 +20,7 @@ export function createNotificationEventHandler(context, actions) {
   }
 
   function snoozeReminder(task, { date }) {
-    const { tasks, now } = getCurrentState();
+    const { tasks, now } = refreshAndGetState();
     const until = createTimestamp(
       now.getTime() + SNOOZE_MINUTES * MILLISECONDS_PER_MINUTE,
     );
@@ -34,8 +34,8 @@ export function createNotificationEventHandler(context, actions) {
   /** @param {{notificationId?: string, actionId?: 'done' | 'snooze'}} event */
   return function handleNotificationEvent({ notificationId, actionId }) {
     const reminder = parseReminderId(notificationId);
-    // A reminder that is no longer open has no task, so Done never acts twice.
-    const task = findOpenReminderTask(getCurrentState(), reminder);
+    // `task` is null once the reminder is closed, so a repeated event has no effect.
+    const task = findOpenReminderTask(refreshAndGetState(), reminder);
     if (task && actionId) {
       commandByActionId[actionId](task, reminder);
     }

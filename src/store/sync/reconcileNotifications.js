@@ -49,7 +49,7 @@ export function createReconciler(store, { notifier, clock }) {
     }
   }
 
-  /** A failed read takes the value that cancels the least. */
+  /** A failed read defaults to the value that cancels the fewest notifications. */
   async function readSystem() {
     const [permission, pending, deliveredIds, isExact] = await Promise.all([
       callNotifier('getPermission'),
@@ -131,12 +131,15 @@ export function createReconciler(store, { notifier, clock }) {
       updateCountdown(isGranted ? deriveTimerAlert(state) : null),
     ]);
 
-    const isNeeded = plan.expected.length > 0;
+    const hasNotifications = plan.expected.length > 0;
     store.setState({
       notificationPermission: system.permission ?? state.notificationPermission,
       canScheduleExactly,
-      needsExactAlarms: isGranted && isNeeded && !canScheduleExactly,
+      needsExactAlarms: isGranted && hasNotifications && !canScheduleExactly,
     });
-    return { errors, shouldPrompt: isNeeded && permission === 'undetermined' };
+    return {
+      errors,
+      shouldPrompt: hasNotifications && permission === 'undetermined',
+    };
   };
 }

@@ -32,18 +32,17 @@ function canRequestPermission(state, previousState) {
 }
 
 /**
- * Keeps `store` in step with the clock, the device's settings, the notifier and
+ * Synchronizes `store` with the clock, the device's settings, the notifier and
  * billing. Call `refresh` when the app returns to the foreground, and `suspend`
  * when it leaves.
  */
 export function startSync(store, services) {
   const { clock, deviceLocale, billing } = services;
-  const { advanceTimer, refreshPremium, applyPremiumStatus } = store.actions;
-  const { syncNotifications } = store.actions;
+  const { actions } = store;
   let deadlineTimeoutId;
   let refreshedAtMs;
 
-  // A deadline that has passed since the last refresh is still due.
+  // A deadline between `refreshedAtMs` and now is unhandled, so its delay is 0.
   function scheduleNextRefresh() {
     clearTimeout(deadlineTimeoutId);
     const nowMs = clock.getNow().getTime();
@@ -55,15 +54,17 @@ export function startSync(store, services) {
   }
 
   function refreshState() {
-    refreshedAtMs = clock.getNow().getTime();
+    const now = clock.getNow();
+    refreshedAtMs = now.getTime();
     const locale = deviceLocale.getPreferences();
     if (!shallow(locale, store.getState().locale)) {
       store.setState({ locale });
     }
-    advanceTimer();
-    refreshPremium();
+    actions.refreshTimeState(now);
+    actions.advanceTimer();
+    actions.refreshPremium();
     scheduleNextRefresh();
-    return syncNotifications();
+    return actions.syncNotifications();
   }
 
   function enterForeground() {
@@ -78,12 +79,14 @@ export function startSync(store, services) {
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
     if (WATCHED_KEYS.some(key => state[key] !== previousState[key])) {
       scheduleNextRefresh();
-      syncNotifications({
+      actions.syncNotifications({
         canPrompt: canRequestPermission(state, previousState),
       });
     }
   });
-  const unsubscribeFromBilling = billing.subscribeToStatus(applyPremiumStatus);
+  const unsubscribeFromBilling = billing.subscribeToStatus(
+    actions.applyPremiumStatus,
+  );
   enterForeground();
 
   function stopSync() {

@@ -1,8 +1,8 @@
+import { HOURS_PER_DAY } from '../../../utils/dates';
 import { summarizeSessions } from '../summarizeSessions';
 
 const MIN_SESSION_COUNT = 3;
 const MIN_INCREASE_SECONDS = 60;
-const HOURS_PER_DAY = 24;
 
 // The peak hour, joined by its larger neighbour if that has half as much time.
 function findFocusHours({ hours }) {

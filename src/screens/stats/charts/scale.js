@@ -1,6 +1,7 @@
+import { SECONDS_PER_HOUR } from '../../../utils/dates';
+
 const ROUND_MULTIPLES = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 const MINUTE_STEPS = [5, 10, 15, 30];
-const SECONDS_PER_HOUR = 3600;
 const OUTLIER_RATIO = 4;
 const MIN_OUTLIER_SAMPLE_COUNT = 4;
 const OUTLIER_HEADROOM = 1.25;

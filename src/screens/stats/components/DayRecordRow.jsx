@@ -30,7 +30,7 @@ const PRESENTATION_BY_LIST = {
   },
 };
 
-/** @param {DayEntry} entry of the list `listName` of listDayRecords */
+/** @param {DayListItem} entry of the list `listName` of listDayRecords */
 export const DayRecordRow = memo(
   ({ entry, listName, categories, isFirst, isLast }) => {
     const { t } = useTranslation();
