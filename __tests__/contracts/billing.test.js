@@ -19,7 +19,6 @@ function setUpFake() {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NEXT_WEEK).getTime() - 7 * 86400000 });
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
 describe.each([

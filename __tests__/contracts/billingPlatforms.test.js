@@ -6,7 +6,6 @@ const NOW = new Date(2027, 0, 11, 9).getTime();
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
 describe.each(['ios', 'android'])('billing adapter on %s', os => {

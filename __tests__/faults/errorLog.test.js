@@ -13,7 +13,7 @@ installFakeTimers();
 
 const USER_TEXT = 'Divorce';
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+beforeEach(() => jest.spyOn(console, 'warn'));
 afterEach(() => console.warn.mockRestore());
 
 const readLog = () => inspect(console.warn.mock.calls, { depth: null });

@@ -86,13 +86,13 @@ describe('a typed task without a date', () => {
 describe('19 overdue tasks', () => {
   const data = { tasks: createOverdueTasks(19) };
 
-  test('fold to three', async () => {
+  test('collapse to three', async () => {
     await renderApp({ data });
 
     expect(listRowTitles()).toEqual(['Old 1', 'Old 2', 'Old 3']);
   });
 
-  test('unfold on request', async () => {
+  test('expand on request', async () => {
     await renderApp({ data });
 
     await pressButton('Show 16 more');

@@ -11,10 +11,6 @@ import {
 
 installFakeTimers();
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
-
 const SECONDS_PER_DAY = 86400;
 
 /** The app's store and billing adapter above the simulated native module. */

@@ -37,18 +37,18 @@ const Arc = ({ progress, ...circleProps }) => {
 };
 
 /**
- * Sweeps clockwise to `progress`, from 0 to 1, and on by `extraProgress` in the
- * soft variant of `tone`. `children` sit in its centre.
+ * Sweeps clockwise to `progress`, from 0 to 1, and on by `extraProgress` in a
+ * lighter colour. `children` sit in its centre.
  */
 export const ProgressRing = ({
   progress,
   extraProgress = 0,
   size,
   strokeWidth,
-  tone = 'primary',
+
   trackTone = 'border',
   label,
-  role = 'img',
+
   children,
 }) => {
   const { colors } = useTheme();
@@ -63,7 +63,7 @@ export const ProgressRing = ({
   return (
     <View
       accessible
-      role={role}
+      role="img"
       aria-label={label}
       style={{ width: size, height: size }}
     >
@@ -73,11 +73,11 @@ export const ProgressRing = ({
           <Arc
             {...circleProps}
             progress={progress + extraProgress}
-            stroke={colors[`${tone}-soft`]}
+            stroke={colors['primary-soft']}
           />
         )}
         {progress > 0 && (
-          <Arc {...circleProps} progress={progress} stroke={colors[tone]} />
+          <Arc {...circleProps} progress={progress} stroke={colors.primary} />
         )}
       </Svg>
       <View className="absolute inset-0 items-center justify-center">

@@ -1,49 +1,43 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { DURATIONS_MS } from '../constants/tokens';
 
 const OverlaysContext = createContext(null);
 const OverlayCommandsContext = createContext(null);
 
-/** True inside an overlay while it animates out. */
-export const IsClosingContext = createContext(false);
+/** The enclosing overlay. Once `isClosing`, it stays mounted until `unmountOverlay()`. */
+export const CurrentOverlayContext = createContext({ isClosing: false });
 
 function createOverlayCommands(setOverlays) {
   const closeHandlers = new Set();
   let overlayCount = 0;
   let dirtyOverlayCount = 0;
 
-  function removeOverlay(key) {
+  function markClosing(key) {
     setOverlays(overlays =>
       overlays.map(overlay =>
         overlay.key === key ? { ...overlay, isClosing: true } : overlay,
       ),
-    );
-    setTimeout(
-      () =>
-        setOverlays(overlays =>
-          overlays.filter(overlay => overlay.key !== key),
-        ),
-      DURATIONS_MS.sheet,
     );
   }
 
   function presentOverlay(Component, props) {
     overlayCount += 1;
     const key = overlayCount;
+    const unmountOverlay = () =>
+      setOverlays(overlays => overlays.filter(overlay => overlay.key !== key));
     Keyboard.dismiss();
     return new Promise(resolve => {
       const closeOverlay = result => {
         closeHandlers.delete(closeOverlay);
         Keyboard.dismiss();
-        removeOverlay(key);
+        markClosing(key);
         resolve(result);
       };
       const content = <Component {...props} onClose={closeOverlay} />;
       closeHandlers.add(closeOverlay);
       setOverlays(overlays => [
         ...overlays,
-        { key, content, isClosing: false },
+        { key, content, isClosing: false, unmountOverlay },
       ]);
     });
   }

@@ -1,7 +1,7 @@
 import { addDays } from '../../utils/dates';
 
 /**
- * @typedef {object} ListDefaults what a list gives to a line that omits it
+ * @typedef {object} ListDefaults a list's values for the fields that a line omits
  * @property {string} [categoryId]
  * @property {number} [dueDayOffset] days from today; 1 is tomorrow
  * @property {'daily'} [repeatRule]

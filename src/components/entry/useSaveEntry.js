@@ -8,8 +8,8 @@ import { useFeatureGate } from '../premium/useFeatureGate';
 import { dismissToken } from './draft';
 
 /**
- * Returns `saveEntry(draft)`, which asks what the entry needs and then stores
- * it. It resolves to the new task, or to undefined when the draft must be kept.
+ * Returns `saveEntry(draft)`, which shows any paywall or category prompt and then
+ * stores the entry. It resolves to the new task, or to undefined when the draft must be kept.
  */
 export function useSaveEntry(parseEntry) {
   const { t } = useTranslation();

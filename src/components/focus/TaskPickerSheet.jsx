@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useAppState } from '../../context/StoreContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
-import { isActiveHabit, isHabit } from '../../domain/habits/schedule';
+import { isHabit } from '../../domain/habits/schedule';
+import { isOpenItem } from '../../domain/tasks/filters';
 import { searchTasks } from '../../domain/tasks/searchTasks';
 import { getTimestampDate } from '../../utils/dates';
 import {
@@ -23,10 +24,6 @@ import { CardSlice } from '../tasks/CardSlice';
 import { TextField } from '../forms/TextField';
 
 const NO_TASK = { id: null };
-
-function isOngoing(task, today) {
-  return isHabit(task) ? isActiveHabit(task, today) : task.status === 'open';
-}
 
 function describeOption(task, formatOptions, t) {
   const { title: label, dueDate, completedAt } = task;
@@ -58,7 +55,7 @@ export const TaskPickerSheet = ({ taskId, includesFinished, onClose }) => {
   const tasks = useAppState(state => state.tasks);
   const [query, setQuery] = useState('');
   const candidates = useMemo(
-    () => tasks.filter(task => includesFinished || isOngoing(task, today)),
+    () => tasks.filter(task => includesFinished || isOpenItem(task, today)),
     [tasks, includesFinished, today],
   );
   const matches = searchTasks(candidates, query);

@@ -9,7 +9,7 @@ import { useTimerSeconds } from './useTimerSeconds';
 
 const ICON_BY_MODE = { running: faStopwatch, paused: faPause, break: faMugHot };
 
-/** @returns {?{icon, tone, time, spokenLabel}} for the Focus tab; null without a timer */
+/** @returns {?{icon, time, spokenLabel}} for the Focus tab; null without a timer */
 export function useTabCountdown(isEnabled) {
   const { t } = useTranslation();
   const timer = useAppState(state => (isEnabled ? findTimer(state) : null));
@@ -21,7 +21,7 @@ export function useTabCountdown(isEnabled) {
   const time = formatCountdown(seconds);
   return {
     icon: ICON_BY_MODE[mode],
-    tone: 'focus',
+
     time,
     spokenLabel: t(`focus.tab.${mode}`, { time }),
   };

@@ -6,12 +6,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
 /** The first child of a tab's scrolling content. */
-export const TabHeader = ({
-  caption,
-  title,
-  accessory,
-  hasSettings = true,
-}) => {
+export const TabHeader = ({ caption, title, accessory }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -25,13 +20,12 @@ export const TabHeader = ({
         </AppText>
       </View>
       {accessory}
-      {hasSettings && (
-        <IconButton
-          icon={faGear}
-          label={t('common.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      )}
+
+      <IconButton
+        icon={faGear}
+        label={t('common.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </View>
   );
 };

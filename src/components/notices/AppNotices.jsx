@@ -41,7 +41,7 @@ function useRecoveryNotice() {
   }, [acknowledgeRecovery, notice, presentOverlay]);
 }
 
-/** Tells the user what the store reports, whichever screen is open. */
+/** Shows the store's `failure`, `recoveryNotice` and `needsExactAlarms` on any screen. */
 export const AppNotices = () => {
   useFailureNotice();
   useRecoveryNotice();

@@ -9,7 +9,7 @@ import {
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSingleTap } from '../../context/DoubleTapContext';
-import { IsClosingContext } from '../../context/OverlayContext';
+import { CurrentOverlayContext } from '../../context/OverlayContext';
 import { useKeyboardInset } from '../layout/useKeyboardInset';
 
 const TOP_MARGIN = 16;
@@ -44,7 +44,7 @@ export const OverlayFrame = ({
 }) => {
   const insets = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
-  const isClosing = useContext(IsClosingContext);
+  const { isClosing } = useContext(CurrentOverlayContext);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
   const handleBackdropPress = useSingleTap(onDismiss);
   useAndroidBack(handlesBack && !isClosing, onDismiss);

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { IsClosingContext, useOverlays } from '../../context/OverlayContext';
+import {
+  CurrentOverlayContext,
+  useOverlays,
+} from '../../context/OverlayContext';
 import { WindowLayer } from './WindowLayer';
 
 const Layer = ({ isCovered, children }) => (
@@ -16,11 +19,13 @@ export const OverlayHost = ({ children }) => {
   return (
     <>
       <Layer isCovered={Boolean(topOverlay)}>{children}</Layer>
-      {overlays.map(({ key, content, isClosing }) => (
-        <WindowLayer key={key} isModal={!isClosing}>
+      {overlays.map(overlay => (
+        <WindowLayer key={overlay.key} isModal={!overlay.isClosing}>
           <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-            <Layer isCovered={key !== topOverlay?.key}>
-              <IsClosingContext value={isClosing}>{content}</IsClosingContext>
+            <Layer isCovered={overlay !== topOverlay}>
+              <CurrentOverlayContext value={overlay}>
+                {overlay.content}
+              </CurrentOverlayContext>
             </Layer>
           </GestureHandlerRootView>
         </WindowLayer>

@@ -1,13 +1,16 @@
 import { useContext, useEffect } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
-import { IsClosingContext } from '../../context/OverlayContext';
+import { scheduleOnRN } from 'react-native-worklets';
+import { CurrentOverlayContext } from '../../context/OverlayContext';
 
-/** A shared value that runs to 1 as the overlay opens, and to 0 as it closes. */
+/** A shared value that runs to 1 as the overlay opens. It runs to 0 as the overlay closes, then unmounts it. */
 export function useOverlayProgress(duration) {
-  const isClosing = useContext(IsClosingContext);
+  const { isClosing, unmountOverlay } = useContext(CurrentOverlayContext);
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.value = withTiming(isClosing ? 0 : 1, { duration });
-  }, [duration, isClosing, progress]);
+    progress.value = isClosing
+      ? withTiming(0, { duration }, () => scheduleOnRN(unmountOverlay))
+      : withTiming(1, { duration });
+  }, [duration, isClosing, progress, unmountOverlay]);
   return progress;
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 
-/** One row's share of a card, for virtualised lists that cannot nest rows. */
+/** One row's segment of a card, for virtualised lists that cannot nest rows. */
 export const CardSlice = ({ isFirst, isLast, children }) => {
   const { shadows } = useTheme();
   const cornerClasses = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`;

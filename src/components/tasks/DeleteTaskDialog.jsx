@@ -13,7 +13,7 @@ function getTaskKind(task) {
 }
 
 /**
- * Says what leaves the statistics with `task`. Closes with 'delete', with 'skip'
+ * Names the records that are deleted with `task`. Closes with 'delete', with 'skip'
  * for one occurrence of a series, or with undefined.
  */
 export const DeleteTaskDialog = ({ task, checkCount, onClose }) => {

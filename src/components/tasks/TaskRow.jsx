@@ -20,22 +20,22 @@ const SWIPE_ACTIONS = {
   postpone: {
     icon: faCalendarPlus,
     tone: 'streak',
-    run: (commands, task) => commands.postponeTask(task),
+    runCommand: (commands, task) => commands.postponeTask(task),
   },
   skip: {
     icon: faForward,
     tone: 'streak',
-    run: (commands, task) => commands.setHabitToday(task, 'skipped'),
+    runCommand: (commands, task) => commands.setHabitToday(task, 'skipped'),
   },
   unskip: {
     icon: faRotateLeft,
     tone: 'primary',
-    run: (commands, task) => commands.setHabitToday(task, 'none'),
+    runCommand: (commands, task) => commands.setHabitToday(task, 'none'),
   },
   delete: {
     icon: faTrash,
     tone: 'danger',
-    run: (commands, task) => commands.deleteTask(task),
+    runCommand: (commands, task) => commands.deleteTask(task),
   },
 };
 
@@ -58,7 +58,7 @@ export const TaskRow = memo(({ isFirst, isLast, commands, ...row }) => {
       ...SWIPE_ACTIONS[name],
       name,
       label: t(`task.actions.${name}`),
-      onCommit: () => SWIPE_ACTIONS[name].run(commands, task),
+      onCommit: () => SWIPE_ACTIONS[name].runCommand(commands, task),
     };
   const rightSwipeAction = createAction(findRightSwipeName(row));
   const leftSwipeAction = createAction('delete');
@@ -85,7 +85,7 @@ export const TaskRow = memo(({ isFirst, isLast, commands, ...row }) => {
           .filter(Boolean)
           .map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
-          SWIPE_ACTIONS[nativeEvent.actionName].run(commands, task)
+          SWIPE_ACTIONS[nativeEvent.actionName].runCommand(commands, task)
         }
         onPress={isSwiping ? undefined : () => commands.openTask(task)}
       />

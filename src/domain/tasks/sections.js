@@ -15,8 +15,8 @@ import { querySearchIndex } from './searchTasks';
  */
 
 const PRIORITY_KINDS = ['noPriority', 'low', 'medium', 'high'];
-const MAX_UNFOLDED_COUNT = 5;
-const FOLDED_VISIBLE_COUNT = 3;
+const MAX_UNCOLLAPSED_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 3;
 
 function buildKindSections(tasks, kinds, getKind) {
   const tasksByKind = groupBy(tasks, getKind);
@@ -56,9 +56,9 @@ export function buildTodaySections({ tasks, habitChecks }, today) {
 }
 
 /** @returns {number} how many of the last `overdueTasks` Today hides at first */
-export function countFoldedTasks(overdueTasks) {
+export function countHiddenTasks(overdueTasks) {
   const { length } = overdueTasks;
-  return length > MAX_UNFOLDED_COUNT ? length - FOLDED_VISIBLE_COUNT : 0;
+  return length > MAX_UNCOLLAPSED_COUNT ? length - COLLAPSED_ROW_COUNT : 0;
 }
 
 export function buildUpcomingSections(tasks, today) {

@@ -13,7 +13,7 @@ import {
   buildSortedSections,
   buildTodaySections,
   buildUpcomingSections,
-  countFoldedTasks,
+  countHiddenTasks,
 } from './sections';
 
 const overdue = createTask({ dueDate: '2027-01-10' });
@@ -59,8 +59,8 @@ test.each([
   [5, 0],
   [6, 3],
   [19, 16],
-])('of %i overdue tasks, %i are folded', (taskCount, expected) => {
-  expect(countFoldedTasks(Array(taskCount).fill(overdue))).toBe(expected);
+])('of %i overdue tasks, %i are hidden', (taskCount, expected) => {
+  expect(countHiddenTasks(Array(taskCount).fill(overdue))).toBe(expected);
 });
 
 test('Today keeps a checked habit', () => {

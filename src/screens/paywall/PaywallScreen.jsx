@@ -1,4 +1,6 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -6,11 +8,12 @@ import { IconButton } from '../../components/IconButton';
 import { useRestorePurchases } from '../../components/premium/useRestorePurchases';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useAppState } from '../../context/StoreContext';
+import { useShowToast } from '../../context/ToastContext';
 import { BenefitList } from './components/BenefitList';
 import { Headline } from './components/Headline';
 import { LegalLinks } from './components/LegalLinks';
 import { OfferSection } from './components/OfferSection';
-import { useClosePaywall } from './useClosePaywall';
+
 import { usePlans } from './usePlans';
 
 // A shorter window drops the logo, to keep the price and the terms in view.
@@ -18,8 +21,23 @@ const MIN_REGULAR_HEIGHT = 740;
 // A taller window centres a page of this height.
 const MAX_PAGE_HEIGHT = 844;
 
+/** Closing resolves the `requestFeature` call that opened the paywall. */
+function useCloseWhenUnlocked(isFeatureUnlocked, navigation) {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  // goBack on an unfocused route would pop the screen below it.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isFeatureUnlocked && isFocused) {
+      showToast({ message: t('paywall.unlocked') });
+      navigation.goBack();
+    }
+  }, [isFeatureUnlocked, isFocused, navigation, showToast, t]);
+}
+
 /** `route.params.feature` is the locked feature that opened it, if any. */
-export const PaywallScreen = ({ route }) => {
+export const PaywallScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const feature = route.params?.feature;
   const isPremium = useAppState(state => state.isPremium);
@@ -30,7 +48,8 @@ export const PaywallScreen = ({ route }) => {
   const paddingTop = Math.max(0, (height - MAX_PAGE_HEIGHT) / 2);
   const catalog = usePlans();
   const { isRestoring, restorePurchases } = useRestorePurchases();
-  const closePaywall = useClosePaywall(isPremium && feature !== undefined);
+  const closePaywall = () => navigation.goBack();
+  useCloseWhenUnlocked(isPremium && feature !== undefined, navigation);
 
   const header = (
     <View className="w-full max-w-content flex-row items-center justify-between self-center pb-1 pl-gutter pr-1 pt-4">

@@ -28,7 +28,7 @@ function formatPlanCounts({ plannedCompletedCount, plannedCount }) {
 }
 
 /**
- * The breakdown that stands beside a completion rate.
+ * The breakdown of the completion rate of `totals`.
  * @returns {{planned: string, extra: ?string, early: ?string}} null for a count of 0
  */
 export function describePlan(totals, t) {

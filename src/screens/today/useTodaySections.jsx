@@ -13,7 +13,7 @@ import { useTaskCommands } from '../../components/tasks/useTaskCommands';
 import { Touchable } from '../../components/Touchable';
 import {
   buildTodaySections,
-  countFoldedTasks,
+  countHiddenTasks,
 } from '../../domain/tasks/sections';
 import { formatCount } from '../../utils/formatting';
 
@@ -67,7 +67,7 @@ const HabitsHeader = ({ section }) => {
   );
 };
 
-const FoldRow = ({ foldedCount, isExpanded, onPress }) => {
+const ExpandRow = ({ hiddenCount, isExpanded, onPress }) => {
   const { t } = useTranslation();
   return (
     <CardSlice isLast>
@@ -79,7 +79,7 @@ const FoldRow = ({ foldedCount, isExpanded, onPress }) => {
         <AppText variant="control" tone="primary">
           {isExpanded
             ? t('today.showFewer')
-            : t('today.showMore', { total: formatCount(foldedCount) })}
+            : t('today.showMore', { total: formatCount(hiddenCount) })}
         </AppText>
         <Icon
           icon={isExpanded ? faChevronUp : faChevronDown}
@@ -91,16 +91,16 @@ const FoldRow = ({ foldedCount, isExpanded, onPress }) => {
   );
 };
 
-function foldOverdueSection(section, isExpanded, setIsExpanded) {
+function collapseOverdueSection(section, isExpanded, setIsExpanded) {
   const { tasks } = section;
-  const foldedCount = countFoldedTasks(tasks);
+  const hiddenCount = countHiddenTasks(tasks);
   return {
     ...section,
-    tasks: isExpanded ? tasks : tasks.slice(0, tasks.length - foldedCount),
+    tasks: isExpanded ? tasks : tasks.slice(0, tasks.length - hiddenCount),
     header: <OverdueHeader taskCount={tasks.length} />,
-    footer: foldedCount > 0 && (
-      <FoldRow
-        foldedCount={foldedCount}
+    footer: hiddenCount > 0 && (
+      <ExpandRow
+        hiddenCount={hiddenCount}
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
@@ -110,7 +110,7 @@ function foldOverdueSection(section, isExpanded, setIsExpanded) {
 
 /** Today's sections for a TaskList, with the controls of Overdue and Habits. */
 export function useTodaySections(data) {
-  // An expanded section folds again on the next day.
+  // An expanded section collapses again on the next day.
   const [expandedDate, setExpandedDate] = useState(null);
   return useMemo(() => {
     const { today } = data;
@@ -118,7 +118,7 @@ export function useTodaySections(data) {
       setExpandedDate(isExpanded ? today : null);
     return buildTodaySections(data, today).map(section => {
       if (section.kind === 'overdue') {
-        return foldOverdueSection(
+        return collapseOverdueSection(
           section,
           expandedDate === today,
           setIsExpanded,

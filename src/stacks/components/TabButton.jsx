@@ -19,7 +19,8 @@ const ICON_BY_ROUTE = {
 export const TabButton = ({ routeName, isSelected, className, onPress }) => {
   const { t } = useTranslation();
   const countdown = useTabCountdown(routeName === 'Focus' && !isSelected);
-  const tone = countdown?.tone ?? (isSelected ? 'primary' : 'foreground-muted');
+  const tabTone = isSelected ? 'primary' : 'foreground-muted';
+  const tone = countdown ? 'focus' : tabTone;
   return (
     <Touchable
       // iOS has no tab trait, so VoiceOver would not announce a control.

@@ -9,10 +9,6 @@ import { PLAN_IDS } from '../../adapters/billingPlans';
 
 installFakeTimers();
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
-
 const BILLING_ERROR = { error: 'billingUnavailable' };
 const [WEEKLY_PLAN_ID] = PLAN_IDS;
 

@@ -13,9 +13,6 @@ import {
 
 installFakeTimers();
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-afterEach(() => console.warn.mockRestore());
-
 describe.each([
   ['rejects', () => Promise.reject(new Error('Native call failed'))],
   ['never settles', () => new Promise(() => {})],

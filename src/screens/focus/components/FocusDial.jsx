@@ -13,18 +13,18 @@ import { formatCountdown } from '../../../utils/formatting';
 import { Dial, DIAL_SIZE } from './Dial';
 
 const MIN_SIZE = 168;
-const MIN_WORD_SCALE = 0.78;
+const MIN_LABEL_SCALE = 0.78;
 // The header, the controls, the day's total and the tab bar.
 const RESERVED_HEIGHT = 420;
 
 const FOCUS_TONES = { tone: 'focus', trackTone: 'focus-surface' };
-const REST_TONES = { tone: 'primary', trackTone: 'primary-surface' };
+const PRIMARY_TONES = { tone: 'primary', trackTone: 'primary-surface' };
 const TONES_BY_MODE = {
   idle: FOCUS_TONES,
   running: FOCUS_TONES,
   paused: { tone: 'outline', trackTone: 'border' },
-  completed: REST_TONES,
-  break: REST_TONES,
+  completed: PRIMARY_TONES,
+  break: PRIMARY_TONES,
 };
 
 function useDialSize() {
@@ -63,7 +63,7 @@ const CompletedSummary = ({ text, scale }) => {
           strokeLinejoin="round"
         />
       </Svg>
-      <DialText variant="headline" scale={Math.max(scale, MIN_WORD_SCALE)}>
+      <DialText variant="headline" scale={Math.max(scale, MIN_LABEL_SCALE)}>
         {text}
       </DialText>
     </>
@@ -109,7 +109,7 @@ export const FocusDial = ({ mode, timer, minutes, completedSession }) => {
           </DialText>
         )}
         <AppText
-          variant={scale < MIN_WORD_SCALE ? 'caption' : 'body'}
+          variant={scale < MIN_LABEL_SCALE ? 'caption' : 'body'}
           tone="foreground-muted"
           maxFontSizeMultiplier={1.2}
         >

@@ -30,7 +30,7 @@ export const CategoryRows = ({ categories, countsById }) => {
             : null
         }
       />
-      <RowGroup dividerClassName="ml-indent">
+      <RowGroup>
         {sortCategories(categories).map(({ id, name, color }) => (
           <ListRow
             key={id}

@@ -18,6 +18,7 @@ import {
   formatTime,
   formatWeekday,
 } from '../../../utils/formatting';
+import { formatDayOfMonth } from '../../../utils/statisticsFormatting';
 
 const MAX_DAY_SIZE = 38;
 // Keeps a gap between seven days on a narrow screen.
@@ -61,7 +62,7 @@ const DayButton = ({ habit, date, status, onSetDay }) => {
           ? t('dates.today')
           : formatWeekday(getWeekday(date), 'narrow')}
       </AppText>
-      <HabitDay status={status} label={Number(date.slice(8))} size={size} />
+      <HabitDay status={status} label={formatDayOfMonth(date)} size={size} />
     </Touchable>
   );
 };

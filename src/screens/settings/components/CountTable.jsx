@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { formatCount } from '../../../utils/formatting';
 
-// At large text sizes the figures wrap under the label and stay in columns.
+// At large text sizes the counts wrap under the label and stay in columns.
 const CountRow = ({ label, current, incoming, isHeader, ...viewProps }) => (
   <View className="flex-row flex-wrap items-center py-0.5" {...viewProps}>
     <AppText className="grow">{label}</AppText>

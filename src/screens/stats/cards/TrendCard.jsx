@@ -16,7 +16,7 @@ import {
 } from '../headings';
 import { useBucketChart } from './useBucketChart';
 
-/** Without an earlier rate, the breakdown stands beside the rate. */
+/** Without both rates, `detail` is the breakdown of `totals`. */
 function describeRate(totals, previousRate, t) {
   const { planned, extra } = describePlan(totals, t);
   return {

@@ -4,7 +4,7 @@ import { TYPE_SCALE } from '../../../constants/tokens';
 
 // Larger labels would leave no room for the chart. Its heading, which shows the
 // selected value, keeps growing.
-export const MAX_CHART_FONT_SCALE = 1.4;
+const MAX_CHART_FONT_SCALE = 1.4;
 
 const [FONT_SIZE, LINE_HEIGHT] = TYPE_SCALE.axis;
 const CHARACTER_WIDTH_RATIO = 0.62;

@@ -4,9 +4,6 @@ import { AppText } from '../../../components/AppText';
 const SWATCH_CLASSES = {
   primary: 'h-2.5 w-2.5 rounded-full bg-primary',
   soft: 'h-2.5 w-2.5 rounded-full bg-primary-soft',
-  muted: 'h-2.5 w-2.5 rounded-full bg-border',
-  outlined: 'h-2.5 w-2.5 rounded-full border border-primary',
-  dashed: 'h-2.5 w-2.5 rounded-full border border-dashed border-outline',
   line: 'h-1 w-3.5 rounded-full bg-primary',
   thinLine: 'h-0.5 w-3.5 rounded-full bg-outline',
 };

@@ -32,7 +32,7 @@ export function listHourLabelSets(formatOptions) {
 export function listBucketLabelSets(buckets, range, formatOptions) {
   const { dateOrder, today } = formatOptions;
   const dates = buckets.map(bucket => bucket.startDate);
-  const nameToday = texts =>
+  const labelToday = texts =>
     texts.map((text, index) =>
       dates[index] === today ? formatRelativeDate(today, formatOptions) : text,
     );
@@ -41,11 +41,11 @@ export function listBucketLabelSets(buckets, range, formatOptions) {
   }
   if (range === '7d') {
     const labelSets = listWeekdayLabelSets(dates.map(getWeekday));
-    return [nameToday(labelSets[0]), ...labelSets];
+    return [labelToday(labelSets[0]), ...labelSets];
   }
   // The pager shows the year, so each date is formatted as one of this year.
   return [7, 14].map(stride =>
-    nameToday(
+    labelToday(
       dates.map((date, index) =>
         (dates.length - 1 - index) % stride === 0
           ? formatDate(date, 'short', { dateOrder, today: date })

@@ -28,8 +28,8 @@ import { formatRate } from '../../../utils/statisticsFormatting';
 import { MetricRow } from '../components/MetricRow';
 import { formatDayCount, joinPhrases } from '../headings';
 
-/** @returns {?{icon: object, key: string, date?: string}} null for a habit that just runs */
-function findMilestone(habit, today) {
+/** @returns {?{icon: object, key: string, date?: string}} null for an active habit without an end date */
+function describeLifecycle(habit, today) {
   if (!isHabit(habit)) {
     return { icon: faFlagCheckered, key: 'noLongerHabit' };
   }
@@ -46,24 +46,24 @@ function findMilestone(habit, today) {
     : null;
 }
 
-const MilestoneRow = ({ habit }) => {
+const LifecycleRow = ({ habit }) => {
   const { t } = useTranslation();
   const { resumeHabit } = useTaskCommands();
   const formatOptions = useFormatOptions();
   const { today } = formatOptions;
-  const milestone = findMilestone(habit, today);
-  if (!milestone) {
+  const lifecycle = describeLifecycle(habit, today);
+  if (!lifecycle) {
     return null;
   }
   const date =
-    milestone.date && formatDate(milestone.date, 'short', formatOptions);
+    lifecycle.date && formatDate(lifecycle.date, 'short', formatOptions);
   return (
     <>
       <Divider />
       <View className="flex-row flex-wrap items-center gap-2.5">
-        <Icon icon={milestone.icon} size={14} tone="foreground-muted" />
+        <Icon icon={lifecycle.icon} size={14} tone="foreground-muted" />
         <AppText className="shrink grow basis-24">
-          {t(`habitHistory.${milestone.key}`, { date })}
+          {t(`habitHistory.${lifecycle.key}`, { date })}
         </AppText>
         {isHabit(habit) && !isActiveHabit(habit, today) && (
           <Button
@@ -113,7 +113,7 @@ export const StreakCard = ({ habit, history }) => {
       </View>
       <Divider />
       <MetricRow metrics={metrics} />
-      <MilestoneRow habit={habit} />
+      <LifecycleRow habit={habit} />
     </Card>
   );
 };
