@@ -76,6 +76,26 @@ describe.each(PLATFORMS)('with the app closed on %s', os => {
     ]);
   });
 
+  test('a snooze is scheduled while the app is suspended', async () => {
+    const phone = await deliverReminders();
+    await phone.openApp();
+    await phone.leaveApp();
+
+    await phone.tapNotification('Call Ana', 'In 1 hour');
+
+    expect(phone.notifications.listAlarms()[0].at).toBe(
+      Date.parse('2027-01-12T00:05:00-05:00'),
+    );
+  });
+
+  test('an action leaves no background task open', async () => {
+    const phone = await deliverReminders();
+
+    await phone.tapNotification('Call Ana', 'In 1 hour');
+
+    expect(phone.notifications.backgroundTaskIds.size).toBe(0);
+  });
+
   test('an action on a store of a newer version changes nothing', async () => {
     const phone = await deliverReminders();
     phone.writeStored('formatVersion', '99');

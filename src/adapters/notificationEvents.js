@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 import { createPressChannel } from './pressChannel';
 
@@ -11,6 +11,19 @@ const HANDLED_EVENT_TYPES = [
   EventType.DELIVERED,
   EventType.DISMISSED,
 ];
+
+/**
+ * On iOS the library reports an action as handled before `runHandler` starts, so
+ * the system may suspend the app midway. Android's headless task awaits it.
+ */
+async function runAsBackgroundTask(runHandler) {
+  const taskId = NativeModules.BackgroundTask.beginTask();
+  try {
+    await runHandler();
+  } finally {
+    NativeModules.BackgroundTask.endTask(taskId);
+  }
+}
 
 /**
  * Both systems emit one event for each press, and hold the press that launches
@@ -35,7 +48,12 @@ export function listenForEvents() {
     }
   }
 
-  notifee.onBackgroundEvent(dispatchEvent);
+  notifee.onBackgroundEvent(event =>
+    Platform.OS === 'ios'
+      ? runAsBackgroundTask(() => dispatchEvent(event))
+      : dispatchEvent(event),
+  );
+  // Also subscribes to the native module, which iOS's background events need.
   notifee.onForegroundEvent(dispatchEvent);
   AppRegistry.registerHeadlessTask(TIME_ZONE_TASK_NAME, () => async () => {
     await handleEvent({});

@@ -8,6 +8,7 @@ export function loadNotifier(os, initialState) {
   fileSystem.module.mkdir(fileSystem.module.RNFSDocumentDirectoryPath);
   const { Linking } = loadPlatform(os, reactNative => ({
     NotifeeApiModule: native.connect(reactNative),
+    BackgroundTask: native.backgroundTaskModule,
     RNFSManager: fileSystem.module,
   }));
   Linking.openSettings.mockImplementation(async () =>

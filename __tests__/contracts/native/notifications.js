@@ -27,10 +27,15 @@ export function createNativeNotifications(os, { host, ...initialState } = {}) {
   const categoryById = new Map();
   const openedSettings = [];
   const alerts = [];
+  const backgroundTaskIds = new Set();
+  let lastBackgroundTaskId = 0;
   let runtime;
 
   const isForeground = () => host?.isForeground() ?? true;
   const getOffsetMs = epochMs => (host?.getUtcOffset(epochMs) ?? 0) * 60000;
+  // didReceiveNotificationResponse calls its completion handler at once.
+  const isSuspended = () =>
+    !isAndroid && !isForeground() && backgroundTaskIds.size === 0;
 
   function runHeadlessTask(name, data) {
     host?.startProcess();
@@ -119,6 +124,9 @@ export function createNativeNotifications(os, { host, ...initialState } = {}) {
     },
 
     async createTriggerNotification(notification, trigger) {
+      if (isSuspended()) {
+        return;
+      }
       const offsetMs = getOffsetMs(trigger.timestamp);
       triggerById.set(notification.id, { notification, trigger, offsetMs });
       emitEvent(EVENT_TYPE.created, { notification });
@@ -158,6 +166,19 @@ export function createNativeNotifications(os, { host, ...initialState } = {}) {
     getDisplayed: () => [...displayedById.values()],
     listActions,
     runHeadlessTask,
+    backgroundTaskIds,
+
+    /** BackgroundTask.m, which Android lacks. */
+    backgroundTaskModule: isAndroid
+      ? undefined
+      : {
+          beginTask() {
+            lastBackgroundTaskId += 1;
+            backgroundTaskIds.add(lastBackgroundTaskId);
+            return lastBackgroundTaskId;
+          },
+          endTask: taskId => backgroundTaskIds.delete(taskId),
+        },
 
     /** Returns the module for a new process, which replaces the previous one. */
     connect({ AppRegistry, DeviceEventEmitter }) {

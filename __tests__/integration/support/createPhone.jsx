@@ -66,6 +66,7 @@ export function createPhone(os, { now, data = {}, ...notificationOptions }) {
     const hideSplash = jest.fn(async () => {});
     const { AppRegistry, AppState } = loadPlatform(os, reactNative => ({
       NotifeeApiModule: notifications.connect(reactNative),
+      BackgroundTask: notifications.backgroundTaskModule,
       StoreBilling: createNativeStoreBilling(reactNative).module,
       RNFSManager: fileSystem.module,
       DeviceTimeZone: { getUtcOffset },
