@@ -37,6 +37,16 @@ describe('a time on an undated task', () => {
     expect((await saveTask(services)).dueDate).toBeNull();
   });
 
+  test('leaves nothing to discard when it is cleared', async () => {
+    await openEditor(createUndatedTask());
+    await pressButton(/^Time/);
+    await pressButton('Clear time');
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
   test('keeps a chosen date that equals the implied one', async () => {
     const services = await openEditor(createUndatedTask());
     await pressButton(/^Time/);
@@ -75,6 +85,15 @@ describe('a habit', () => {
     pickValue('date', '2027-01-20');
 
     expect((await saveTask(services)).endDate).toBe('2027-01-20');
+  });
+
+  test('offers no Resume that would remove a newly chosen past end', async () => {
+    await openEditor(createHabit());
+    await pressButton(/^Ends/);
+
+    pickValue('date', '2027-01-08');
+
+    expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
   });
 
   test('loses its end date when that is cleared', async () => {

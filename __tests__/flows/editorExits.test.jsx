@@ -6,7 +6,7 @@ import {
   pressControl,
   typeText,
 } from '../support/interactions';
-import { createDoneTask } from '../support/records';
+import { createDoneTask, createTask, TODAY } from '../support/records';
 import { readStored, renderApp } from '../support/renderApp';
 
 describe('closing', () => {
@@ -49,6 +49,17 @@ test('Delete removes the task only after a confirmation', async () => {
   expect(
     screen.getByText('Nothing planned. Type a task above.'),
   ).toBeOnTheScreen();
+});
+
+test('skipping an occurrence asks before it drops unsaved changes', async () => {
+  const recurrence = { unit: 'month', interval: 1 };
+  await openEditor(createTask({ dueDate: TODAY, recurrence }));
+  typeText('Notes', 'New account number');
+
+  await pressButton('Delete');
+  await pressButton('Skip this one');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('Start focus saves the edits and runs a linked session', async () => {

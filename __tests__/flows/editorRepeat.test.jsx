@@ -6,7 +6,12 @@ import {
   saveTask,
 } from '../support/editor';
 import { pressButton, pressControl } from '../support/interactions';
-import { createHabit, TODAY } from '../support/records';
+import {
+  createHabit,
+  createPastSchedule,
+  createTask,
+  TODAY,
+} from '../support/records';
 import { readStored } from '../support/renderApp';
 
 async function openRepeatSheet(optionName) {
@@ -84,6 +89,38 @@ test('the Repeat row shows that a new date moves the series', async () => {
   await pressControl('radio', 'Tomorrow');
 
   expect(screen.getByText('Every month on the 12th')).toBeOnTheScreen();
+});
+
+test('the Repeat row names the day of a series that stores only its rule', async () => {
+  const recurrence = { unit: 'month', interval: 1 };
+
+  await openEditor(createTask({ dueDate: TODAY, recurrence }));
+
+  expect(screen.getByText('Every month on the 11th')).toBeOnTheScreen();
+});
+
+test('an overdue task whose date picker was only opened becomes a habit from today', async () => {
+  const services = await openEditor(createTask({ dueDate: '2027-01-04' }));
+  await pressButton(/^Date/);
+
+  await chooseRepeat('Every day');
+
+  expect((await saveTask(services)).dueDate).toBe(TODAY);
+});
+
+test('choosing the same rule again applies it after a wrong clock', async () => {
+  const services = await openEditor(
+    createHabit({
+      repeatRule: 'weekdays',
+      pastSchedules: [createPastSchedule('2027-01-01', '2028-01-10')],
+    }),
+  );
+
+  await chooseRepeat('Weekdays');
+
+  expect((await saveTask(services)).pastSchedules).toEqual([
+    createPastSchedule('2027-01-01', '2027-01-10'),
+  ]);
 });
 
 describe('a habit set to Never', () => {

@@ -10,6 +10,7 @@ import {
   correctStartDate,
   cutFutureDates,
 } from '../habits/scheduleChanges';
+import { getRecurrence } from './recurrence';
 import { inferDueDate, reopenTask, startSeries } from './task';
 
 function hasSameRule(first, second) {
@@ -19,9 +20,17 @@ function hasSameRule(first, second) {
   );
 }
 
-/** A new `recurrence` replaces a habit's rule, unless `changes` sets both. */
+/**
+ * A first time turns the reminder on, and a new `recurrence` replaces a habit's
+ * rule, unless `changes` sets those fields too.
+ */
 function mergeChanges(task, changes) {
-  const merged = { ...task, ...changes };
+  const gainsTime = task.dueTime === null && Boolean(changes.dueTime);
+  const merged = {
+    ...task,
+    reminderOn: task.reminderOn || gainsTime,
+    ...changes,
+  };
   const repeatRule =
     changes.repeatRule ?? (changes.recurrence ? 'none' : task.repeatRule);
   return {
@@ -61,7 +70,7 @@ function editHabit(task, edited, today) {
 function editSeries(task, edited, today) {
   const { unit, interval } = edited.recurrence;
   return task.recurrence?.unit === unit && task.dueDate === edited.dueDate
-    ? { ...edited, recurrence: { ...task.recurrence, interval } }
+    ? { ...edited, recurrence: { ...getRecurrence(task), interval } }
     : startSeries(reopenTask(edited), { unit, interval }, today);
 }
 

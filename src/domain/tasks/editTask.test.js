@@ -25,6 +25,16 @@ describe('fields', () => {
     expect(applyEdit(createTask(), { notes: 'a\nb\n' }).notes).toBe('a\nb');
   });
 
+  test('turns the reminder on with the first time', () => {
+    expect(applyEdit(createTask(), { dueTime: '15:00' }).reminderOn).toBe(true);
+  });
+
+  test('leaves the reminder off when an existing time changes', () => {
+    const task = createTask({ dueDate: TODAY, dueTime: '09:00' });
+
+    expect(applyEdit(task, { dueTime: '15:00' }).reminderOn).toBe(false);
+  });
+
   test('clears the time with the date of a one-off task', () => {
     const task = createTask({ dueDate: TODAY, dueTime: '09:00' });
 

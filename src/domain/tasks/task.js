@@ -44,7 +44,7 @@ export function findTaskError(task) {
   return null;
 }
 
-/** @param entry a result of parseQuickEntry, plus the typed `rawInput` */
+/** @param entry a result of parseQuickEntry, optionally with the typed `rawInput` */
 export function createTask(entry, { id, now }) {
   const timestamp = createTimestamp(now);
   const task = {
@@ -60,7 +60,7 @@ export function createTask(entry, { id, now }) {
     repeatRule: entry.repeatRule,
     repeatDays: entry.repeatDays,
     reminderOn: entry.dueTime !== null,
-    rawInput: entry.rawInput,
+    rawInput: entry.rawInput ?? entry.title,
     createdAt: timestamp,
     updatedAt: timestamp,
   };
@@ -95,7 +95,11 @@ export function reopenTask(task) {
 
 /** Moves only this occurrence: a series keeps its anchor. */
 export function moveTask(task, dueDate) {
-  return { ...omitFields(task, ['snooze']), dueDate };
+  return {
+    ...omitFields(task, ['snooze']),
+    ...(task.recurrence && { recurrence: getRecurrence(task) }),
+    dueDate,
+  };
 }
 
 /** @returns {?object} `task` on the next date of its series, if there is one */

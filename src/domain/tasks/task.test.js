@@ -10,6 +10,7 @@ import {
   findTaskError,
   getPostponedDate,
   inferDueDate,
+  moveTask,
   reopenTask,
 } from './task';
 
@@ -136,4 +137,11 @@ test.each([
   ['00:00', '2027-01-12'],
 ])('at 10:15, the time %s with no date is due on %s', (dueTime, expected) => {
   expect(inferDueDate(dueTime, NOW)).toBe(expected);
+});
+
+test('moving a series that stores only its rule keeps the original date', () => {
+  const recurrence = { unit: 'month', interval: 1 };
+  const task = createRecord({ dueDate: '2027-01-11', recurrence });
+
+  expect(moveTask(task, '2027-01-12').recurrence.anchorDate).toBe('2027-01-11');
 });

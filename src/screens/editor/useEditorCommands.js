@@ -62,8 +62,10 @@ export function useEditorCommands({ task, changes, isDirty, resetFields }) {
     return !error;
   }
 
+  // An edit that leaves the draft equal is saved too: choosing the same rule again
+  // cuts back the past schedule that a wrong clock left.
   const createCommand = runCommand => async () => {
-    if (!isDirty || (await saveChanges())) {
+    if (Object.keys(changes).length === 0 || (await saveChanges())) {
       await runCommand(findById(getState().tasks, task.id) ?? task);
     }
   };
@@ -102,7 +104,13 @@ export function useEditorCommands({ task, changes, isDirty, resetFields }) {
     }),
 
     async deleteAndClose() {
-      if (await taskCommands.deleteTask(task, { isAlwaysConfirmed: true })) {
+      if (!(await taskCommands.deleteTask(task, { isAlwaysConfirmed: true }))) {
+        return;
+      }
+      // A series outlives a skipped occurrence, so its unsaved changes still matter.
+      if (findById(getState().tasks, task.id)) {
+        navigation.goBack();
+      } else {
         leaveEditor();
       }
     },

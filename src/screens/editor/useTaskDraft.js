@@ -26,10 +26,11 @@ export function useTaskDraft(taskId) {
     editTask(task, fields, { today, now: clock.getNow() });
   const draft = applyChanges(changes);
 
-  // `dueDate` is the start of a habit but the date of a task, so an edit of one
-  // must not carry over to the other and move a stored habit's history.
+  // `dueDate` is the start of a habit but the date of a task. It carries over only
+  // as a task's newly chosen date; an inline picker also reports the stored one.
+  const hasNewDate = !isHabit(task) && changes.dueDate !== task.dueDate;
   const mergeRepeat = repeatFields => ({
-    ...(isHabit(task) && isHabit(draft) !== isHabit(repeatFields)
+    ...(isHabit(draft) !== isHabit(repeatFields) && !hasNewDate
       ? omitFields(changes, ['dueDate'])
       : changes),
     ...repeatFields,

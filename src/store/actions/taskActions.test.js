@@ -52,6 +52,14 @@ describe('addTask', () => {
     expect(store.getState()).toMatchObject(data);
   });
 
+  test('stores the title as the typed line when the entry has none', () => {
+    const entry = createEntry({ title: 'pay rent', rawInput: undefined });
+
+    expect(openStoreWith().actions.addTask(entry).task.rawInput).toBe(
+      'pay rent',
+    );
+  });
+
   test('adds a one-off task at the habit limit', () => {
     const store = openStoreWith({ tasks: THREE_HABITS });
     store.actions.addTask(createEntry());

@@ -20,6 +20,8 @@ export const EditorActions = ({ task, draft, isValid, commands }) => {
     [focusSessions, task.id],
   );
   const isActive = isActiveHabit(draft, today);
+  // Resume would remove a past end date that `draft` has only just been given.
+  const isEnding = isActiveHabit(task, today) && !isActive;
 
   return (
     <View className="gap-1 pt-3">
@@ -36,7 +38,7 @@ export const EditorActions = ({ task, draft, isValid, commands }) => {
         onPress={commands.saveAndStartFocus}
       />
       <View className="flex-row flex-wrap justify-center">
-        {isHabit(task) && isHabit(draft) && (
+        {isHabit(task) && isHabit(draft) && !isEnding && (
           <Button
             icon={isActive ? faPause : faRotateRight}
             label={t(isActive ? 'editor.pause' : 'editor.resume')}

@@ -18,12 +18,6 @@ export const TimeField = ({ draft, onChange }) => {
   const hour = Number(getLocalTime(clock.getNow()).slice(0, 2));
   const nextHour = `${padTwoDigits((hour + 1) % 24)}:00`;
 
-  const pickTime = instant =>
-    onChange({
-      dueTime: getLocalTime(instant),
-      ...(draft.dueTime === null && { reminderOn: true }),
-    });
-
   return (
     <PickerRow
       mode="time"
@@ -36,7 +30,7 @@ export const TimeField = ({ draft, onChange }) => {
       }
       instant={toLocalInstant(today, draft.dueTime ?? nextHour)}
       clearLabel={t('editor.clearTime')}
-      onPick={pickTime}
+      onPick={instant => onChange({ dueTime: getLocalTime(instant) })}
       onClear={draft.dueTime ? () => onChange({ dueTime: null }) : null}
     />
   );
