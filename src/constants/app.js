@@ -1,4 +1,4 @@
-export const APP_VERSION = '1.0.0';
+export const APP_VERSION = '1.1.0';
 
 /** Version of the stored data and of the backup format. */
 export const FORMAT_VERSION = 2;
