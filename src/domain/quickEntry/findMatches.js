@@ -1,29 +1,9 @@
-import { WEEKDAYS } from './lexicon/calendarWords';
-import { DANGLING_WORDS, FUNCTION_WORDS } from './lexicon/contextWords';
+import { DANGLING_WORDS, isBoundary } from './lexicon/contextWords';
+import { isAdjacent, SCHEDULE_TYPES } from './match';
 import { APPLIED, applyOrSuggest, TEXT } from './outcomes';
-import { isUnambiguous } from './phrases/timesOfDay';
-import { scanLine, SCHEDULE_TYPES } from './scanLine';
-import { isPunctuation } from './splitWords';
-
-const EMOJI_PATTERN = /^[\u2190-\u2BFF\uD83C-\uD83E]/;
-
-/** Whether nothing but a comma stands between the two matches. */
-export function isAdjacent(words, first, second) {
-  const gap = second?.startIndex - first?.endIndex;
-  return gap === 0 || (gap === 1 && words[first.endIndex] === ',');
-}
-
-function isSymbol(word) {
-  return isPunctuation(word) || EMOJI_PATTERN.test(word);
-}
-
-function isOrdinaryWord(word) {
-  return word !== undefined && !FUNCTION_WORDS.has(word) && !isSymbol(word);
-}
-
-function isUnambiguousTime({ timeOfDay }) {
-  return timeOfDay !== undefined && isUnambiguous(timeOfDay);
-}
+import { isUnambiguousTime } from './phrases/times/times';
+import { scanLine } from './scanLine';
+import { isSymbol } from './splitWords';
 
 // The line starts after "remind me" and after any leading tags and times.
 function findLineStart(words, matches) {
@@ -44,25 +24,23 @@ function findLineStart(words, matches) {
 }
 
 /**
- * @typedef {object} Context
- * @property {?object} previousMatch the adjacent match; its outcome is still open
- * @property {?object} nextMatch the adjacent match, if it is applied
- * @property {boolean} isComplete no ordinary word follows
+ * @typedef {object} Context what surrounds a match. It also has the line's
+ *   `words`, and the match's `index`, `endIndex` and `preposition`.
+ * @property {string} [previousWord] the word before `index`
+ * @property {string} [nextWord] the word at `endIndex`
+ * @property {?Match} previousMatch the adjacent match; it has no outcome yet
+ * @property {?Match} nextMatch the adjacent match, if it is applied
+ * @property {boolean} isAtBoundary no ordinary word follows
+ * @property {boolean} isLineStart no word of the title precedes
  * @property {boolean} isTitleEnd only applied matches and symbols follow
  * @property {boolean} hasTime the line has a time anywhere
  */
-function createContext(
-  { words, startIndex, hasTime, hasWeekday },
-  match,
-  previous,
-  next,
-) {
+function createContext(lineContext, match, previous, nextApplied) {
+  const { words, startIndex, hasTime } = lineContext;
   const nextWord = words[match.endIndex];
-  const nextMatch = isAdjacent(words, match, next) ? next : null;
+  const nextMatch = isAdjacent(words, match, nextApplied) ? nextApplied : null;
   return {
     words,
-    hasTime,
-    hasWeekday,
     index: match.index,
     endIndex: match.endIndex,
     preposition: match.preposition,
@@ -71,45 +49,47 @@ function createContext(
     previousMatch: isAdjacent(words, previous, match) ? previous : null,
     nextMatch,
     // "sunday morning paper" runs into an ordinary word, as "sunday paper" does.
-    isComplete: nextMatch
-      ? !nextMatch.isDayPart || nextMatch.context.isComplete
-      : !isOrdinaryWord(nextWord),
+    isAtBoundary: nextMatch
+      ? !nextMatch.isDayPart || nextMatch.context.isAtBoundary
+      : isBoundary(nextWord),
     isLineStart: match.startIndex <= startIndex,
     isTitleEnd:
-      (next?.context.isTitleEnd ?? true) &&
-      words.slice(match.endIndex, next?.startIndex).every(isSymbol),
+      (nextApplied?.context.isTitleEnd ?? true) &&
+      words.slice(match.endIndex, nextApplied?.startIndex).every(isSymbol),
+    hasTime,
   };
 }
 
 // Removing the phrase would break the title: "keep it until", "prep meeting".
-function isPartOfTitle({ type, preposition }, context) {
+function isPartOfTitle({ type, preposition, context }) {
   if (!SCHEDULE_TYPES.includes(type) || context.previousMatch) {
     return false;
   }
   return preposition === null
     ? DANGLING_WORDS.has(context.previousWord)
-    : preposition === 'for' && !context.isComplete && !context.isLineStart;
+    : preposition === 'for' && !context.isAtBoundary && !context.isLineStart;
 }
 
 // "move it to friday" and "notes from friday" may not say when the task is due.
-function isReferenceDate(words, match, hasRepeat) {
-  const previousWord = words[match.index - 1];
-  return (
-    match.type === 'date' &&
-    (previousWord === 'to' ||
-      (previousWord === 'from' &&
-        !hasRepeat &&
-        match.startIndex === match.index - 1) ||
-      (!match.isRelative &&
-        (previousWord === 'about' || previousWord === 're')))
-  );
+function isMentionedDate(match, hasRepeat) {
+  if (match.type !== 'date') {
+    return false;
+  }
+  switch (match.context.previousWord) {
+    case 'to':
+      return true;
+    case 'from':
+      // "starting from friday" has a second leading word.
+      return !hasRepeat && match.startIndex === match.index - 1;
+    case 'about':
+    case 're':
+      return !match.isRelative;
+    default:
+      return false;
+  }
 }
 
-/**
- * Returns the matches of scanLine that are not plain text, each with its
- * `context` and an `outcome` of APPLIED or SUGGESTED. `staysInTitle` marks a
- * match whose words remain in the title even when it is applied.
- */
+/** @returns {Match[]} the matches of scanLine that are applied or suggested */
 export function findMatches(line) {
   const { words } = line;
   const matches = scanLine(line);
@@ -121,19 +101,23 @@ export function findMatches(line) {
     words,
     startIndex: findLineStart(words, matches),
     hasTime: matches.some(isUnambiguousTime),
-    hasWeekday: hasRepeat && words.some(word => WEEKDAYS.has(word)),
   };
-  let next;
+  let nextApplied;
   // From right to left, because an outcome depends on the matches after it.
   for (let index = matches.length - 1; index >= 0; index -= 1) {
     const match = matches[index];
-    match.context = createContext(lineContext, match, matches[index - 1], next);
+    match.context = createContext(
+      lineContext,
+      match,
+      matches[index - 1],
+      nextApplied,
+    );
     match.outcome = match.getOutcome?.(match.context) ?? APPLIED;
-    match.staysInTitle ||= isPartOfTitle(match, match.context);
+    match.staysInTitle ||= isPartOfTitle(match);
     if (match.outcome === APPLIED) {
-      next = match;
+      nextApplied = match;
       lineContext.hasTime ||= match.type === 'time';
-      match.outcome = applyOrSuggest(!isReferenceDate(words, match, hasRepeat));
+      match.outcome = applyOrSuggest(!isMentionedDate(match, hasRepeat));
     }
   }
   return matches.filter(({ outcome }) => outcome !== TEXT);

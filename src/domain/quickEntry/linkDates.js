@@ -1,21 +1,29 @@
 import { WORK_DAYS } from '../../utils/dates';
+import { FRIDAY, MONDAY } from './lexicon/calendarWords';
 import { CHANGE_VERBS } from './lexicon/contextWords';
+import { includesAny } from './lexicon/wordCollections';
+import { isWeekday, joinMatches } from './match';
 import { APPLIED, SUGGESTED } from './outcomes';
-import { createHabitMatch } from './phrases/repeats';
-import { matchNextWeek } from './phrases/weekdays';
+import { matchNextWeek } from './phrases/dates/weekdays';
+import { createHabitMatch } from './phrases/repeats/repeatMatch';
 
 const END_LINKS = ['until', 'through'];
 const RANGE_LINKS = ['to', '-', ...END_LINKS];
-const PAIR_LINKS = ['and', 'or', ',', ''];
+const PAIR_LINKS = ['and', 'or'];
+const WEEKDAY_PAIR_LINKS = [',', ''];
 
-/** Returns `owner` with the words of `other` in its token. */
-export function joinMatches(owner, other) {
-  if (owner.endIndex === other.startIndex) {
-    return { ...owner, endIndex: other.endIndex };
+/** @returns {?('range' | 'pair')} how the words between two dates relate them */
+function getLinkType(words, first, second) {
+  const link = words.slice(first.endIndex, second.index).join(' ');
+  if (RANGE_LINKS.includes(link)) {
+    return link === 'to' && includesAny(words, CHANGE_VERBS) ? null : 'range';
   }
-  return other.endIndex === owner.startIndex
-    ? { ...owner, startIndex: other.startIndex }
-    : { ...owner, detachedMatches: [...(owner.detachedMatches ?? []), other] };
+  const isPair =
+    PAIR_LINKS.includes(link) ||
+    (WEEKDAY_PAIR_LINKS.includes(link) &&
+      isWeekday(first) &&
+      isWeekday(second));
+  return isPair ? 'pair' : null;
 }
 
 function createEndMatch({ index, endIndex, resolveDate }) {
@@ -29,34 +37,40 @@ function createEndMatch({ index, endIndex, resolveDate }) {
   };
 }
 
+// "prep for monday and tuesday meetings", "notes from thursday and friday"
+function isPartOfName(first, second, linkType) {
+  const { context, outcome, preposition } = first;
+  return (
+    !(
+      second.context.isAtBoundary ||
+      context.isLineStart ||
+      preposition === 'on'
+    ) ||
+    (linkType === 'pair' && outcome === SUGGESTED && preposition === 'from')
+  );
+}
+
 // A range or a pair applies its first day and stays in the title. With a time,
 // "monday to friday" is a habit.
-function linkRange(first, second, isRange, hasTime) {
-  const isClear =
-    second.context.isComplete ||
-    first.context.isLineStart ||
-    first.preposition === 'on';
-  if (
-    !isClear ||
-    (!isRange && first.outcome === SUGGESTED && first.preposition === 'from')
-  ) {
+function joinDates(first, second, linkType, hasTime) {
+  if (isPartOfName(first, second, linkType)) {
     return [first, second].map(match => ({ ...match, outcome: SUGGESTED }));
   }
-  const { index, startIndex, resolveDate } = first;
-  const range = {
-    outcome: APPLIED,
-    context: first.context,
-    index,
-    startIndex,
-    endIndex: second.endIndex,
-  };
-  const isWorkWeek = isRange && first.weekday === 1 && second.weekday === 5;
+  const { context, index, startIndex, resolveDate } = first;
+  const { endIndex } = second;
+  const joined = { outcome: APPLIED, context, index, startIndex, endIndex };
+  const isWorkWeek =
+    linkType === 'range' &&
+    first.weekday === MONDAY &&
+    second.weekday === FRIDAY;
+  if (isWorkWeek && hasTime) {
+    return [{ ...joined, ...createHabitMatch(WORK_DAYS) }];
+  }
   const mayRepeat =
-    isWorkWeek ||
-    (hasTime && first.weekday !== undefined && second.weekday !== undefined);
-  return isWorkWeek && hasTime
-    ? [{ ...range, ...createHabitMatch(WORK_DAYS) }]
-    : [{ ...range, type: 'date', resolveDate, staysInTitle: true, mayRepeat }];
+    isWorkWeek || (hasTime && isWeekday(first) && isWeekday(second));
+  return [
+    { ...joined, type: 'date', resolveDate, staysInTitle: true, mayRepeat },
+  ];
 }
 
 // "tuesday at 3pm next week", "next week dentist on tuesday"
@@ -65,7 +79,7 @@ function joinNextWeek(matches) {
     ({ type, outcome }) => type === 'date' && outcome === APPLIED,
   );
   const week = dates.find(match => match.isNextWeek && !match.staysInTitle);
-  const day = week && dates.find(match => match.weekday !== undefined);
+  const day = week && dates.find(isWeekday);
   if (!day) {
     return matches;
   }
@@ -79,35 +93,31 @@ function joinNextWeek(matches) {
     .map(match => (match === day ? joined : match));
 }
 
-/** Combines the dates that form one range or name one day, and marks end dates. */
+/** Joins the dates that form one range or name one day, and marks end dates. */
 export function linkDates({ words }, matches) {
-  if (!matches.some(({ type }) => type === 'date')) {
+  if (matches.length < 2) {
     return matches;
   }
   const hasRepeat = matches.some(
     ({ type, outcome }) => type === 'repeat' && outcome === APPLIED,
   );
   const hasTime = matches.some(({ type }) => type === 'time');
-  const isChange = words.some(word => CHANGE_VERBS.has(word));
   const linked = [];
   matches.forEach(match => {
+    const isDate = match.type === 'date';
     const previous = linked[linked.length - 1];
-    const followsDate = match.type === 'date' && previous?.type === 'date';
-    const link =
-      followsDate && words.slice(previous.endIndex, match.index).join(' ');
-    const isRange = RANGE_LINKS.includes(link) && !(isChange && link === 'to');
-    const isPair =
-      PAIR_LINKS.includes(link) &&
-      (link.length > 1 ||
-        (previous.weekday !== undefined && match.weekday !== undefined));
-    if (
-      match.type === 'date' &&
+    const linkType =
+      isDate && previous?.type === 'date'
+        ? getLinkType(words, previous, match)
+        : null;
+    const isEnd =
+      isDate &&
       hasRepeat &&
-      (isRange || END_LINKS.includes(words[match.index - 1]))
-    ) {
+      (linkType === 'range' || END_LINKS.includes(words[match.index - 1]));
+    if (isEnd) {
       linked.push(createEndMatch(match));
-    } else if (isRange || isPair) {
-      linked.push(...linkRange(linked.pop(), match, isRange, hasTime));
+    } else if (linkType) {
+      linked.push(...joinDates(linked.pop(), match, linkType, hasTime));
     } else {
       linked.push(match);
     }

@@ -1,6 +1,7 @@
 import { getLocalDate, getWeekday, padTwoDigits } from '../../utils/dates';
+import { isLateNight } from './dateArithmetic';
+import { isWeekday } from './match';
 import { listTagCompletions } from './phrases/tags';
-import { isLateNight } from './phrases/weekdays';
 import { resolveSchedule } from './resolveSchedule';
 import { sliceLine } from './splitWords';
 
@@ -28,7 +29,10 @@ function getListItemPrefix(item, { timeList, date, repeat }) {
 
 // Accepting one of several times removes the others.
 function listSingleTimeEdits(line, selection) {
-  const { index, endIndex, items = [] } = selection.timeList ?? {};
+  if (!selection.timeList) {
+    return [];
+  }
+  const { index, endIndex, items } = selection.timeList;
   return items.map(item =>
     replaceWords(
       line,
@@ -97,7 +101,7 @@ function listMeridiemEdits(line, { time }, { otherMeridiem }) {
 
 // "monday" on a Monday, and "tomorrow" before 04:00, may mean today.
 function listTodayEdits(line, { date, repeat }, { dueDate }) {
-  if (repeat || (date?.weekday === undefined && !date?.isTomorrow)) {
+  if (repeat || !(isWeekday(date) || date?.isTomorrow)) {
     return [];
   }
   const { now } = line.options;
@@ -139,20 +143,24 @@ function listTagEdits(line, { category }) {
   );
 }
 
+// The likeliest first.
 const EDIT_SOURCES = [
-  ['time', listSingleTimeEdits],
-  ['date', listDateEdits],
-  ['time', listTimeEdits],
-  ['time', listMeridiemEdits],
-  ['date', listTodayEdits],
-  ['repeat', listRepeatEdits],
-  ['category', listTagEdits],
+  { kind: 'time', listTexts: listSingleTimeEdits },
+  { kind: 'date', listTexts: listDateEdits },
+  { kind: 'time', listTexts: listTimeEdits },
+  { kind: 'time', listTexts: listMeridiemEdits },
+  { kind: 'date', listTexts: listTodayEdits },
+  { kind: 'repeat', listTexts: listRepeatEdits },
+  { kind: 'category', listTexts: listTagEdits },
 ];
 
-/** Returns `{ kind, text }` for each other way to read the line, likeliest first. */
+/**
+ * Returns `{ kind, text }` for each other reading of the line. `text` is the
+ * whole line, edited so that the parser applies that reading.
+ */
 export function listEdits(line, selection, schedule) {
   const edits = [];
-  EDIT_SOURCES.forEach(([kind, listTexts]) => {
+  EDIT_SOURCES.forEach(({ kind, listTexts }) => {
     listTexts(line, selection, schedule).forEach(text =>
       edits.push({ kind, text }),
     );

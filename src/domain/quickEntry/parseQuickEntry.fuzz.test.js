@@ -118,8 +118,10 @@ test('parses the text of a suggestion to what its chip shows', () => {
 });
 
 test('loses no word of the title to a suggestion', () => {
-  assertForAnyLine(({ suggestions }, line) => {
-    suggestions.forEach(({ title }) => {
+  assertForAnyLine(({ suggestions }, line, options) => {
+    suggestions.forEach(({ text }) => {
+      const { title } = parseLine(text, options);
+
       expect(listTitleWords(title)).toEqual(listTitleWords(line));
     });
   });

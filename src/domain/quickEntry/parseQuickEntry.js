@@ -1,121 +1,54 @@
-import { normalizeWhitespace } from '../../utils/text';
-import { buildTitle } from './buildTitle';
+import { createEntry, createFields } from './createEntry';
 import { findMatches } from './findMatches';
 import { linkDates } from './linkDates';
 import { listEdits } from './listEdits';
-import { removeDismissedMatches } from './removeDismissedMatches';
-import { EMPTY_SCHEDULE, resolveSchedule } from './resolveSchedule';
-import { selectMatches } from './selectMatches';
-import { sliceLine, splitWords } from './splitWords';
+import { resolveSchedule } from './resolveSchedule';
+import { EMPTY_SELECTION, selectMatches } from './selectMatches';
+import { splitWords } from './splitWords';
 
 const MAX_SUGGESTION_COUNT = 3;
 // Bounds the number of parses for a long paste.
 const MAX_EDIT_COUNT = 6;
-const REMINDER_PREFIX_PATTERN = /^(?:please )?remind me to (?=\S)/i;
 
 // What a suggestion's chip shows, by kind; null when there is nothing to show.
 const CHIP_VALUE_GETTERS = {
-  date: entry => entry.dueDate,
-  time: entry => entry.dueTime && `${entry.dueDate} ${entry.dueTime}`,
-  category: entry => entry.categoryId,
+  date: fields => fields.dueDate,
+  time: fields => fields.dueTime && `${fields.dueDate} ${fields.dueTime}`,
+  category: fields => fields.categoryId,
   repeat: ({ repeatRule, repeatDays, recurrence }) =>
     recurrence || repeatRule !== 'none'
       ? JSON.stringify([repeatRule, repeatDays, recurrence])
       : null,
 };
 
-function getCharacterRanges(line, matches) {
-  return matches
-    .map(({ type, startIndex, endIndex }) => ({
-      type,
-      text: sliceLine(line, { startIndex, endIndex }),
-      startIndex: line.startOffsets[startIndex],
-      endIndex: line.endOffsets[endIndex - 1],
-    }))
-    .sort((first, second) => first.startIndex - second.startIndex);
-}
-
-function findNotice({ unsupportedRepeat, timeList }) {
-  if (unsupportedRepeat) {
-    return 'unsupportedRepeat';
-  }
-  return timeList ? 'severalTimes' : null;
-}
-
-function createTitle(line, { date, time, repeat }, matches) {
-  const removedMatches = matches
-    .flatMap(match => [match, ...(match.detachedMatches ?? [])])
-    .filter(match => !match.staysInTitle);
-  const title = buildTitle(line.text, getCharacterRanges(line, removedMatches));
-  return date || time || repeat
-    ? title.replace(REMINDER_PREFIX_PATTERN, '')
-    : title;
-}
-
-function createEntry(line, selection, schedule) {
-  const { date, time, repeat, end, priority, category } = selection;
-  const matches = [
-    date,
-    time,
-    repeat,
-    schedule.endDate && end,
-    priority,
-    category,
-  ].filter(Boolean);
-  const hasTokens = matches.length > 0;
-  return {
-    title: hasTokens
-      ? createTitle(line, selection, matches)
-      : normalizeWhitespace(line.text),
-    dueDate: schedule.dueDate,
-    dueTime: schedule.dueTime,
-    priority: priority?.priority ?? 0,
-    categoryId: category?.categoryId ?? null,
-    newCategoryName:
-      category?.categoryId === null ? sliceLine(line, category).slice(1) : null,
-    repeatRule: schedule.repeatRule,
-    repeatDays: schedule.repeatDays,
-    recurrence: schedule.recurrence,
-    endDate: schedule.endDate,
-    notice: findNotice(selection),
-    tokens: hasTokens ? getCharacterRanges(line, matches) : [],
-  };
-}
-
-function readLine(text, options) {
-  const line = splitWords(text, options);
+function findSelection(line) {
   const matches = findMatches(line);
-  if (matches.length === 0) {
-    return { entry: createEntry(line, {}, EMPTY_SCHEDULE) };
-  }
-  const linkedMatches = linkDates(line, matches);
-  const selection = selectMatches(
-    line,
-    removeDismissedMatches(line, linkedMatches),
-    linkedMatches,
-  );
-  const schedule = resolveSchedule(line, selection);
-  return {
-    line,
-    selection,
-    schedule,
-    entry: createEntry(line, selection, schedule),
-  };
+  return matches.length > 0
+    ? selectMatches(line, linkDates(line, matches))
+    : EMPTY_SELECTION;
 }
 
-// Each suggestion holds the parse of its own text, so its chip cannot differ
+// A suggestion's fields come from parsing its text, so its chip cannot differ
 // from the result of accepting it.
-function listSuggestions(entry, edits, options) {
+function createSuggestion({ kind, text }, options) {
+  const line = splitWords(text, options);
+  const selection = findSelection(line);
+  const schedule = resolveSchedule(line, selection);
+  return { ...createFields(line, selection, schedule), kind, text };
+}
+
+function listSuggestions(fields, edits, options) {
   const suggestions = [];
-  edits.slice(0, MAX_EDIT_COUNT).forEach(({ kind, text }) => {
-    const suggestion = { ...readLine(text, options).entry, kind, text };
-    const getChipValue = CHIP_VALUE_GETTERS[kind];
+  edits.slice(0, MAX_EDIT_COUNT).forEach(edit => {
+    const suggestion = createSuggestion(edit, options);
+    const getChipValue = CHIP_VALUE_GETTERS[edit.kind];
     const value = getChipValue(suggestion);
-    const shown = [entry, ...suggestions.filter(other => other.kind === kind)];
-    const isNew =
-      shown.every(other => getChipValue(other) !== value) &&
-      suggestions.every(other => other.text !== text);
-    if (value !== null && isNew) {
+    const isDuplicate = suggestions.some(
+      other =>
+        other.text === edit.text ||
+        (other.kind === edit.kind && getChipValue(other) === value),
+    );
+    if (value !== null && value !== getChipValue(fields) && !isDuplicate) {
       suggestions.push(suggestion);
     }
   });
@@ -123,7 +56,8 @@ function listSuggestions(entry, edits, options) {
 }
 
 /**
- * Reads a task from one typed line. docs/quick-entry.md lists the forms.
+ * Parses one typed line into a task's fields. docs/quick-entry.md lists the
+ * forms and the steps.
  *
  * @param {string} text
  * @param {{ now: Date, dateOrder: 'MDY' | 'DMY', uses24HourClock: boolean,
@@ -137,14 +71,18 @@ function listSuggestions(entry, edits, options) {
  *   notice: ?('unsupportedRepeat' | 'severalTimes'),
  *   tokens: { type: string, text: string, startIndex: number, endIndex: number }[],
  *   suggestions: { kind: 'date' | 'time' | 'repeat' | 'category', text: string }[]
- *   }} `tokens` holds at most one token of each type, in text order. A suggestion's
- *   `text` is the whole line once it is accepted; it also has the fields that
- *   this text parses to. `title` is never truncated.
+ *   }} `title` is never truncated. `tokens` holds at most one token of each type,
+ *   in text order, with indexes into `text`. A suggestion's `text` is the whole
+ *   line once it is accepted; it also has that line's fields from `dueDate` to `notice`.
  */
 export function parseQuickEntry(text, options) {
-  const { line, selection, schedule, entry } = readLine(text, options);
-  entry.suggestions = selection
-    ? listSuggestions(entry, listEdits(line, selection, schedule), options)
-    : [];
+  const line = splitWords(text, options);
+  const selection = findSelection(line);
+  const schedule = resolveSchedule(line, selection);
+  const entry = createEntry(line, selection, schedule);
+  entry.suggestions =
+    selection === EMPTY_SELECTION
+      ? []
+      : listSuggestions(entry, listEdits(line, selection, schedule), options);
   return entry;
 }

@@ -1,9 +1,9 @@
 import { sliceLine } from './splitWords';
 
 /**
- * Removes the matches that `dismissedTokens` name. A dismissal names the matches
- * with its text. If there is none, the user has edited the phrase ("jan 1" to
- * "jan 15", "on friday" to "friday"), and it names those that overlap its text.
+ * Removes the matches with the type and text of one of `dismissedTokens`. If a
+ * token has no such match, its phrase was edited ("jan 1" to "jan 15", "on
+ * friday" to "friday"), and the matches that overlap its text are removed.
  */
 export function removeDismissedMatches(line, matches) {
   const sliceFrom = (startIndex, { endIndex }) =>
@@ -16,7 +16,7 @@ export function removeDismissedMatches(line, matches) {
       match.type === type &&
       (sliceFrom(match.startIndex, match).includes(phrase) ||
         phrase.includes(sliceFrom(match.index, match)));
-    const isNamed = matches.some(isEqual) ? isEqual : isEdited;
-    return remaining.filter(match => !isNamed(match));
+    const isDismissed = matches.some(isEqual) ? isEqual : isEdited;
+    return remaining.filter(match => !isDismissed(match));
   }, matches);
 }

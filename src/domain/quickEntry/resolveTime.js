@@ -1,6 +1,6 @@
 import { getLocalTime, padTwoDigits } from '../../utils/dates';
 import { DAY_PARTS, WEEKDAYS } from './lexicon/calendarWords';
-import { MERIDIEM_HINTS } from './lexicon/contextWords';
+import { createWordMap } from './lexicon/wordCollections';
 
 const MINUTES_PER_DAY = 1440;
 const END_OF_DAY = '23:59';
@@ -12,6 +12,13 @@ const DAY_PART_TIMES = {
   evening: '18:00',
   night: '20:00',
 };
+// The half of the day that a word in the line implies for the hours 5 to 11.
+const MERIDIEM_HINTS = createWordMap({
+  'wake wakeup wake-up waking awake alarm breakfast brunch lunch sunrise morning':
+    'am',
+  'dinner supper drinks cocktails beers pub bar movie movies film cinema theatre theater concert gig party bed bedtime sleep sunset afternoon evening night tonight':
+    'pm',
+});
 
 function formatTime({ minute, minuteOffset = 0 }, hour) {
   const total = hour * 60 + minute + minuteOffset;
@@ -55,8 +62,10 @@ function findMeridiemHint(words, isToday) {
   return hint === 'get' ? 'am' : MERIDIEM_HINTS.get(hint);
 }
 
+// Rules 3 to 6 of "An hour without am or pm" in docs/quick-entry.md.
 function inferMeridiem(time, context) {
-  const { words, now, uses24HourClock, isToday, hasDay } = context;
+  const { words, now, uses24HourClock, hasDay } = context;
+  const isToday = context.typedDate === context.today;
   if (time.hour < 5 || time.hour === 12) {
     return 'pm';
   }
@@ -68,18 +77,18 @@ function inferMeridiem(time, context) {
     return 'am';
   }
   const currentTime = getLocalTime(now);
-  const isBetweenHalves =
+  const isOnlyPmAhead =
     formatWithMeridiem(time, 'am') <= currentTime &&
     currentTime < formatWithMeridiem(time, 'pm');
-  const prefersToday =
+  const isDueToday =
     isToday ||
     (!hasDay && (time.hour <= 8 || currentTime >= EVENING_START_TIME));
-  return time.hour <= 6 || (isBetweenHalves && prefersToday) ? 'pm' : 'am';
+  return time.hour <= 6 || (isOnlyPmAhead && isDueToday) ? 'pm' : 'am';
 }
 
 /**
- * @param context `now`, `uses24HourClock`, the line's `words`, the `dayPart` beside the
- *   time, `isToday` when the date is today and `hasDay` when any day is given
+ * @param {Match} match
+ * @param {ScheduleContext} context
  * @returns {{ dueTime: string, otherMeridiem?: 'am' | 'pm' }} `otherMeridiem`
  *   is set when the half of the day was inferred and the other is plausible
  */

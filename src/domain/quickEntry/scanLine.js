@@ -1,13 +1,16 @@
-import { createWordSet, LEADING_WORDS } from './lexicon/contextWords';
-import { NAMED_DATE, OFFSET } from './phrases/dates';
+import { findLeadingWords } from './findLeadingWords';
+import { SCHEDULE_TYPES } from './match';
+import { NAMED_DATE } from './phrases/dates/namedDates';
+import { OFFSET } from './phrases/dates/offsets';
 import { NAMES } from './phrases/names';
-import { REPEAT } from './phrases/repeats';
-import { SHORT_REPEAT } from './phrases/shortRepeats';
+import { createPhraseTable, joinReaders } from './phrases/phraseTable';
+import { REPEAT } from './phrases/repeats/repeats';
+import { SHORT_REPEAT } from './phrases/repeats/shortRepeats';
+import { UNSUPPORTED_REPEATS } from './phrases/repeats/unsupportedRepeats';
 import { matchTag } from './phrases/tags';
-import { TIME_LIST } from './phrases/timeLists';
-import { DAY_PART, TIME } from './phrases/times';
-import { UNSUPPORTED_REPEATS } from './phrases/unsupportedRepeats';
-import { createPhraseTable, joinReaders } from './phraseTable';
+import { DAY_PART } from './phrases/times/dayParts';
+import { TIME_LIST } from './phrases/times/timeLists';
+import { TIME } from './phrases/times/times';
 
 const PRIORITY = createPhraseTable({}, [
   ['!|!low', { type: 'priority', priority: 1 }],
@@ -26,94 +29,64 @@ const PHRASE = joinReaders([
   PRIORITY,
 ]);
 
-// A list can start wherever a date or time can, so only a line with a link is searched for one.
-const PHRASE_OR_LIST = joinReaders([PHRASE, TIME_LIST]);
-
+// A time list can start wherever a date or time can, so it is searched for only
+// in a line that has one of its links.
+const PHRASE_OR_TIME_LIST = joinReaders([PHRASE, TIME_LIST]);
 const FIRST_KEYS = new Set(PHRASE.firstKeys);
-
-export const SCHEDULE_TYPES = ['date', 'time', 'timeList', 'repeat'];
-const APPROXIMATION_WORDS = ['about', 'around', 'exactly', 'like'];
-const OUTER_LEADING_WORDS = ['due', 'starting', 'beginning', 'starts'];
-const SWITCH_VERBS = createWordSet('turn switch log try');
-const VISIT_VERBS = createWordSet('stop drop swing pop come');
-
-// "stop by tomorrow", "turn the oven on in 20 minutes"
-function isParticle(words, index, isBeforeRelativeDay) {
-  return words[index] === 'on'
-    ? words[index + 1] === 'in' ||
-        (isBeforeRelativeDay && words.some(word => SWITCH_VERBS.has(word)))
-    : words[index] === 'by' && VISIT_VERBS.has(words[index - 1]);
-}
-
-// Takes one preposition only, so that "turn lights on at 5pm" keeps its "on".
-function readLeadingWords(words, index, { type, isRelative }) {
-  const isTime = type === 'time';
-  const isApproximate =
-    isTime &&
-    APPROXIMATION_WORDS.includes(words[index - 1]) &&
-    words[index - 2] === 'at';
-  let startIndex = index - (isApproximate ? 2 : 1);
-  const word = words[startIndex];
-  const isLeading = LEADING_WORDS.has(word) || (isTime && word === 'after');
-  if (!isLeading || isParticle(words, startIndex, isRelative)) {
-    return null;
-  }
-  if (OUTER_LEADING_WORDS.includes(words[startIndex - 1])) {
-    startIndex -= 1;
-  }
-  // "rent is due friday"
-  if (words[startIndex - 1] === 'is' && word !== 'for' && word !== 'from') {
-    startIndex -= 1;
-  }
-  return { startIndex, preposition: word };
-}
 
 function readPhrase(reader, line, index) {
   const word = line.words[index];
-  if (word[0] !== '#') {
-    // "the" starts many phrases, but only with a word that starts one itself.
-    const key = line.keys[word === 'the' ? index + 1 : index];
-    return FIRST_KEYS.has(key) ? reader.read(line, index) : null;
+  if (word[0] === '#') {
+    const value = matchTag(word, line.options.categories);
+    return value && { value, endIndex: index + 1 };
   }
-  const value = matchTag(word, line.options.categories);
-  return value && { value, endIndex: index + 1 };
+  // "the" starts many phrases, but only before a word that starts one itself.
+  const key = line.keys[word === 'the' ? index + 1 : index];
+  return FIRST_KEYS.has(key) ? reader.read(line, index) : null;
+}
+
+/** The match takes no leading word before `minIndex`. */
+function createMatch(words, value, index, endIndex, minIndex) {
+  const leading =
+    SCHEDULE_TYPES.includes(value.type) && index > minIndex
+      ? findLeadingWords(words, index, value)
+      : null;
+  return {
+    ...value,
+    startIndex: Math.max(leading?.startIndex ?? index, minIndex),
+    index,
+    endIndex,
+    preposition: leading?.preposition ?? null,
+  };
 }
 
 /**
- * Returns the longest phrase at each word, from left to right and without
- * overlap, as matches with the word indexes `startIndex` (at the leading words),
- * `index` and `endIndex`. A phrase with a `wordCount` consumes only that many words.
+ * Reads the longest phrase at each word, from left to right and without overlap.
+ * A phrase with a `wordCount` consumes only that many words, and one of type
+ * 'text' yields no match.
+ *
+ * @returns {Match[]} without `context` and `outcome`
  */
 export function scanLine(line) {
-  const matches = [];
   const { words } = line;
-  const hasLink =
+  const hasListLink =
     words.includes('and') || words.includes(',') || words.includes('or');
-  const reader = hasLink ? PHRASE_OR_LIST : PHRASE;
+  const reader = hasListLink ? PHRASE_OR_TIME_LIST : PHRASE;
+  const matches = [];
   let minIndex = 0;
   let index = 0;
-  while (index < line.words.length) {
+  while (index < words.length) {
     const phrase = readPhrase(reader, line, index);
     if (phrase === null) {
       index += 1;
       continue;
     }
     const { value } = phrase;
-    const leading =
-      SCHEDULE_TYPES.includes(value.type) && index > minIndex
-        ? readLeadingWords(line.words, index, value)
-        : null;
     const endIndex = value.wordCount
       ? index + value.wordCount
       : phrase.endIndex;
     if (value.type !== 'text') {
-      matches.push({
-        ...value,
-        index,
-        startIndex: Math.max(leading?.startIndex ?? index, minIndex),
-        endIndex,
-        preposition: leading?.preposition ?? null,
-      });
+      matches.push(createMatch(words, value, index, endIndex, minIndex));
     }
     index = endIndex;
     minIndex = endIndex;

@@ -1,124 +1,135 @@
-import { isAdjacent } from './findMatches';
-import { joinMatches } from './linkDates';
-import { APPLIED, isDay, SUGGESTED } from './outcomes';
-
-const START_PREPOSITIONS = ['from', 'starting', 'beginning'];
-
-/** Whether `date` is a weekday that says on which day a repeat falls, not when it starts. */
-export function isRepeatWeekday(date) {
-  return (
-    date?.weekday !== undefined &&
-    !START_PREPOSITIONS.includes(date.preposition)
-  );
-}
-
-// "weekly review friday" repeats on Fridays; "daily except sunday" skips them.
-function completeRepeat(selection) {
-  const { repeat, date, exception } = selection;
-  if (
-    repeat?.weekdays?.length === 0 &&
-    isRepeatWeekday(date) &&
-    !date.staysInTitle
-  ) {
-    selection.repeat = {
-      ...joinMatches(repeat, date),
-      weekdays: [date.weekday],
-    };
-    selection.date = undefined;
-  } else if (repeat && exception) {
-    const weekdays = repeat.weekdays?.filter(
-      day => !exception.weekdays.includes(day),
-    );
-    const isSupported = weekdays?.length > 0;
-    selection.repeat = isSupported
-      ? { ...joinMatches(repeat, exception), weekdays }
-      : undefined;
-    selection.unsupportedRepeat ??= isSupported ? undefined : exception;
-  }
-  if (!selection.repeat?.weekdays) {
-    selection.end = undefined;
-  }
-}
-
-// With a time, a day that is only suggested must not be replaced by an inferred one.
-function settleSuggestedDate(words, selection, suggestedDates) {
-  const { time, date, repeat, unreadDate } = selection;
-  if (!time || time.resolveDate || date || repeat) {
-    return;
-  }
-  const likelyDate = suggestedDates.find(
-    match =>
-      match.weekday !== undefined ||
-      words[match.index - 1] === 'to' ||
-      time.endIndex === match.startIndex,
-  );
-  if (likelyDate) {
-    selection.date = { ...likelyDate, staysInTitle: true };
-  } else if (suggestedDates.length > 0 || unreadDate) {
-    selection.undatedTime = time;
-    selection.time = undefined;
-  }
-}
-
-// A part of day is the time when the line has no other. Beside a time it decides
-// am or pm, and joins the token of its date or repeat.
-function assignDayPart(words, selection, matches) {
-  const dayPart = matches.filter(match => match.isDayPart).pop();
-  if (!dayPart) {
-    return;
-  }
-  const isOwner = match =>
-    isDay(match) &&
-    (isAdjacent(words, match, dayPart) || isAdjacent(words, dayPart, match));
-  const owner = [selection.date, selection.repeat].find(isOwner);
-  if (!owner && selection.days.some(isOwner)) {
-    return;
-  }
-  selection.dayPartMatch = dayPart;
-  const joinedType = owner?.type ?? 'time';
-  if (!selection.time) {
-    selection.time = {
-      ...dayPart,
-      staysInTitle: owner?.staysInTitle || dayPart.staysInTitle,
-    };
-  } else if (!dayPart.staysInTitle) {
-    selection[joinedType] = joinMatches(selection[joinedType], dayPart);
-  }
-}
+import {
+  isAdjacent,
+  isDateOrRepeat,
+  isRepeatWeekday,
+  isWeekday,
+  joinMatches,
+} from './match';
+import { APPLIED, SUGGESTED } from './outcomes';
+import { removeDismissedMatches } from './removeDismissedMatches';
 
 /**
- * Picks the last applied match of each type among `matches`, which excludes the
- * dismissed ones among `allMatches`, and settles the conflicts between types.
- *
- * @returns {object} the selected match by type, and `suggestedMatches`, last first
+ * @typedef {object} Selection the match that counts for each type, under the
+ *   type's name: `date`, `time`, `repeat` and so on
+ * @property {Match[]} suggestedMatches last first
+ * @property {string} [dayPart] from a part of day that is a match of its own
+ * @property {Match} [undatedTime] a time that is withheld because its day is unclear
  */
-export function selectMatches({ words }, matches, allMatches) {
-  const selection = { days: allMatches.filter(isDay) };
+
+export const EMPTY_SELECTION = { suggestedMatches: [] };
+
+function selectLastOfEachType(matches) {
+  const selection = {
+    suggestedMatches: matches
+      .filter(({ outcome }) => outcome === SUGGESTED)
+      .reverse(),
+  };
   matches.forEach(match => {
     if (match.outcome === APPLIED && !match.isDayPart) {
       selection[match.type] = match;
     }
   });
-  const suggestedMatches = matches
-    .filter(({ outcome }) => outcome === SUGGESTED)
-    .reverse();
   // "in 20 minutes" sets the date too, so it also replaces an earlier date.
-  if (
-    selection.time?.resolveDate &&
-    selection.date?.index < selection.time.index
-  ) {
-    selection.date = undefined;
-  }
-  completeRepeat(selection);
-  assignDayPart(words, selection, matches);
-  if (selection.unsupportedRepeat || selection.timeList) {
-    selection.time = undefined;
-  }
-  settleSuggestedDate(
-    words,
-    selection,
-    suggestedMatches.filter(({ type }) => type === 'date'),
+  const { date, time } = selection;
+  return time?.resolveDate && date?.index < time.index
+    ? { ...selection, date: undefined }
+    : selection;
+}
+
+// "daily except sunday". A repeating task, or a habit with no day left, is unsupported.
+function applyException(selection) {
+  const { repeat, exception } = selection;
+  const weekdays = (repeat.weekdays ?? []).filter(
+    weekday => !exception.weekdays.includes(weekday),
   );
-  selection.suggestedMatches = suggestedMatches;
-  return selection;
+  return weekdays.length > 0
+    ? { ...selection, repeat: { ...joinMatches(repeat, exception), weekdays } }
+    : { ...selection, repeat: undefined, unsupportedRepeat: exception };
+}
+
+function applyRepeatWeekdays(selection) {
+  const { repeat, date, exception } = selection;
+  // "weekly review friday" repeats on Fridays.
+  if (
+    repeat?.weekdays?.length === 0 &&
+    isRepeatWeekday(date) &&
+    !date.staysInTitle
+  ) {
+    return {
+      ...selection,
+      repeat: { ...joinMatches(repeat, date), weekdays: [date.weekday] },
+      date: undefined,
+    };
+  }
+  return repeat && exception ? applyException(selection) : selection;
+}
+
+// A part of day is the time when the line has no other. Beside a time it decides
+// am or pm, and joins the token of the date or repeat that it modifies.
+function applyDayPart(selection, dayPartMatch, allMatches, words) {
+  const isModified = match =>
+    isDateOrRepeat(match) &&
+    (isAdjacent(words, match, dayPartMatch) ||
+      isAdjacent(words, dayPartMatch, match));
+  const day = [selection.date, selection.repeat].find(isModified);
+  // The day that it modifies was dismissed, or replaced by a later one.
+  if (!day && allMatches.some(isModified)) {
+    return selection;
+  }
+  const { dayPart, staysInTitle } = dayPartMatch;
+  if (!selection.time) {
+    const time = {
+      ...dayPartMatch,
+      staysInTitle: staysInTitle || day?.staysInTitle,
+    };
+    return { ...selection, dayPart, time };
+  }
+  if (staysInTitle) {
+    return { ...selection, dayPart };
+  }
+  const joined = joinMatches(day ?? selection.time, dayPartMatch);
+  return { ...selection, dayPart, [joined.type]: joined };
+}
+
+// No day is inferred for a time while the line names another. A likely
+// suggested date is applied instead; otherwise the time is withheld.
+function selectDayOfTime(selection, words) {
+  const { time, date, repeat, unsupportedDate, suggestedMatches } = selection;
+  if (time && (selection.unsupportedRepeat || selection.timeList)) {
+    return { ...selection, time: undefined };
+  }
+  if (!time || time.resolveDate || date || repeat) {
+    return selection;
+  }
+  const suggestedDates = suggestedMatches.filter(({ type }) => type === 'date');
+  const likelyDate = suggestedDates.find(
+    match =>
+      isWeekday(match) ||
+      words[match.index - 1] === 'to' ||
+      time.endIndex === match.startIndex,
+  );
+  if (likelyDate) {
+    return { ...selection, date: { ...likelyDate, staysInTitle: true } };
+  }
+  return suggestedDates.length > 0 || unsupportedDate
+    ? { ...selection, time: undefined, undatedTime: time }
+    : selection;
+}
+
+/**
+ * Selects the last applied match of each type that is not dismissed, and
+ * resolves the conflicts between types.
+ *
+ * @returns {Selection}
+ */
+export function selectMatches(line, allMatches) {
+  const matches = removeDismissedMatches(line, allMatches);
+  const dayPartMatch = matches.filter(match => match.isDayPart).pop();
+  const selection = applyRepeatWeekdays(selectLastOfEachType(matches));
+  return selectDayOfTime(
+    dayPartMatch
+      ? applyDayPart(selection, dayPartMatch, allMatches, line.words)
+      : selection,
+    line.words,
+  );
 }

@@ -1,18 +1,14 @@
 import { WHITESPACE } from '../../utils/text';
-import {
-  CANONICAL_WORDS,
-  CARDINALS,
-  MONTHS,
-  ORDINALS,
-  PLURAL_WEEKDAYS,
-  WEEKDAYS,
-} from './lexicon/calendarWords';
+import { CANONICAL_WORDS } from './lexicon/calendarWords';
+import { splitCompound } from './splitCompound';
 
 const PUNCTUATION = ',;:.!?()[\\]{}"“”\'‘’…–—，。、！？\\-';
 const LETTER = `[^${WHITESPACE}${PUNCTUATION}]`;
 const NON_SPACE = `[^${WHITESPACE}]`;
 
+// "5", "5:30", "530"
 const DIGITS = '\\d{1,2}(?:[:.]?\\d\\d)?';
+// "pm", "p.m.", "p m"; not "pm's" or "pm@example.org"
 const MERIDIEM = `[ap](?:m|\\.? ?m\\.?)(?!${LETTER}|['’]s|[\\w.-]{0,64}@)`;
 const OCLOCK = `['’]?o ?['’‘\`´-]? ?clock(?!${LETTER})`;
 // Words that need no space after them: "at5pm", "@5", "5pm", "5o'clock".
@@ -23,6 +19,7 @@ const PRIORITY = `(?<!${NON_SPACE})(?:!{1,3}|!(?:high|medium|med|low))(?=[,;.]?(
 // typically opens a sentence follows it.
 const SENTENCE_START =
   '(?:please|plz|pls|remind|set|add|thanks?|can|i|we|it|at|on)(?![\\w.@/-])';
+// Punctuation inside a word: "friday's", "one-off", "a.pdf", "5:30", "1,000".
 const JOINER = `['’‘]|[–-](?!${DIGITS} ?${MERIDIEM})|\\.(?!${SENTENCE_START})|(?<=\\d)(?::(?=\\d)|,(?=\\d{3}\\b))`;
 const URL_TAIL = `(?:://|\\.[a-z]{2,}[/?](?=${NON_SPACE}))${NON_SPACE}*`;
 const WORD = `${LETTER}+(?:${URL_TAIL}|(?:${JOINER})${LETTER}+)*`;
@@ -32,16 +29,17 @@ const WORD_PATTERN = new RegExp(
   `([a-z]{2,})(?: |$)|(${MERIDIEM})|(${OCLOCK})|${JOINED_PREFIX}|${WORD}|${PRIORITY}|(!+)|${NON_SPACE}`,
   'gi',
 );
-const PUNCTUATION_PATTERN = new RegExp(`^[${PUNCTUATION}]$`);
-const NUMBER_RANGE_PATTERN =
-  /^\d\d?(?:[:./]\d\d?|st|nd|rd|th)?[–-]\d\d?(?:[:./]\d\d?|st|nd|rd|th)?$/;
-const JOINED_DATE_PATTERN =
-  /^(?:(\d\d?(?:st|nd|rd|th)?)([./-]?)([a-z]{3,9})(?:([/-]?)(20\d\d))?|([a-z]{3,9})(\.?)(\d\d?(?:st|nd|rd|th)?))$/;
-const COMPOUND_PATTERN = /.[\d–/-]|\d[a-z]/;
-const LINKABLE_WORDS = [WEEKDAYS, PLURAL_WEEKDAYS, CARDINALS, ORDINALS];
+const PLAIN_WORD_GROUP = 1;
+const MERIDIEM_GROUP = 2;
+const OCLOCK_GROUP = 3;
+const EXCLAMATION_GROUP = 4;
 
-export function isPunctuation(word) {
-  return word.length === 1 && PUNCTUATION_PATTERN.test(word);
+const PUNCTUATION_PATTERN = new RegExp(`^[${PUNCTUATION}]$`);
+const EMOJI_PATTERN = /^[\u2190-\u2BFF\uD83C-\uD83E]/;
+
+/** Whether `word` is a punctuation mark or an emoji. */
+export function isSymbol(word) {
+  return PUNCTUATION_PATTERN.test(word) || EMOJI_PATTERN.test(word);
 }
 
 export function startsWithDigit(word) {
@@ -56,59 +54,43 @@ export function getWordKey(word) {
   return startsWithDigit(word) ? DIGIT_KEY : word;
 }
 
-// "2-3", "15jan", "mon/wed" and "twenty-one" are split; "one-off" is not.
-function splitCompound(word, previousWord) {
-  const dateParts = JOINED_DATE_PATTERN.exec(word)?.slice(1).filter(Boolean);
-  // Without "on", "march15" is usually a file name or a code.
-  if (dateParts?.some(part => MONTHS.has(part))) {
-    return startsWithDigit(word) || previousWord === 'on' ? dateParts : null;
-  }
-  if (NUMBER_RANGE_PATTERN.test(word)) {
-    return word.split(/([–-])/);
-  }
-  const parts = word.split(/([–/-])/);
-  const isLinkable = (part, index) =>
-    index % 2 === 1 || LINKABLE_WORDS.some(words => words.has(part));
-  return parts.every(isLinkable) ? parts : null;
-}
-
-function normalizeWord(match) {
-  const word = match[0].toLowerCase();
-  const isMeridiem = match[2] !== undefined;
-  const isOclock = match[3] !== undefined;
-  const isExclamation = match[4] !== undefined;
-  if (isMeridiem) {
+function normalizeWord(result) {
+  const word = result[0].toLowerCase();
+  if (result[MERIDIEM_GROUP]) {
     return `${word[0]}m`;
   }
-  if (isOclock) {
+  if (result[OCLOCK_GROUP]) {
     return 'oclock';
   }
   // Only a priority keeps its "!", so that "Wow!" cannot be read as one.
-  return isExclamation ? '.' : word;
+  return result[EXCLAMATION_GROUP] ? '.' : word;
 }
 
-function addWord(line, typedWord, startOffset, length) {
+function addWord(line, typedWord, startOffset, endOffset) {
   const word = CANONICAL_WORDS.get(typedWord) ?? typedWord;
   line.words.push(word);
   line.keys.push(getWordKey(word));
   line.startOffsets.push(startOffset);
-  line.endOffsets.push(startOffset + length);
-  return startOffset + length;
+  line.endOffsets.push(endOffset);
 }
 
-function addMatch(line, match) {
-  const word = normalizeWord(match);
-  const parts =
-    COMPOUND_PATTERN.test(word) &&
-    splitCompound(word, line.words[line.words.length - 1]);
-  if (parts) {
-    parts.reduce(
-      (offset, part) => addWord(line, part, offset, part.length),
-      match.index,
-    );
-  } else {
-    addWord(line, word, match.index, match[0].length);
+function addWords(line, result) {
+  let offset = result.index;
+  const plainWord = result[PLAIN_WORD_GROUP];
+  if (plainWord) {
+    addWord(line, plainWord.toLowerCase(), offset, offset + plainWord.length);
+    return;
   }
+  const word = normalizeWord(result);
+  const parts = splitCompound(word, line.words[line.words.length - 1]);
+  if (!parts) {
+    addWord(line, word, offset, offset + result[0].length);
+    return;
+  }
+  parts.forEach(part => {
+    addWord(line, part, offset, offset + part.length);
+    offset += part.length;
+  });
 }
 
 /**
@@ -128,14 +110,10 @@ export function splitWords(text, options) {
     startOffsets: [],
     endOffsets: [],
   };
-  let match = WORD_PATTERN.exec(text);
-  while (match !== null) {
-    if (match[1] === undefined) {
-      addMatch(line, match);
-    } else {
-      addWord(line, match[1].toLowerCase(), match.index, match[1].length);
-    }
-    match = WORD_PATTERN.exec(text);
+  let result = WORD_PATTERN.exec(text);
+  while (result !== null) {
+    addWords(line, result);
+    result = WORD_PATTERN.exec(text);
   }
   return line;
 }

@@ -1,4 +1,6 @@
-/** Maps each word of `spellingLists[index]` to `firstValue + index * step`. */
+import { createWordMap } from './wordCollections';
+
+/** Maps the words of the nth comma-separated list to `firstValue + n * step`. */
 function indexSpellings(spellingLists, firstValue, step = 1) {
   return spellingLists
     .split(', ')
@@ -7,14 +9,9 @@ function indexSpellings(spellingLists, firstValue, step = 1) {
     );
 }
 
-/** Maps each word of a key to that key's value. */
-export function createWordMap(valueByWords) {
-  return new Map(
-    Object.entries(valueByWords).flatMap(([words, value]) =>
-      words.split(' ').map(word => [word, value]),
-    ),
-  );
-}
+export const MONDAY = 1;
+export const FRIDAY = 5;
+export const SATURDAY = 6;
 
 /** 0 is Sunday. */
 export const WEEKDAYS = new Map(

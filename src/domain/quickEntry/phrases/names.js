@@ -1,4 +1,4 @@
-import { createPhraseTable } from '../phraseTable';
+import { createPhraseTable } from './phraseTable';
 
 const PATTERNS = [
   'black|good|casual|tgi friday',

@@ -1,11 +1,11 @@
-import { MONTHS, WEEKDAYS } from '../lexicon/calendarWords';
-import { applyOrIgnore, getShortFormOutcome } from '../outcomes';
+import { MONTHS, WEEKDAYS } from '../../lexicon/calendarWords';
+import { applyOrIgnore, getShortFormOutcome } from '../../outcomes';
+import { DAY_OF_MONTH_NUMBER } from '../dates/daysOfMonth';
+import { PERIODS } from '../durations';
+import { NUMBER } from '../numbers';
 import { createPhraseTable } from '../phraseTable';
-import { DAY_OF_MONTH_NUMBER } from './daysOfMonth';
-import { NUMBER, PERIODS } from './numbers';
+import { UNSUPPORTED_REPEAT } from './repeatMatch';
 import { WEEKDAY_LIST } from './weekdayLists';
-
-export const UNSUPPORTED_REPEAT = { type: 'unsupportedRepeat' };
 
 const FREQUENCY = createPhraseTable(
   { count: NUMBER, last: NUMBER, joined: /^\d\d?x$/ },

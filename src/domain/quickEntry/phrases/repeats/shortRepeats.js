@@ -1,12 +1,14 @@
-import { createWordSet, DANGLING_WORDS } from '../lexicon/contextWords';
-import { applyOrSuggest, SUGGESTED, TEXT } from '../outcomes';
+import { WEEKDAYS } from '../../lexicon/calendarWords';
+import { DANGLING_WORDS } from '../../lexicon/contextWords';
+import { createWordSet, includesAny } from '../../lexicon/wordCollections';
+import { applyOrSuggest, SUGGESTED, TEXT } from '../../outcomes';
 import { createPhraseTable } from '../phraseTable';
 import {
   createHabitMatch,
   createIntervalMatch,
   DAILY,
   WEEKLY,
-} from './repeats';
+} from './repeatMatch';
 import { WEEKDAY_LIST } from './weekdayLists';
 
 const MIN_LIST_LENGTH = 3;
@@ -20,15 +22,15 @@ function matchList({ list }, { words, index, endIndex, previousWord }) {
   const isRepeating =
     list.itemCount >= MIN_LIST_LENGTH ||
     listWords.some(word => REPEATING_WORD_PATTERN.test(word));
-  const isIntroduced = previousWord === 'on';
-  if (!isRepeating || (listWords.includes('days') && !isIntroduced)) {
+  const isAfterOn = previousWord === 'on';
+  if (!isRepeating || (listWords.includes('days') && !isAfterOn)) {
     return null;
   }
-  const getOutcome = ({ isComplete, hasTime }) => {
+  const getOutcome = ({ isAtBoundary, hasTime }) => {
     const isObject =
       DANGLING_WORDS.has(previousWord) ||
       (OBJECT_MARKERS.has(previousWord) && !hasTime);
-    return applyOrSuggest(isIntroduced || (isComplete && !isObject));
+    return applyOrSuggest(isAfterOn || (isAtBoundary && !isObject));
   };
   const explicitText = `on ${listWords.join(' ').replace(/ ([,/]) ?/g, '$1')}`;
   return { ...createHabitMatch(list.weekdays), explicitText, getOutcome };
@@ -38,15 +40,15 @@ function matchList({ list }, { words, index, endIndex, previousWord }) {
 function createAdverbRow([pattern, explicitText, match]) {
   const isHabit = match.weekdays !== undefined;
   const getOutcome = ({
+    words,
     previousWord,
     isTitleEnd,
     isLineStart,
     hasTime,
-    hasWeekday,
   }) =>
     applyOrSuggest(
       (isTitleEnd && !DANGLING_WORDS.has(previousWord)) ||
-        (isHabit && isLineStart && (hasTime || hasWeekday)),
+        (isHabit && isLineStart && (hasTime || includesAny(words, WEEKDAYS))),
     );
   return [pattern, { ...match, explicitText, getOutcome }];
 }

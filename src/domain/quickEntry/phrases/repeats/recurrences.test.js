@@ -1,4 +1,4 @@
-import { expectEntry } from '../testSupport/expectations';
+import { expectEntry } from '../../testSupport/expectations';
 
 test.each([
   ['rent every month', 'rent', '2027-01-11', { unit: 'month', interval: 1 }],

@@ -1,8 +1,6 @@
-import { CARDINALS } from '../lexicon/calendarWords';
-import { LABEL_WORDS } from '../lexicon/contextWords';
+import { CARDINALS } from '../../lexicon/calendarWords';
+import { hasLeadingZero, isSpelledNumber, NUMBER } from '../numbers';
 import { createPhraseTable } from '../phraseTable';
-import { startsWithDigit } from '../splitWords';
-import { NUMBER } from './numbers';
 
 /**
  * @typedef {object} TimeOfDay
@@ -10,10 +8,12 @@ import { NUMBER } from './numbers';
  * @property {number} minute
  * @property {number} [minuteOffset] -15 in "quarter to 7"
  * @property {'am' | 'pm'} [meridiem]
- * @property {string} [separator] between hour and minute; absent without minutes
+ * @property {string} [separator] between hour and minute: ':', '.', 'h', ' ',
+ *   or '' in "730"; absent without minutes
  * @property {boolean} [is24Hour] the hour is taken as typed
  * @property {boolean} [isExplicit] the words can only be a time
  * @property {boolean} [isApproximate] "4ish"
+ * @property {boolean} [isRange] it is the start of a range
  * @property {number} endIndex the word index at which "am" or "pm" would stand
  */
 
@@ -24,12 +24,12 @@ const MERIDIEMS = new Map([
   ['pm', 'pm'],
 ]);
 
-function createTime(hour, minute, separator, { words, index, endIndex }) {
+function createTime(hour, minute, separator, position) {
   if (hour > 23 || minute > 59 || !Number.isInteger(minute)) {
     return null;
   }
-  const is24Hour = words[index][0] === '0' || hour > 12;
-  return { hour, minute, separator, is24Hour, endIndex };
+  const is24Hour = hasLeadingZero(position) || hour > 12;
+  return { hour, minute, separator, is24Hour, endIndex: position.endIndex };
 }
 
 // "0500 hrs" and "17:00 hrs" are times; "5 hrs" and "1.25 hrs" are durations.
@@ -45,9 +45,15 @@ function addMeridiem({ time, meridiem }) {
     : null;
 }
 
-function readDigits({ digits }, position) {
-  const [, hour, separator, minute = 0, suffix] = digits;
-  const time = createTime(Number(hour), Number(minute), separator, position);
+function parseDigits({ digits }, position) {
+  const separator = digits[2];
+  const suffix = digits[4];
+  const time = createTime(
+    Number(digits[1]),
+    Number(digits[3] ?? 0),
+    separator,
+    position,
+  );
   if (!time || (!suffix && separator !== 'h')) {
     return time;
   }
@@ -68,7 +74,7 @@ function readDigits({ digits }, position) {
 }
 
 // "flat 7 10 am" is ten o'clock; "at 7 10 am" and "7 30 am" have minutes.
-function readSpacedDigits({ hour, minute }, position) {
+function parseSpacedDigits({ hour, minute }, position) {
   const hasMinutes =
     position.previousWord === 'at' ||
     (MERIDIEMS.has(position.nextWord) && !/^1[0-2]/.test(minute[0]));
@@ -77,7 +83,7 @@ function readSpacedDigits({ hour, minute }, position) {
     : null;
 }
 
-function readSpelled({ spelledHour, number }, position) {
+function parseSpelledTime({ spelledHour, number }, position) {
   const separator = number === undefined ? undefined : ' ';
   const isMinute =
     number === undefined ||
@@ -90,6 +96,7 @@ function readSpelled({ spelledHour, number }, position) {
 
 const HOUR_AND_MINUTE = createPhraseTable(
   {
+    // Captures the hour, the separator, the minute and the suffix.
     digits: /^(\d\d?)(?:([:.h]?)(\d\d)(?::[0-5]\d)?)?(a|p|h|hrs|-?ish)?$/,
     hour: /^\d\d?$/,
     minute: /^[0-5]\d$/,
@@ -97,10 +104,10 @@ const HOUR_AND_MINUTE = createPhraseTable(
     number: NUMBER,
   },
   [
-    ['{digits}', readDigits],
-    ['{hour} :|;? {minute}', readSpacedDigits],
-    ['{spelledHour}', readSpelled],
-    ['{spelledHour} -|oh? {number}', readSpelled],
+    ['{digits}', parseDigits],
+    ['{hour} :|;? {minute}', parseSpacedDigits],
+    ['{spelledHour}', parseSpelledTime],
+    ['{spelledHour} -|oh? {number}', parseSpelledTime],
   ],
 );
 
@@ -133,6 +140,15 @@ function addMinutes(time, minuteOffset, isExplicit) {
     : null;
 }
 
+// "10 to 6" is a range; "at ten to six" is not.
+function parseMinutesToHour({ count, time }, position) {
+  const isTime =
+    position.previousWord === 'at' &&
+    isSpelledNumber(position) &&
+    count % 5 === 0;
+  return isTime ? addMinutes(time, -count) : null;
+}
+
 /** A time in digits or words, whether or not the line means it as one. */
 export const TIME_OF_DAY = createPhraseTable(
   { time: PLAIN_TIME, count: NUMBER },
@@ -146,44 +162,11 @@ export const TIME_OF_DAY = createPhraseTable(
       '{count} minutes? past {time}',
       ({ count, time }) => addMinutes(time, count),
     ],
-    // "10 to 6" is a range; "at ten to six" is not.
-    [
-      '{count} minutes? to {time}',
-      ({ count, time }, { words, index, previousWord }) =>
-        previousWord === 'at' &&
-        !startsWithDigit(words[index]) &&
-        count % 5 === 0
-          ? addMinutes(time, -count)
-          : null,
-    ],
+    ['{count} minutes? to {time}', parseMinutesToHour],
   ],
 );
 
+/** Whether `time` is a time without help from its context. */
 export function isUnambiguous(time) {
   return Boolean(time.isExplicit) || time.separator === ':';
-}
-
-// "11-1pm" starts before noon; "2-4pm" starts after it.
-function inferStartMeridiem(start, end) {
-  const endMeridiem =
-    end.meridiem ?? (end.hour === 12 && end.is24Hour ? 'pm' : undefined);
-  if (!endMeridiem || start.hour % 12 <= end.hour % 12) {
-    return endMeridiem;
-  }
-  return endMeridiem === 'pm' ? 'am' : 'pm';
-}
-
-/** Returns `start` as the time of a range, or null if the numbers are no range. */
-export function createRange({ start, end }, { previousWord }) {
-  if (LABEL_WORDS.has(previousWord) && !start.isExplicit) {
-    return null;
-  }
-  return {
-    ...start,
-    meridiem:
-      start.meridiem ??
-      (start.is24Hour ? undefined : inferStartMeridiem(start, end)),
-    isExplicit: start.isExplicit || isUnambiguous(end),
-    isRange: true,
-  };
 }

@@ -1,21 +1,23 @@
-import { addMonths, getMonthStartDate } from '../../../utils/dates';
-import {
-  COUNTED_NOUNS,
-  createWordSet,
-  DATE_PREPOSITIONS,
-} from '../lexicon/contextWords';
+import { findNextDate, getLaterMonthStart } from '../../dateArithmetic';
+import { DATE_PREPOSITIONS } from '../../lexicon/contextWords';
+import { createWordSet } from '../../lexicon/wordCollections';
 import {
   APPLIED,
   applyOrSuggest,
-  isIntroduced,
+  hasDatePreposition,
   SUGGESTED,
   TEXT,
-} from '../outcomes';
+} from '../../outcomes';
+import { startsWithDigit } from '../../splitWords';
+import { ORDINAL } from '../numbers';
 import { createPhraseTable } from '../phraseTable';
-import { startsWithDigit } from '../splitWords';
-import { findNextDate } from './calendarMatch';
-import { ORDINAL } from './numbers';
+import { createDateMatch } from './dateMatch';
 
+// An ordinal before one of these counts it: "on the 3rd floor".
+const COUNTED_NOUNS = createWordSet(
+  'floor street st avenue ave grade birthday anniversary draft edition page',
+  'chapter time try attempt place row shelf round half quarter year week day one of',
+);
 // "my 21st", "at 5th", "came 2nd"
 const NON_DATE_WORDS = createWordSet(
   'my our your his her their a at and this that it came come finish finished grade',
@@ -26,28 +28,24 @@ export const DAY_OF_MONTH_NUMBER = createPhraseTable({ day: ORDINAL }, [
 ]);
 
 function createDayMatch(day, getOutcome) {
-  return {
-    type: 'date',
+  return createDateMatch(({ today }) => findNextDate(today, day), {
     dayOfMonth: day,
     getOutcome,
-    resolveDate: ({ today }) => findNextDate(today, day),
-  };
+  });
 }
 
 function matchInNextMonth({ day }) {
-  return {
-    type: 'date',
-    resolveDate: ({ today }) =>
-      findNextDate(addMonths(getMonthStartDate(today), 1), day),
-  };
+  return createDateMatch(({ today }) =>
+    findNextDate(getLaterMonthStart(today, 1), day),
+  );
 }
 
 function getOrdinalOutcome(context, hasArticle) {
-  const { isComplete, isLineStart, isTitleEnd, nextMatch } = context;
-  if (isIntroduced(context)) {
-    return applyOrSuggest(isComplete || isLineStart);
+  const { isAtBoundary, isLineStart, isTitleEnd, nextMatch } = context;
+  if (hasDatePreposition(context)) {
+    return applyOrSuggest(isAtBoundary || isLineStart);
   }
-  if (!isComplete) {
+  if (!isAtBoundary) {
     return TEXT;
   }
   return hasArticle || isTitleEnd || nextMatch?.type === 'time'
@@ -58,16 +56,16 @@ function getOrdinalOutcome(context, hasArticle) {
 function matchOrdinal({ day }, { words, index, previousWord, nextWord }) {
   const hasArticle = words[index] === 'the';
   const isSpelled = !startsWithDigit(words[index + (hasArticle ? 1 : 0)]);
-  const isOtherUse =
+  const isNonDate =
     COUNTED_NOUNS.has(nextWord) ||
     /['’]s?$/.test(previousWord) ||
     (isSpelled && !(hasArticle && DATE_PREPOSITIONS.has(previousWord))) ||
     (!hasArticle && (NON_DATE_WORDS.has(previousWord) || nextWord === 'and'));
-  if (isOtherUse) {
+  if (isNonDate) {
     return null;
   }
   return createDayMatch(day, context =>
-    isSpelled && !context.isComplete
+    isSpelled && !context.isAtBoundary
       ? TEXT
       : getOrdinalOutcome(context, hasArticle),
   );

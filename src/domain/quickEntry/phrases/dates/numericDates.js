@@ -1,17 +1,27 @@
 import {
   DATE_PREPOSITIONS,
-  FRACTION_NOUNS,
   LABEL_WORDS,
   UNIT_WORDS,
-} from '../lexicon/contextWords';
-import { applyOrSuggest, isCompleteNumber, isIntroduced } from '../outcomes';
+} from '../../lexicon/contextWords';
+import { createWordSet } from '../../lexicon/wordCollections';
+import {
+  applyOrSuggest,
+  getDateOutcome,
+  hasDatePreposition,
+  isNumberAtBoundary,
+} from '../../outcomes';
+import { startsWithDigit } from '../../splitWords';
 import { createPhraseTable } from '../phraseTable';
-import { startsWithDigit } from '../splitWords';
-import { createCalendarMatch } from './calendarMatch';
+import { createCalendarMatch } from './dateMatch';
 
 const COMMON_FRACTIONS = ['1/2', '1/3', '2/3', '1/4', '3/4', '1/8'];
+// Words that follow a fraction but are not units: "1/2 price", "3/4 sleeve".
+const FRACTION_NOUNS = createWordSet(
+  'of " ” off price sleeve sleeves marathon size zip tank bath done full',
+  'plywood pipe pvc drill socket wrench bolt bolts screw screws',
+);
 
-function matchNumeric([, first, second, yearText], { options }, getOutcome) {
+function matchNumeric({ first, second, yearText }, { options }, getOutcome) {
   const numbers = [Number(first), Number(second)];
   // "50/50" and "20/20" are no date in either order.
   if (Math.min(...numbers) > 12 || Math.max(...numbers) > 31) {
@@ -25,31 +35,36 @@ function matchNumeric([, first, second, yearText], { options }, getOutcome) {
 
 function getFractionOutcome(context) {
   return applyOrSuggest(
-    (isCompleteNumber(context) && context.nextWord !== 'the') ||
-      isIntroduced(context),
+    (isNumberAtBoundary(context) && context.nextWord !== 'the') ||
+      hasDatePreposition(context),
   );
 }
 
 function matchSlashed({ slashed }, position) {
+  const [text, first, second, yearText] = slashed;
   const { previousWord, nextWord } = position;
-  const isFraction = COMMON_FRACTIONS.includes(slashed[0]);
+  const isFraction = COMMON_FRACTIONS.includes(text);
   const isQuantity =
     UNIT_WORDS.has(nextWord) ||
     FRACTION_NOUNS.has(nextWord) ||
     LABEL_WORDS.has(previousWord) ||
     (isFraction && /^\d$/.test(previousWord)) ||
-    (slashed[0] === '24/7' && !DATE_PREPOSITIONS.has(previousWord));
-  return isQuantity && !slashed[3]
+    (text === '24/7' && !DATE_PREPOSITIONS.has(previousWord));
+  return isQuantity && !yearText
     ? null
-    : matchNumeric(slashed, position, isFraction ? getFractionOutcome : null);
+    : matchNumeric(
+        { first, second, yearText },
+        position,
+        isFraction ? getFractionOutcome : getDateOutcome,
+      );
 }
 
 // "28.1." is written day first; "section 3.1." and "at 14.10." end a sentence.
 function matchDotted({ dotted }, { words, index, options, previousWord }) {
   const [day, month] = dotted.slice(1).map(Number);
-  const isMarked = words[index + 1] === '.' || previousWord === 'on';
+  const hasDateMarker = words[index + 1] === '.' || previousWord === 'on';
   const isDate =
-    isMarked &&
+    hasDateMarker &&
     (options.dateOrder === 'DMY' || day > 12) &&
     previousWord !== 'at' &&
     !LABEL_WORDS.has(previousWord);
@@ -60,12 +75,14 @@ function matchDotted({ dotted }, { words, index, options, previousWord }) {
 // "1-14" is usually a range, but is a date after "on" and may be one before a time.
 function matchDashed({ first, second }, position) {
   const { words, endIndex, previousWord, nextWord } = position;
-  const isApplied = previousWord === 'on' || previousWord === 'due';
+  const hasPreposition = previousWord === 'on' || previousWord === 'due';
   const isBeforeTime =
     nextWord === 'at' && startsWithDigit(words[endIndex + 1]);
-  return (isApplied || isBeforeTime) && !LABEL_WORDS.has(previousWord)
-    ? matchNumeric([null, first[0], second[0]], position, ({ isComplete }) =>
-        applyOrSuggest(isApplied && isComplete),
+  return (hasPreposition || isBeforeTime) && !LABEL_WORDS.has(previousWord)
+    ? matchNumeric(
+        { first: first[0], second: second[0] },
+        position,
+        ({ isAtBoundary }) => applyOrSuggest(hasPreposition && isAtBoundary),
       )
     : null;
 }
@@ -92,7 +109,8 @@ export const NUMERIC_DATE = createPhraseTable(
     ['{slashed}', matchSlashed],
     [
       '{separated}',
-      ({ separated }, position) => matchNumeric(separated, position),
+      ({ separated: [, first, second, yearText] }, position) =>
+        matchNumeric({ first, second, yearText }, position),
     ],
     ['{dotted} .?', matchDotted],
     ['{first} - {second}', matchDashed],

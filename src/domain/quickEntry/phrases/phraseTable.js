@@ -1,5 +1,5 @@
-import { groupBy } from '../../utils/collections';
-import { DIGIT_KEY, getWordKey } from './splitWords';
+import { groupBy } from '../../../utils/collections';
+import { DIGIT_KEY, getWordKey } from '../splitWords';
 
 /**
  * @typedef {object} Reader
@@ -77,11 +77,11 @@ function createNode(rows, slots) {
 
 function acceptRow({ result, rank }, endIndex, search) {
   const { line, index, values, best } = search;
-  const isBetter =
+  const isPreferred =
     best === null ||
     endIndex > best.endIndex ||
     (endIndex === best.endIndex && rank < best.rank);
-  if (!isBetter) {
+  if (!isPreferred) {
     return;
   }
   const { words, options } = line;
@@ -135,7 +135,8 @@ function searchEdges(edges, index, search) {
  * @param {Object<string, Map | RegExp | Reader>} slots a Map reads one of its
  *   words, and a RegExp one word that starts with a digit
  * @param {Array} rows `result` is the phrase's value, or a function of the
- *   slots' values and the position that returns it, or null to reject the row
+ *   slots' values and the position that returns it, or null to reject the row. The
+ *   position is `{ words, options, index, endIndex, previousWord, nextWord }`.
  * @returns {Reader}
  */
 export function createPhraseTable(slots, rows) {

@@ -1,18 +1,18 @@
-import { LABEL_WORDS } from '../lexicon/contextWords';
-import { isDay } from '../outcomes';
+import { isBoundary, LABEL_WORDS } from '../../lexicon/contextWords';
+import { isDateOrRepeat } from '../../match';
+import { NAMED_DATE } from '../dates/namedDates';
 import { createPhraseTable, joinReaders } from '../phraseTable';
-import { NAMED_DATE } from './dates';
-import { REPEAT } from './repeats';
-import { SHORT_REPEAT } from './shortRepeats';
-import { DAY_PART, isPhraseEnd, TIME } from './times';
-import { isUnambiguous } from './timesOfDay';
+import { REPEAT } from '../repeats/repeats';
+import { SHORT_REPEAT } from '../repeats/shortRepeats';
+import { DAY_PART } from './dayParts';
+import { isUnambiguousTime, TIME } from './times';
 
 function createItem({ time }, { index, endIndex }) {
   return { ...time, startIndex: index, endIndex };
 }
 
 function createDatedItem(values, position) {
-  return isDay(values.day)
+  return isDateOrRepeat(values.day)
     ? { ...createItem(values, position), hasDay: true }
     : null;
 }
@@ -23,7 +23,10 @@ const ITEM = createPhraseTable({ time: joinReaders([TIME, DAY_PART]) }, [
 
 const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
   [', at? {item}', ({ item }) => item],
-  [',? and|or again? at? {item}', ({ item }) => ({ ...item, isJoined: true })],
+  [
+    ',? and|or again? at? {item}',
+    ({ item }) => ({ ...item, hasConjunction: true }),
+  ],
 ]);
 
 const DATED_ITEM = createPhraseTable(
@@ -34,8 +37,8 @@ const DATED_ITEM = createPhraseTable(
   ],
 );
 
-function isClear({ isDayPart, timeOfDay }) {
-  return isDayPart || isUnambiguous(timeOfDay);
+function isUnambiguousItem(item) {
+  return item.isDayPart || isUnambiguousTime(item);
 }
 
 // "chapter 3 and 4pm" starts with a label, and "5pm and 2 tickets" ends in a count.
@@ -46,17 +49,17 @@ function matchList(
   const items = [first, second, third, fourth].filter(Boolean);
   const last = items[items.length - 1];
   const startsWithTime =
-    isClear(first) ||
+    isUnambiguousItem(first) ||
     previousWord === 'at' ||
-    (isClear(last) && !LABEL_WORDS.has(previousWord));
+    (isUnambiguousItem(last) && !LABEL_WORDS.has(previousWord));
   const endsWithTime =
-    (isClear(last) && !last.isDayPart) ||
-    isPhraseEnd(nextWord) ||
+    (isUnambiguousItem(last) && !last.isDayPart) ||
+    isBoundary(nextWord) ||
     /^every|^daily$/.test(nextWord);
   const isList =
     startsWithTime &&
     endsWithTime &&
-    (last.isJoined || items.every(isClear)) &&
+    (last.hasConjunction || items.every(isUnambiguousItem)) &&
     items.every(({ isDayPart }) => isDayPart === last.isDayPart);
   return isList ? { type: 'timeList', items } : null;
 }
@@ -64,7 +67,7 @@ function matchList(
 // "2 tomorrow and 3 friday" are counts.
 function matchDatedList({ dated, otherDated }, { words }) {
   const items = [dated, otherDated];
-  return items.some(isClear) || words.includes('at')
+  return items.some(isUnambiguousItem) || words.includes('at')
     ? { type: 'timeList', items }
     : null;
 }

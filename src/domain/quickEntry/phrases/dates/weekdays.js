@@ -1,82 +1,58 @@
+import { addDays } from '../../../../utils/dates';
 import {
-  addDays,
-  getIndexInWeek,
-  getLocalTime,
-  getWeekday,
-  getWeekStartDate,
-} from '../../../utils/dates';
-import { WEEKDAYS } from '../lexicon/calendarWords';
+  findWeekdayDate,
+  getLaterWeekStart,
+  isLateNight,
+} from '../../dateArithmetic';
+import { WEEKDAYS } from '../../lexicon/calendarWords';
 import {
   APPLIED,
   getDateOutcome,
-  isIntroduced,
+  hasDatePreposition,
   SUGGESTED,
   TEXT,
-} from '../outcomes';
+} from '../../outcomes';
 import { createPhraseTable } from '../phraseTable';
 import { CALENDAR_DATE } from './calendarDates';
-import { UNREAD_DATE } from './calendarMatch';
+import { createDateMatch } from './dateMatch';
 import { DAY_OF_MONTH } from './daysOfMonth';
 
-const NIGHT_END_TIME = '04:00';
 const HOMOGRAPHS = ['sat', 'sun'];
-
-/** Before 04:00, the user may not have slept since yesterday. */
-export function isLateNight(now) {
-  return getLocalTime(now) < NIGHT_END_TIME;
-}
-
-/** The first date on or after `startDate` that falls on `weekday`. */
-export function findWeekdayDate(startDate, weekday) {
-  return addDays(startDate, getIndexInWeek(weekday, getWeekday(startDate)));
-}
 
 /** `weekCount` counts weeks from the current one. */
 export function createLaterWeekMatch(weekday, weekCount) {
-  return {
-    type: 'date',
-    resolveDate: ({ today, weekStart }) =>
-      findWeekdayDate(
-        addDays(getWeekStartDate(today, weekStart), 7 * weekCount),
-        weekday,
-      ),
-  };
+  return createDateMatch(({ today, weekStart }) =>
+    findWeekdayDate(getLaterWeekStart(today, weekStart, weekCount), weekday),
+  );
 }
 
 export function matchNextWeek({ weekday }) {
   return createLaterWeekMatch(weekday, 1);
 }
 
-function matchUpcoming({ weekday }) {
-  return {
-    type: 'date',
-    resolveDate: ({ today, now }) =>
-      findWeekdayDate(isLateNight(now) ? today : addDays(today, 1), weekday),
-  };
+function matchThisWeek({ weekday }) {
+  return createDateMatch(({ today }) => findWeekdayDate(today, weekday));
 }
 
-function matchThisWeek({ weekday }) {
-  return {
-    type: 'date',
-    resolveDate: ({ today }) => findWeekdayDate(today, weekday),
-  };
+function matchUpcoming({ weekday }) {
+  return createDateMatch(({ today, now }) =>
+    findWeekdayDate(isLateNight(now) ? today : addDays(today, 1), weekday),
+  );
 }
 
 function getHomographOutcome(context) {
-  const { isComplete, isTitleEnd, previousMatch, nextMatch } = context;
+  const { words, endIndex, previousMatch, nextMatch } = context;
+  const { isAtBoundary, isLineStart, isTitleEnd, hasTime } = context;
   const isBesideTime =
     nextMatch?.type === 'time' ||
-    (previousMatch?.type === 'time' && isComplete);
-  if (isIntroduced(context) || isBesideTime) {
+    (previousMatch?.type === 'time' && isAtBoundary);
+  if (hasDatePreposition(context) || isBesideTime) {
     return APPLIED;
   }
-  const isLikely =
-    isTitleEnd ||
-    (isComplete &&
-      (context.hasTime ||
-        WEEKDAYS.has(context.words[context.endIndex + 1]) ||
-        context.isLineStart));
-  return isLikely ? SUGGESTED : TEXT;
+  const startsPair = WEEKDAYS.has(words[endIndex + 1]);
+  const mayBeWeekday =
+    isTitleEnd || (isAtBoundary && (hasTime || startsPair || isLineStart));
+  return mayBeWeekday ? SUGGESTED : TEXT;
 }
 
 function matchWeekday(values, { words, index }) {
@@ -89,7 +65,7 @@ function matchWeekday(values, { words, index }) {
 }
 
 // The calendar date decides; the weekday only restates it.
-function matchRestated({ date }) {
+function matchDateWithWeekday({ date }) {
   return { ...date, dayOfMonth: undefined, getOutcome: getDateOutcome };
 }
 
@@ -110,16 +86,17 @@ export const WEEKDAY_DATE = createPhraseTable(
       'the? {weekday} after next',
       ({ weekday }) => createLaterWeekMatch(weekday, 2),
     ],
-    ['last|past|since {weekday}', UNREAD_DATE],
-    ['this|next? {weekday} .? ,? {date}', matchRestated],
+    ['this|next? {weekday} .? ,? {date}', matchDateWithWeekday],
     [
       'this|next? {weekday} .? ,? {dayOfMonth}',
-      ({ dayOfMonth }) => matchRestated({ date: dayOfMonth }),
+      ({ dayOfMonth }) => matchDateWithWeekday({ date: dayOfMonth }),
     ],
     [
       '{date} ,? {weekday}',
       (values, { words, endIndex }) =>
-        HOMOGRAPHS.includes(words[endIndex - 1]) ? null : matchRestated(values),
+        HOMOGRAPHS.includes(words[endIndex - 1])
+          ? null
+          : matchDateWithWeekday(values),
     ],
   ],
 );

@@ -1,5 +1,5 @@
-import { createTextResult, expectEntry } from '../testSupport/expectations';
-import { parseLine } from '../testSupport/parseLine';
+import { createTextResult, expectEntry } from '../../testSupport/expectations';
+import { parseLine } from '../../testSupport/parseLine';
 
 test.each([
   ['3pm', '15:00'],

@@ -1,14 +1,12 @@
 import {
+  ALL_WEEKDAYS,
   getIndexInWeek,
   listWeekdays,
   WEEKEND_DAYS,
   WORK_DAYS,
-} from '../../../utils/dates';
-import {
-  createWordMap,
-  PLURAL_WEEKDAYS,
-  WEEKDAYS,
-} from '../lexicon/calendarWords';
+} from '../../../../utils/dates';
+import { PLURAL_WEEKDAYS, WEEKDAYS } from '../../lexicon/calendarWords';
+import { createWordMap } from '../../lexicon/wordCollections';
 import { createPhraseTable } from '../phraseTable';
 
 const DAY_NAMES = new Map([...WEEKDAYS, ...PLURAL_WEEKDAYS]);
@@ -49,18 +47,19 @@ const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
 export const WEEKDAY_LIST = {
   firstKeys: ITEM.firstKeys,
   read(line, index) {
-    const items = [];
-    let endIndex = index;
     let result = ITEM.read(line, index);
+    if (result === null) {
+      return null;
+    }
+    const items = [];
+    let endIndex;
     while (result) {
       items.push(result.value);
       endIndex = result.endIndex;
       result = NEXT_ITEM.read(line, endIndex);
     }
-    if (items.length === 0) {
-      return null;
-    }
-    const weekdays = Array.from(new Set(items.flat())).sort();
+    const listedDays = items.flat();
+    const weekdays = ALL_WEEKDAYS.filter(day => listedDays.includes(day));
     return { value: { weekdays, itemCount: items.length }, endIndex };
   },
 };

@@ -2,8 +2,8 @@ import {
   createTextResult,
   expectDue,
   expectEntry,
-} from '../testSupport/expectations';
-import { parseLine } from '../testSupport/parseLine';
+} from '../../testSupport/expectations';
+import { parseLine } from '../../testSupport/parseLine';
 
 test.each([
   ['12/3', '2027-12-03'],

@@ -1,39 +1,40 @@
-import { CARDINALS, MONTHS, ORDINALS } from '../lexicon/calendarWords';
+import { CARDINALS, MONTHS, ORDINALS } from '../../lexicon/calendarWords';
 import {
   LABEL_WORDS,
   LEADING_WORDS,
   UNIT_WORDS,
-} from '../lexicon/contextWords';
-import { getDateOutcome, getShortFormOutcome } from '../outcomes';
+} from '../../lexicon/contextWords';
+import { getDateOutcome, getShortFormOutcome } from '../../outcomes';
+import { startsWithDigit } from '../../splitWords';
+import { isSpelledNumber, NUMBER, ORDINAL } from '../numbers';
 import { createPhraseTable } from '../phraseTable';
-import { startsWithDigit } from '../splitWords';
-import { createCalendarMatch } from './calendarMatch';
-import { NUMBER, ORDINAL } from './numbers';
+import { createCalendarMatch } from './dateMatch';
 import { NUMERIC_DATE } from './numericDates';
 
 const TIME_SUFFIXES = ['am', 'pm', 'oclock'];
 const VERB_MONTHS = ['may', 'march', 'mar'];
 
+function parseOrdinalDay({ ordinal }, position) {
+  return {
+    number: ordinal,
+    isOrdinal: true,
+    isSpelled: isSpelledNumber(position),
+  };
+}
+
 // The number belongs to what follows it in "call jan 5 pm" and "march 5 miles".
+function parseCardinalDay({ number }, position) {
+  const isDay =
+    Number.isInteger(number) &&
+    number < 100 &&
+    !TIME_SUFFIXES.includes(position.nextWord) &&
+    !UNIT_WORDS.has(position.nextWord);
+  return isDay ? { number, isSpelled: isSpelledNumber(position) } : null;
+}
+
 const DAY = createPhraseTable({ ordinal: ORDINAL, number: NUMBER }, [
-  [
-    '{ordinal}',
-    ({ ordinal }, { words, index }) => ({
-      number: ordinal,
-      isOrdinal: true,
-      isSpelled: !startsWithDigit(words[index]),
-    }),
-  ],
-  [
-    '{number}',
-    ({ number }, { words, index, nextWord }) =>
-      Number.isInteger(number) &&
-      number < 100 &&
-      !TIME_SUFFIXES.includes(nextWord) &&
-      !UNIT_WORDS.has(nextWord)
-        ? { number, isSpelled: !startsWithDigit(words[index]) }
-        : null,
-  ],
+  ['{ordinal}', parseOrdinalDay],
+  ['{number}', parseCardinalDay],
 ]);
 
 const YEAR = createPhraseTable({ digits: /^(?:19|20)\d\d$/ }, [
@@ -41,7 +42,7 @@ const YEAR = createPhraseTable({ digits: /^(?:19|20)\d\d$/ }, [
 ]);
 
 // "we may first check", "give april one more" and "2 may be broken" are prose.
-function createNamedMatch({ year, month, day }, isAmbiguous, previousWord) {
+function createMonthNameMatch({ year, month, day }, isAmbiguous, previousWord) {
   const isShortForm = isAmbiguous && !LEADING_WORDS.has(previousWord);
   return createCalendarMatch(
     { year, month, day: day.number },
@@ -54,25 +55,28 @@ function matchMonthFirst(values, { words, index, previousWord }) {
   const isAmbiguous =
     isSpelled &&
     (VERB_MONTHS.includes(words[index]) || (!isOrdinal && number < 10));
-  return createNamedMatch(values, isAmbiguous, previousWord);
+  return createMonthNameMatch(values, isAmbiguous, previousWord);
 }
 
 function matchDayFirst(values, { words, endIndex, previousWord, nextWord }) {
   const { isSpelled, isOrdinal } = values.day;
   // The month takes the next number in "at 10 march 3" and "room 4 june 5th".
-  const hasOwnDay =
+  const isDayAfterMonth =
     /^\d\d?(?:st|nd|rd|th)$/.test(nextWord) ||
     ORDINALS.has(nextWord) ||
     (previousWord === 'at' &&
       (/^\d\d?$/.test(nextWord) || CARDINALS.has(nextWord)));
-  if (!isOrdinal && (isSpelled || hasOwnDay || LABEL_WORDS.has(previousWord))) {
+  if (
+    !isOrdinal &&
+    (isSpelled || isDayAfterMonth || LABEL_WORDS.has(previousWord))
+  ) {
     return null;
   }
   const isAmbiguous =
     VERB_MONTHS.includes(words[endIndex - 1]) &&
     words[endIndex - 2] !== 'of' &&
     (isSpelled || !isOrdinal);
-  return createNamedMatch(values, isAmbiguous, previousWord);
+  return createMonthNameMatch(values, isAmbiguous, previousWord);
 }
 
 function matchDayRange(values, position) {

@@ -6,61 +6,33 @@ import {
   getWeekday,
   MILLISECONDS_PER_MINUTE,
   WEEKEND_DAYS,
-} from '../../../utils/dates';
-import { WEEKDAYS } from '../lexicon/calendarWords';
-import {
-  ALARM_WORDS,
-  createWordSet,
-  PHRASAL_VERBS,
-} from '../lexicon/contextWords';
-import { getShortFormOutcome } from '../outcomes';
-import { createPhraseTable, joinReaders } from '../phraseTable';
-import { CALENDAR_DATE } from './calendarDates';
-import { DAY_OF_MONTH } from './daysOfMonth';
-import { addDuration, DURATION, isCalendarDuration, NUMBER } from './numbers';
-import { RELATIVE_DAY, TODAY, TOMORROW } from './relativeDays';
-import { createLaterWeekMatch, WEEKDAY_DATE } from './weekdays';
+} from '../../../../utils/dates';
+import { WEEKDAYS } from '../../lexicon/calendarWords';
+import { ALARM_WORDS } from '../../lexicon/contextWords';
+import { createWordSet } from '../../lexicon/wordCollections';
+import { getShortFormOutcome } from '../../outcomes';
+import { addDuration, DURATION, isCalendarDuration } from '../durations';
+import { NUMBER } from '../numbers';
+import { createPhraseTable } from '../phraseTable';
+import { createRelativeMatch } from './dateMatch';
+import { NAMED_DATE } from './namedDates';
+import { createLaterWeekMatch } from './weekdays';
 
 // "put in 2 weeks notice", "after 2 hours of work", "in 30 minutes before class"
 const NON_OFFSET_WORDS = createWordSet(
   'notice of before prior after ago early',
 );
-const ONE_DAY = { unit: 'day', amount: 1 };
-
-const DAY = joinReaders([
-  WEEKDAY_DATE,
-  RELATIVE_DAY,
-  CALENDAR_DATE,
-  DAY_OF_MONTH,
-]);
-
-const END_OF_DAY = createPhraseTable({}, [
-  ['the? end of the? day', true],
-  ['eod', true],
-]);
-
-/** Any date without an offset. */
-export const NAMED_DATE = createPhraseTable(
-  { day: DAY, date: CALENDAR_DATE, weekday: WEEKDAYS, end: END_OF_DAY },
-  [
-    ['{day}', ({ day }) => day],
-    ['{end}', { ...TODAY, getOutcome: getShortFormOutcome }],
-    ['{end} on|of? {day}', ({ day }) => day],
-    ['{day} by|at? {end}', ({ day }) => day],
-    ['today|tomorrow ,? {weekday}? ,? {date}', ({ date }) => date],
-    ['today ,? {weekday}', TODAY],
-    ['tomorrow ,? {weekday}', TOMORROW],
-  ],
+// "in" after one of these may belong to the verb: "turn in one day pass".
+const PHRASAL_VERBS = createWordSet(
+  'turn hand fill plug log put check clock sign send bring fit',
 );
+const ONE_DAY = { unit: 'day', amount: 1 };
+const ONE_WEEK = { unit: 'day', amount: 7 };
 
 function matchFromNow({ duration }) {
   if (duration.unit !== 'minute') {
     return isCalendarDuration(duration)
-      ? {
-          type: 'date',
-          isRelative: true,
-          resolveDate: ({ today }) => addDuration(today, duration),
-        }
+      ? createRelativeMatch(({ today }) => addDuration(today, duration))
       : { type: 'text' };
   }
   const offsetMs = Math.round(duration.amount) * MILLISECONDS_PER_MINUTE;
@@ -89,20 +61,26 @@ function matchAfterPreposition(values, position) {
   };
 }
 
+// "timer for 20 minutes"
+function matchTimerLength(values, position) {
+  const isTimer =
+    ALARM_WORDS.has(position.previousWord) &&
+    values.duration.unit === 'minute' &&
+    position.nextWord !== 'from';
+  return isTimer ? matchAfterPreposition(values, position) : null;
+}
+
 /** `sign` is -1 for a date before `origin`, which is never earlier than today. */
 function matchFromOrigin({ duration = ONE_DAY, origin }, sign) {
   if (origin.type !== 'date' || !isCalendarDuration(duration)) {
     return null;
   }
-  return {
-    type: 'date',
-    isRelative: true,
-    resolveDate: context =>
-      getLaterDate(
-        addDuration(origin.resolveDate(context), duration, sign),
-        context.today,
-      ),
-  };
+  return createRelativeMatch(context =>
+    getLaterDate(
+      addDuration(origin.resolveDate(context), duration, sign),
+      context.today,
+    ),
+  );
 }
 
 function addWorkDays(startDate, count) {
@@ -136,15 +114,7 @@ export const OFFSET = createPhraseTable(
     ['in|after|within about|around|exactly? {duration}', matchAfterPreposition],
     ["in {duration} '|’? time", matchFromNow],
     ['in? {duration} from now', matchFromNow],
-    [
-      'for {duration}',
-      (values, position) =>
-        ALARM_WORDS.has(position.previousWord) &&
-        values.duration.unit === 'minute' &&
-        position.nextWord !== 'from'
-          ? matchAfterPreposition(values, position)
-          : null,
-    ],
+    ['for {duration}', matchTimerLength],
     [
       'in? {duration} from|after {origin}',
       values => matchFromOrigin(values, 1),
@@ -157,8 +127,7 @@ export const OFFSET = createPhraseTable(
     ['the day before {origin}', values => matchFromOrigin(values, -1)],
     [
       'a week on? {origin}',
-      ({ origin }) =>
-        matchFromOrigin({ origin, duration: { unit: 'day', amount: 7 } }, 1),
+      ({ origin }) => matchFromOrigin({ origin, duration: ONE_WEEK }, 1),
     ],
   ],
 );
