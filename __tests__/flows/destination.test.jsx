@@ -47,6 +47,26 @@ test.each(['Today', 'Inbox', 'Upcoming', 'Habits', 'Work'])(
   },
 );
 
+test('a line whose row may be out of view is confirmed', async () => {
+  const tasks = [
+    createTask({ dueDate: TODAY }),
+    createTask({ dueDate: TODAY }),
+  ];
+  await renderApp({ data: { tasks } });
+
+  await submitEntry('call plumber');
+
+  expect(screen.getByText('Added to the list below')).toBeOnTheScreen();
+});
+
+test('a line that Today shows removes the toast about the previous line', async () => {
+  await submitInList('Today', 'Budget friday');
+
+  await submitEntry('call plumber');
+
+  expect(screen.queryByText('Added for Fri, Jan 15')).toBeNull();
+});
+
 test('an edit that moves a task out of Today says where it went', async () => {
   await renderApp({
     data: { tasks: [createTask({ title: 'Budget', dueDate: TODAY })] },

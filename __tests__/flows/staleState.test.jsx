@@ -3,10 +3,17 @@ import {
   openTab,
   pressButton,
   pressControl,
+  swipeRow,
   typeText,
 } from '../support/interactions';
-import { createCategory, createTask, TODAY } from '../support/records';
 import {
+  createCategory,
+  createHabit,
+  createTask,
+  TODAY,
+} from '../support/records';
+import {
+  readStored,
   renderApp,
   returnToForeground,
   suspendApp,
@@ -88,4 +95,24 @@ test('the completion view has ended by the next day', async () => {
   await returnToForeground();
 
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});
+
+test('a swipe after an unnoticed midnight skips the new day', async () => {
+  const habit = createHabit();
+  const services = await renderApp({ data: { tasks: [habit] } });
+  suspendApp(24 * HOUR_MS);
+
+  await swipeRow(habit, 'right');
+
+  expect(readStored(services, 'tasks')[0].skippedDates).toEqual(['2027-01-12']);
+});
+
+test('a habit added while the clock was ahead shows when it starts', async () => {
+  const habit = createHabit({ createdAt: '2027-03-01T08:00:00-05:00' });
+  await renderApp({ data: { tasks: [habit] } });
+  await openTab('Lists');
+
+  await pressButton(/^Habits/);
+
+  expect(screen.getByText(/Starts Mon, Mar 1/)).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   pressControl,
   submitEntry,
   swipeRow,
+  typeText,
   waitForAnimations,
 } from '../support/interactions';
 import { createHabit, createTask, TODAY } from '../support/records';
@@ -70,6 +71,18 @@ describe('Undo', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('That can no longer be undone')).toBeOnTheScreen();
+  });
+
+  test('is withdrawn by an erase', async () => {
+    await renderTasks();
+    await swipeRow(first, 'left');
+    await pressButton('Settings');
+    await pressButton('Erase all data');
+    typeText('Type ERASE to confirm', 'ERASE');
+
+    await pressButton('Erase everything');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   test('expires for the whole run at once', async () => {

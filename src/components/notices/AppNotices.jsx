@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePresentOverlay } from '../../context/OverlayContext';
 import { useActions, useAppState } from '../../context/StoreContext';
-import { useShowToast } from '../../context/ToastContext';
+import { useShowToast, useToastCommands } from '../../context/ToastContext';
 import { RecoveryDialog } from './RecoveryDialog';
 import { useExactAlarmNotice } from './useExactAlarmNotice';
 
@@ -41,10 +41,20 @@ function useRecoveryNotice() {
   }, [acknowledgeRecovery, notice, presentOverlay]);
 }
 
+/** An import or an erase expires every Undo, so none stays on offer. */
+function useUndoExpiry() {
+  const { clearUndoStack } = useToastCommands();
+  const replacementCount = useAppState(state => state.replacementCount);
+  useEffect(() => {
+    clearUndoStack();
+  }, [clearUndoStack, replacementCount]);
+}
+
 /** Shows the store's `failure`, `recoveryNotice` and `needsExactAlarms` on any screen. */
 export const AppNotices = () => {
   useFailureNotice();
   useRecoveryNotice();
+  useUndoExpiry();
   useExactAlarmNotice();
   return null;
 };

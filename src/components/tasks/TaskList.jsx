@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/tokens';
+import { useServices } from '../../context/ServicesContext';
 import { useScreenData } from '../../context/useScreenData';
 import { getCheckedDates } from '../../domain/habits/checkIndex';
 import { listRecentHabitDays } from '../../domain/habits/days';
@@ -15,6 +16,7 @@ import {
   isLate,
 } from '../../domain/tasks/filters';
 import { findById } from '../../utils/collections';
+import { getLocalDate } from '../../utils/dates';
 import { useScrollProps } from '../layout/useScrollProps';
 import { TaskRow } from './TaskRow';
 import { TaskSectionHeader } from './TaskSectionHeader';
@@ -47,7 +49,8 @@ function getHabitState(habit, { habitChecks, today }, showsWeek) {
   };
 }
 
-function useRowCommands(today, freezeWithToggledTask) {
+function useRowCommands(freezeWithToggledTask) {
+  const { clock } = useServices();
   const navigation = useNavigation();
   const commands = useTaskCommands();
   return useMemo(
@@ -63,9 +66,9 @@ function useRowCommands(today, freezeWithToggledTask) {
         }
       },
       setHabitToday: (habit, status) =>
-        commands.setHabitDay(habit, today, status),
+        commands.setHabitDay(habit, getLocalDate(clock.getNow()), status),
     }),
-    [commands, freezeWithToggledTask, navigation, today],
+    [clock, commands, freezeWithToggledTask, navigation],
   );
 }
 
@@ -92,7 +95,7 @@ export const TaskList = ({
   );
   const now = useCurrentMinute();
   const { items, freezeWithToggledTask } = useListItems(sections);
-  const commands = useRowCommands(data.today, freezeWithToggledTask);
+  const commands = useRowCommands(freezeWithToggledTask);
   const scrollProps = useScrollProps();
 
   const renderItem = ({ item }) => {

@@ -8,6 +8,7 @@ import { faForward } from '@fortawesome/free-solid-svg-icons/faForward';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import {
+  getHabitStartDate,
   isFinishedHabit,
   isHabit,
   isPausedHabit,
@@ -37,8 +38,9 @@ export function describeHabitState(habit, { formatOptions, t }) {
   if (isPausedHabit(habit)) {
     return { icon: faPause, text: t('task.paused') };
   }
-  if (habit.dueDate > today) {
-    const date = formatInlineDate(habit.dueDate, formatOptions);
+  const startDate = getHabitStartDate(habit);
+  if (startDate > today) {
+    const date = formatInlineDate(startDate, formatOptions);
     return { icon: faCalendarDay, text: t('task.starts', { date }) };
   }
   return null;

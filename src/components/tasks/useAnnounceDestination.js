@@ -6,12 +6,15 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useAppStore } from '../../context/StoreContext';
-import { useShowToast } from '../../context/ToastContext';
+import { useToastCommands } from '../../context/ToastContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { findDestinationList, isInList } from '../../domain/tasks/lists';
 import { findById } from '../../utils/collections';
 import { formatInlineDate } from '../../utils/formatting';
 import { useOpenList } from '../navigation/useOpenList';
+
+// The rows that fit between an entry bar and the keyboard.
+const VISIBLE_ROW_COUNT = 2;
 
 /** @returns {List | undefined} the list in the selected tab, under any editor */
 function findCurrentList(container) {
@@ -27,13 +30,14 @@ function findCurrentList(container) {
 /**
  * Returns `announceAdded(task)` and `announceMoved(previousTask, task)`, for a
  * task that was just stored. When the current list does not show `task`, a
- * toast says where it went and offers View.
+ * toast says where it went and offers View. A list that is long enough to hide
+ * the new row confirms it with a toast too.
  */
 export function useAnnounceDestination() {
   const { t } = useTranslation();
   const container = useContext(NavigationContainerRefContext);
   const { getState } = useAppStore();
-  const showToast = useShowToast();
+  const { showToast, hideNotice } = useToastCommands();
   const openList = useOpenList();
   const formatOptions = useFormatOptions();
 
@@ -59,9 +63,15 @@ export function useAnnounceDestination() {
 
   function announceAdded(task) {
     const list = findCurrentList(container);
-    if (list && !isInList(task, list, getState())) {
+    const state = getState();
+    const isListed = other => list && isInList(other, list, state);
+    if (list && !isListed(task)) {
       showDestination(task, list, 'added');
+    } else if (state.tasks.filter(isListed).length > VISIBLE_ROW_COUNT) {
+      showToast({ message: t('destination.addedBelow') });
     } else {
+      // The previous task's destination would be read as that of `task`.
+      hideNotice();
       AccessibilityInfo.announceForAccessibility(t('destination.added'));
     }
   }

@@ -72,7 +72,7 @@ describe("on a series' later date", () => {
 
   test('the reminder says that an earlier occurrence is open', async () => {
     expect((await deliverReminder(rent)).body).toBe(
-      'Due again. The last one is still open.',
+      'Due again. Done ticks off the earlier one, which is still open.',
     );
   });
 
