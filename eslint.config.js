@@ -77,7 +77,11 @@ module.exports = [
     files: ['index.js', 'App.jsx', 'src/**/*.{js,jsx}'],
     ignores: ['**/*.test.*'],
     rules: {
-      'no-restricted-properties': ['error', ...localTimeProperties],
+      'no-restricted-properties': [
+        'error',
+        ...localTimeProperties,
+        { property: 'toSorted', message: 'Node has it, but Hermes does not.' },
+      ],
       'no-restricted-syntax': ['error', ...localTimeCalls],
       'import/no-restricted-paths': [
         'error',

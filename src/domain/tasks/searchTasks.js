@@ -5,7 +5,7 @@ import { compareByDueDate, sortByNewestCompletion } from './order';
 const EXCERPT_WORDS_BEFORE = 2;
 const EXCERPT_WORDS_AFTER = 12;
 
-const NON_ASCII_RUN_PATTERN = /[\u0080-\uffff]+/g;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 // The characters that NFD does not reduce to the letter that a keyboard offers.
 const REPLACEMENTS = {
@@ -30,7 +30,11 @@ function removeAccents(text) {
 
 /** Removes case and accents. The result may differ from `text` in length. */
 function foldText(text) {
-  return text.toLowerCase().replace(NON_ASCII_RUN_PATTERN, removeAccents);
+  const lowerCaseText = text.toLowerCase();
+  // Hermes calls the platform for each `normalize`, through JNI on Android.
+  return NON_ASCII_PATTERN.test(lowerCaseText)
+    ? removeAccents(lowerCaseText)
+    : lowerCaseText;
 }
 
 const getFoldedText = memoizeByIdentity(({ title, notes }) =>
