@@ -60,6 +60,16 @@ test("no class has a declaration that the phone's runtime drops", () => {
   expect(droppedClassNames).toEqual([]);
 });
 
+// The runtime remounts a view that gains such a class after its first render.
+test('no class sets a variable, an animation, a container or a pseudo-class', () => {
+  const flags = ['variables', 'animation', 'container', 'active', 'focus'];
+  const remountingClassNames = listClassNames().filter(className =>
+    flags.some(flag => stylesheet.rules[className]?.[flag]),
+  );
+
+  expect(remountingClassNames).toEqual([]);
+});
+
 test.each([
   ['light', 'rgba(255, 255, 255, 1)'],
   ['dark', 'rgba(30, 41, 59, 1)'],

@@ -20,7 +20,7 @@ import {
   waitForAnimations,
 } from '../support/interactions';
 import { createTask, TODAY } from '../support/records';
-import { readStored, renderApp } from '../support/renderApp';
+import { advanceTime, readStored, renderApp } from '../support/renderApp';
 
 const data = { tasks: [createTask({ title: 'Report', dueDate: TODAY })] };
 
@@ -129,6 +129,28 @@ test('dragging a sheet down closes it', async () => {
   await waitForAnimations();
 
   expect(screen.queryByText('Edit task')).toBeNull();
+});
+
+test('a swipe that interrupts the return of the previous one shows its action', async () => {
+  await renderApp({ data });
+  const getHandlers = () =>
+    getByGestureTestId(`swipe-${data.tasks[0].id}`).handlers;
+  const dragRow = async translationX => {
+    act(() => {
+      getHandlers().onStart();
+      getHandlers().onUpdate({ translationX });
+    });
+    await advanceTime(0);
+  };
+  await dragRow(-40);
+  act(() => getHandlers().onEnd({ translationX: -40 }, true));
+
+  await dragRow(-60);
+  await waitForAnimations();
+
+  expect(
+    screen.getByText('Delete', { includeHiddenElements: true }),
+  ).toBeTruthy();
 });
 
 if (Platform.OS === 'android') {

@@ -67,8 +67,10 @@ export const RootStack = () => {
             component={PaywallScreen}
             options={({ route }) => ({
               ...getStackOptions('slide_from_bottom'),
-              // A backup continues into the share sheet or the picker, which
-              // iOS does not present while a modal is being dismissed.
+              // A backup continues into the share sheet or the picker, which iOS
+              // cannot present during a modal's dismissal. No event marks its end:
+              // `transitionEnd` reaches neither a removed route nor the one under
+              // a transparent modal. A card's pop does not block a presentation.
               ...(route.params?.feature === 'backup' && {
                 presentation: 'card',
               }),

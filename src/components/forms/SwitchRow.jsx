@@ -14,7 +14,6 @@ export const SwitchRow = ({ isOn, disabled, onChange, ...rowProps }) => {
           aria-label={rowProps.label}
           value={isOn}
           disabled={disabled}
-          hitSlop={10}
           trackColor={{ false: colors.outline, true: colors.primary }}
           ios_backgroundColor={colors.outline}
           thumbColor={colors.thumb}

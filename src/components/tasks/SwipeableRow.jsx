@@ -18,6 +18,7 @@ const COMMIT_DISTANCE = 88;
 const RESISTANCE = 0.1;
 // Leaves both screen edges to the system's back gesture.
 const EDGE_SLOP = { left: -16, right: -16 };
+const RETURN_TIMING = { duration: DURATIONS_MS.fade };
 
 /** Fills the row, and is visible while `offset` has the sign of `direction`. */
 const ActionBackground = ({
@@ -88,9 +89,12 @@ export const SwipeableRow = ({
       ) {
         scheduleOnRN(commitSwipe);
       }
-      offset.value = withTiming(0, { duration: DURATIONS_MS.fade }, () =>
-        scheduleOnRN(setIsSwiping, false),
-      );
+      // The next swipe can cancel this animation, and then owns `isSwiping`.
+      offset.value = withTiming(0, RETURN_TIMING, isFinished => {
+        if (isFinished) {
+          scheduleOnRN(setIsSwiping, false);
+        }
+      });
     });
 
   return (
