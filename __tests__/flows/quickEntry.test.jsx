@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import {
   pressButton,
   pressElement,
@@ -163,6 +164,15 @@ describe('Return', () => {
     await submitEntry('   ');
 
     expect(readStored(services, 'tasks')).toEqual([]);
+  });
+
+  test('keeps the keyboard on blank input', async () => {
+    await renderApp();
+    TextInput.prototype.blur.mockClear();
+
+    await submitEntry('');
+
+    expect(TextInput.prototype.blur).not.toHaveBeenCalled();
   });
 
   test('keeps a title of over 200 characters in the bar, with a message', async () => {

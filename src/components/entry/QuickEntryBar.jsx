@@ -54,12 +54,8 @@ export const QuickEntryBar = memo(({ ref, placeholder, ...listDefaults }) => {
   }));
 
   const submitDraft = async () => {
-    if (entry.title === '') {
-      inputRef.current.blur();
-      return;
-    }
     // Two Returns can arrive before the emptied draft renders.
-    if (submittedDraft.current === draft) {
+    if (entry.title === '' || submittedDraft.current === draft) {
       return;
     }
     submittedDraft.current = draft;
