@@ -51,6 +51,18 @@ test('By category switches to focus time', async () => {
   );
 });
 
+test('By category keeps focus without a task apart from Inbox', async () => {
+  const inboxTask = createTask();
+  await renderStats({
+    tasks: [inboxTask],
+    focusSessions: [createSession(), createSession({ taskId: inboxTask.id })],
+  });
+
+  expect(screen.getByTestId('categories-chart')).toHaveAccessibleName(
+    'Category chart: Inbox 50%, No task 50%',
+  );
+});
+
 test.each(['categories', 'calendar', 'hours'])(
   'with focus alone, the %s card opens on Focus',
   async cardName => {

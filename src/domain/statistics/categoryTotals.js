@@ -2,7 +2,10 @@ import { indexById } from '../../utils/collections';
 import { sortCategories } from '../categories/category';
 
 // Rows are largest first, without zeros; a tie follows `sortOrder`. A null
-// `categoryId` is Inbox, which is last and takes missing tasks and categories.
+// `categoryId` is Inbox, which is last and takes orphaned checks and missing categories.
+
+/** The `categoryId` of the row of sessions without a task, which follows Inbox. */
+export const UNLINKED_ROW_ID = 'unlinked';
 
 /** @returns {object[]} the `rows` with a positive `fieldName`, largest first; ties keep their order */
 export function rankRows(rows, fieldName) {
@@ -48,11 +51,14 @@ export function countByCategory(days, timelines, { tasks, categories }) {
 /** @returns {{categoryId: ?string, focusSeconds: number}[]} */
 export function sumFocusByCategory(days, { tasks, categories }) {
   const { rows, getRow } = createRows(categories, 'focusSeconds');
+  const unlinkedRow = { categoryId: UNLINKED_ROW_ID, focusSeconds: 0 };
   const taskById = indexById(tasks);
   days.forEach(({ sessions }) => {
     sessions.forEach(({ taskId, activeSeconds }) => {
-      getRow(taskById.get(taskId)).focusSeconds += activeSeconds;
+      const task = taskById.get(taskId);
+      const row = task ? getRow(task) : unlinkedRow;
+      row.focusSeconds += activeSeconds;
     });
   });
-  return rankRows(rows, 'focusSeconds');
+  return rankRows([...rows, unlinkedRow], 'focusSeconds');
 }

@@ -6,7 +6,7 @@ import {
   createSession,
   TODAY,
 } from '../../../__tests__/support/records';
-import { sumFocusByCategory } from './categoryTotals';
+import { sumFocusByCategory, UNLINKED_ROW_ID } from './categoryTotals';
 import { computeFixtureStatistics, pluckField } from './testSupport/fixtures';
 
 const work = createCategory({ sortOrder: 1 });
@@ -29,7 +29,7 @@ test.each(['daily', 'none'])(
   },
 );
 
-test('gives a session the category of its task, and Inbox without one', () => {
+test('gives a session the category of its task, and its own row without one', () => {
   const task = createDoneTask({ categoryId: work.id });
   const data = {
     categories: [work, home],
@@ -43,7 +43,7 @@ test('gives a session the category of its task, and Inbox without one', () => {
   const { days } = computeFixtureStatistics(data);
 
   expect(sumFocusByCategory(days, data)).toEqual([
-    { categoryId: null, focusSeconds: 1500 },
+    { categoryId: UNLINKED_ROW_ID, focusSeconds: 1500 },
     { categoryId: work.id, focusSeconds: 60 },
   ]);
 });

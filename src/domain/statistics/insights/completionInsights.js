@@ -1,18 +1,24 @@
 import { ALL_WEEKDAYS } from '../../../utils/dates';
+import { isOverdue } from '../../tasks/filters';
 import { computeRate, findUniquePeakIndex, sumBy } from '../arithmetic';
 import { countCompletions } from '../summarizeDays';
 
 export const MIN_COMPLETION_COUNT = 10;
 
 const MIN_WEEKDAY_SAMPLE_DAYS = 14;
+// The hours before this continue the previous evening, so they are after noon.
+const MORNING_START_HOUR = 4;
 const NOON_HOUR = 12;
 
 // Averaged, because a period holds some weekdays more often than others.
-function findBestWeekday({ days, countedDayCount }) {
+// Today is unfinished, and would lower the average of its weekday.
+function findBestWeekday({ days, countedDayCount }, today) {
   if (countedDayCount < MIN_WEEKDAY_SAMPLE_DAYS) {
     return null;
   }
-  const countedDays = days.slice(-countedDayCount);
+  const countedDays = days
+    .slice(-countedDayCount)
+    .filter(day => day.date < today);
   const averages = ALL_WEEKDAYS.map(weekday => {
     const group = countedDays.filter(day => day.weekday === weekday);
     return sumBy(group, countCompletions) / group.length;
@@ -26,10 +32,12 @@ function findBestWeekday({ days, countedDayCount }) {
       };
 }
 
-function findOnTimeShare({ days }) {
+// An overdue task counts as late, or leaving tasks open would raise the share.
+function findOnTimeShare({ days }, today) {
   let datedCount = 0;
   let onTimeCount = 0;
-  days.forEach(({ date, doneTasks }) => {
+  days.forEach(({ date, doneTasks, otherDueTasks }) => {
+    datedCount += otherDueTasks.filter(task => isOverdue(task, today)).length;
     doneTasks.forEach(({ dueDate }) => {
       if (dueDate) {
         datedCount += 1;
@@ -46,7 +54,10 @@ function findOnTimeShare({ days }) {
 function findNoonShare({ hours }) {
   const { values } = hours.completedCount;
   const timedCount = sumBy(values, Number);
-  const morningCount = sumBy(values.slice(0, NOON_HOUR), Number);
+  const morningCount = sumBy(
+    values.slice(MORNING_START_HOUR, NOON_HOUR),
+    Number,
+  );
   const laterCount = timedCount - morningCount;
   if (timedCount < MIN_COMPLETION_COUNT || morningCount === laterCount) {
     return null;
@@ -60,13 +71,13 @@ function findNoonShare({ hours }) {
 }
 
 /** @returns {Insight[]} in order of preference */
-export function listCompletionInsights(statistics) {
+export function listCompletionInsights(statistics, today) {
   if (statistics.completedCount < MIN_COMPLETION_COUNT) {
     return [];
   }
   return [
-    findBestWeekday(statistics),
-    findOnTimeShare(statistics),
+    findBestWeekday(statistics, today),
+    findOnTimeShare(statistics, today),
     findNoonShare(statistics),
   ].filter(Boolean);
 }

@@ -18,7 +18,7 @@ export function listInsights(statistics, tasks, today) {
   const backlog = findBacklogInsight(statistics, tasks, today);
   const patterns = [
     firstFocus,
-    ...listCompletionInsights(statistics),
+    ...listCompletionInsights(statistics, today),
     ...otherFocus,
   ].filter(Boolean);
   return backlog

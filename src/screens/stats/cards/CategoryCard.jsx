@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ColorDot } from '../../../components/ColorDot';
-import { sumFocusByCategory } from '../../../domain/statistics/categoryTotals';
+import { useTheme } from '../../../context/ThemeContext';
+import {
+  sumFocusByCategory,
+  UNLINKED_ROW_ID,
+} from '../../../domain/statistics/categoryTotals';
 import { findById } from '../../../utils/collections';
 import { formatShare } from '../../../utils/statisticsFormatting';
 import { PieChart } from '../charts/PieChart';
@@ -46,6 +50,7 @@ const CategoryChart = ({
   measure,
 }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const rows = useMemo(
     () =>
@@ -56,7 +61,9 @@ const CategoryChart = ({
   );
   const total = statistics[measure.name];
   const slices = rows.map(row => ({
-    ...describeCategory(findById(categories, row.categoryId), t),
+    ...(row.categoryId === UNLINKED_ROW_ID
+      ? { name: t('focus.noTask'), color: colors.focus }
+      : describeCategory(findById(categories, row.categoryId), t)),
     value: row[measure.name],
     total: measure.formatValue(row[measure.name]),
     share: formatShare(row[measure.name], total),

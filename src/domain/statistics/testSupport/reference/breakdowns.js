@@ -86,7 +86,7 @@ export function computeCategories(data, dates) {
     counts: sumByKey(listCompletions(data, dates), getKey, () => 1),
     seconds: sumByKey(
       listSessions(data, dates),
-      getKey,
+      session => (session.task ? getKey(session) : 'unlinked'),
       session => session.activeSeconds,
     ),
   };
