@@ -9,45 +9,54 @@ import {
 import { compareStrings } from '../../utils/text';
 import { getCheckedDates } from '../habits/checkIndex';
 import { buildSchedule, findNextPendingDay, isHabit } from '../habits/schedule';
-import { listLaterOccurrenceDates } from '../tasks/recurrence';
+import { generateLaterOccurrenceDates } from '../tasks/recurrence';
 import { isReminderOpen } from './openReminders';
 
-/** Iterates over whole days until the occurrences after `today` alone reach `count`. */
-function listHabitOccurrences(habits, habitChecks, today, count) {
+function* generateHabitDays(habit, habitChecks, today) {
+  const schedule = buildSchedule(habit, getCheckedDates(habitChecks, habit.id));
   const todayNumber = toDayNumber(today);
-  const cursors = habits.map(task => {
-    const schedule = buildSchedule(task, getCheckedDates(habitChecks, task.id));
-    const nextDay = findNextPendingDay(schedule, todayNumber, todayNumber);
-    return { task, schedule, nextDay };
+  let day = findNextPendingDay(schedule, todayNumber, todayNumber);
+  while (day !== Infinity) {
+    yield day;
+    day = findNextPendingDay(schedule, day + 1, todayNumber);
+  }
+}
+
+/** The later dates count too: the app may be closed when the series turns overdue. */
+function* generateSeriesDays(task, today) {
+  if (task.dueDate >= today) {
+    yield toDayNumber(task.dueDate);
+  }
+  const afterDate = getLaterDate(task.dueDate, addDays(today, -1));
+  for (const date of generateLaterOccurrenceDates(task, afterDate)) {
+    yield toDayNumber(date);
+  }
+}
+
+function isRepeating(task) {
+  return isHabit(task) || Boolean(task.recurrence);
+}
+
+/** Iterates over whole days until the occurrences after `today` alone reach `count`. */
+function listRepeatingOccurrences(tasks, habitChecks, today, count) {
+  const cursors = tasks.map(task => {
+    const days = isHabit(task)
+      ? generateHabitDays(task, habitChecks, today)
+      : generateSeriesDays(task, today);
+    return { task, days, nextDay: days.next().value ?? Infinity };
   });
   const occurrences = [];
-  while (occurrences.length < count + habits.length) {
+  while (occurrences.length < count + tasks.length) {
     const day = Math.min(...cursors.map(({ nextDay }) => nextDay));
     if (day === Infinity) {
       break;
     }
     for (const cursor of cursors.filter(({ nextDay }) => nextDay === day)) {
       occurrences.push({ task: cursor.task, date: fromDayNumber(day) });
-      cursor.nextDay = findNextPendingDay(
-        cursor.schedule,
-        day + 1,
-        todayNumber,
-      );
+      cursor.nextDay = cursor.days.next().value ?? Infinity;
     }
   }
   return occurrences;
-}
-
-/** A series lists its later dates too: the app may be closed when it turns overdue. */
-function listTaskOccurrences(task, today, count) {
-  const { dueDate, recurrence } = task;
-  const afterDate = getLaterDate(dueDate, addDays(today, -1));
-  const laterDates = recurrence
-    ? listLaterOccurrenceDates(task, afterDate, count + 1)
-    : [];
-  return (dueDate >= today ? [dueDate, ...laterDates] : laterDates).map(
-    date => ({ task, date }),
-  );
 }
 
 /** A time set during the hour that daylight saving repeats means its second pass. */
@@ -81,10 +90,15 @@ export function listReminders(tasks, habitChecks, now, count) {
     task.snooze?.date === date && snoozedTasks.includes(task);
 
   return tasks
-    .filter(task => !isHabit(task))
-    .flatMap(task => listTaskOccurrences(task, today, count))
+    .filter(task => !isRepeating(task) && task.dueDate >= today)
+    .map(task => ({ task, date: task.dueDate }))
     .concat(
-      listHabitOccurrences(tasks.filter(isHabit), habitChecks, today, count),
+      listRepeatingOccurrences(
+        tasks.filter(isRepeating),
+        habitChecks,
+        today,
+        count,
+      ),
     )
     .filter(
       occurrence =>

@@ -71,9 +71,6 @@ function addOpenHabitDays(days, { task, statuses }) {
   }
 }
 
-// The loops of this directory use forEach: Babel compiles for...of to a helper
-// that is three times slower on Hermes.
-
 /**
  * Assigns the records to their days in one pass over each collection.
  * @param {{startDate: string, endDate: string}} period inclusive; `endDate` is

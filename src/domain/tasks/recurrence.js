@@ -72,20 +72,27 @@ export function findNextOccurrenceDate(recurrence, today) {
     : findNextDayDate(recurrence, today);
 }
 
-/**
- * @returns {string[]} the first `count` dates of the series of `task` that are
- * after both its original date and `afterDate`
- */
-export function listLaterOccurrenceDates(task, afterDate, count) {
+/** Yields the dates of the series of `task` after both its original date and `afterDate`. */
+export function* generateLaterOccurrenceDates(task, afterDate) {
   const recurrence = getRecurrence(task);
   const lowerBound = getLaterDate(afterDate, recurrence.anchorDate);
-  const dates = [];
   let date = findNextOccurrenceDate(recurrence, lowerBound);
-  while (date !== null && dates.length < count) {
+  while (date !== null) {
     if (date > lowerBound) {
-      dates.push(date);
+      yield date;
     }
     date = findNextOccurrenceDate({ ...recurrence, anchorDate: date }, date);
+  }
+}
+
+/** @returns {string[]} the first `count` of generateLaterOccurrenceDates */
+export function listLaterOccurrenceDates(task, afterDate, count) {
+  const dates = [];
+  for (const date of generateLaterOccurrenceDates(task, afterDate)) {
+    dates.push(date);
+    if (dates.length === count) {
+      break;
+    }
   }
   return dates;
 }

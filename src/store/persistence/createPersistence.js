@@ -27,11 +27,9 @@ export function createPersistence(services) {
   const { storage } = services;
   const atomicStorage = createAtomicStorage(storage);
   const recovery = createRecoveryStorage(services);
-  const serializerByKey = {
-    tasks: createListSerializer(),
-    habitChecks: createListSerializer(),
-    focusSessions: createListSerializer(),
-  };
+  const serializerByKey = Object.fromEntries(
+    Object.keys(LIST_RECORDS).map(key => [key, createListSerializer()]),
+  );
   // The copies, the migration and the repairs that loadData found necessary.
   // They precede every other write, so that none replaces text without a copy.
   let launchWrites = [];
@@ -72,6 +70,12 @@ export function createPersistence(services) {
     const entries = allEntries.filter(([, text]) => text !== null);
     const { data, migratedKeys, damage } = readStoredData(entries, version);
     const recoveryNotice = { ...recovery.readNotice(), ...damage };
+    entries.forEach(([key, text]) => {
+      const isUnchanged = !(key in damage) && !migratedKeys.includes(key);
+      if (key in LIST_RECORDS && isUnchanged) {
+        serializerByKey[key] = createListSerializer({ list: data[key], text });
+      }
+    });
 
     if (version < FORMAT_VERSION) {
       launchWrites = [[...createEntries(migratedKeys, data), VERSION_ENTRY]];
