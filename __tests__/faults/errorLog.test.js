@@ -3,9 +3,10 @@ import { createBackupText } from '../../src/domain/backup/testSupport/createBack
 import {
   createServicesWith,
   installFakeTimers,
+  openPremiumStore,
   openStore,
   openStoreWith,
-  PREMIUM_STATUS,
+  pickBackupFile,
 } from '../support/launchStore';
 import { createEntry, createTask } from '../support/records';
 
@@ -25,10 +26,7 @@ function launchWithText(key, text) {
 }
 
 function pickText(text) {
-  const { actions, services } = openStoreWith();
-  actions.applyPremiumStatus(PREMIUM_STATUS);
-  services.backupFiles.setNextPickedFile({ text });
-  return actions.pickBackup();
+  return pickBackupFile(openPremiumStore(), { text });
 }
 
 test('a failed write is logged with its cause', () => {

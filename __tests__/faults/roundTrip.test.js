@@ -2,11 +2,11 @@ import { LIST_RECORDS } from '../../src/domain/records';
 import { createReminderId } from '../../src/domain/reminders/notificationIds';
 import {
   advanceSeconds,
-  createServicesWith,
+  exportEraseAndImport,
   getStoredState,
   installFakeTimers,
+  openPremiumStore,
   openStore,
-  PREMIUM_STATUS,
 } from '../support/launchStore';
 import { createEntry } from '../support/records';
 
@@ -15,12 +15,6 @@ installFakeTimers();
 const SECONDS_PER_DAY = 86400;
 // Only a live session has these, and a backup holds none.
 const LIVE_SESSION_FIELDS = ['endsAt', 'pausedAt'];
-
-function openPremiumStore() {
-  const store = openStore(createServicesWith());
-  store.actions.applyPremiumStatus(PREMIUM_STATUS);
-  return store;
-}
 
 /** Runs the actions that between them write every field of every record. */
 async function openStoreWithEveryField() {
@@ -66,14 +60,6 @@ async function openStoreWithEveryField() {
   await advanceSeconds(15 * 60);
   actions.advanceTimer();
   return store;
-}
-
-async function exportEraseAndImport({ actions, services }) {
-  await actions.exportBackup();
-  await actions.eraseAllData();
-  const [file] = services.backupFiles.getSharedFiles();
-  services.backupFiles.setNextPickedFile(file);
-  actions.importBackup((await actions.pickBackup()).backup);
 }
 
 test.each(Object.entries(LIST_RECORDS))(

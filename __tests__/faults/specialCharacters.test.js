@@ -1,11 +1,12 @@
 import { parseLine } from '../../src/domain/quickEntry/testSupport/parseLine';
 import {
+  PREMIUM_STATUS,
   createServicesWith,
+  exportEraseAndImport,
   flushPromises,
   installFakeTimers,
   launchStore,
   openStore,
-  PREMIUM_STATUS,
 } from '../support/launchStore';
 
 installFakeTimers();
@@ -45,15 +46,11 @@ describe.each(TITLES)('the title %j', title => {
   });
 
   test('stays as typed through export, erase and import', async () => {
-    const { actions, getState, services } = await launchWithTask(title);
-    actions.applyPremiumStatus(PREMIUM_STATUS);
-    await actions.exportBackup();
-    await actions.eraseAllData();
-    // A real file is UTF-8, which cannot hold an unescaped lone surrogate.
-    const bytes = Buffer.from(services.backupFiles.getSharedFiles()[0].text);
-    services.backupFiles.setNextPickedFile({ text: bytes.toString() });
-    actions.importBackup((await actions.pickBackup()).backup);
+    const store = await launchWithTask(title);
+    store.actions.applyPremiumStatus(PREMIUM_STATUS);
 
-    expect(getState().tasks).toMatchObject([{ title }]);
+    await exportEraseAndImport(store);
+
+    expect(store.getState().tasks).toMatchObject([{ title }]);
   });
 });

@@ -8,9 +8,9 @@ import {
   createServicesWith,
   installFakeTimers,
   launchStore,
+  openPremiumStore,
   openStore,
   openStoreWith,
-  PREMIUM_STATUS,
 } from '../support/launchStore';
 import { NOW } from '../support/records';
 
@@ -30,8 +30,7 @@ function getCollections({
 }
 
 function importFixture() {
-  const store = openStoreWith();
-  store.actions.applyPremiumStatus(PREMIUM_STATUS);
+  const store = openPremiumStore();
   store.actions.importBackup(parseBackup(JSON.stringify(backup)));
   return store;
 }

@@ -1,21 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, waitForAnimations } from '../support/interactions';
+import { openSettings } from '../support/navigation';
 import { createTask } from '../support/records';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/renderApp';
 
 const DATA = { tasks: [createTask({ title: 'Old task' })] };
 
-async function openSettings({ data = DATA, isPremium = true } = {}) {
-  const services = await renderApp({ data, isPremium });
-  await pressButton('Settings');
-  return services;
+function openSettingsWithData(options) {
+  return openSettings({ data: DATA, isPremium: true, ...options });
 }
 
 const getExportRow = () =>
   screen.getByRole('button', { name: 'Export backup' });
 
 test('shares a file with the data', async () => {
-  const { backupFiles } = await openSettings();
+  const { backupFiles } = await openSettingsWithData();
 
   await pressButton('Export backup');
 
@@ -23,7 +22,7 @@ test('shares a file with the data', async () => {
 });
 
 test('confirms the export', async () => {
-  await openSettings();
+  await openSettingsWithData();
 
   await pressButton('Export backup');
 
@@ -31,7 +30,7 @@ test('confirms the export', async () => {
 });
 
 test('shows the busy state before it builds the file', async () => {
-  const { backupFiles } = await openSettings();
+  const { backupFiles } = await openSettingsWithData();
 
   fireEvent.press(getExportRow());
   await advanceTime(0);
@@ -41,7 +40,7 @@ test('shows the busy state before it builds the file', async () => {
 });
 
 test('disables Erase during an export', async () => {
-  await openSettings();
+  await openSettingsWithData();
 
   fireEvent.press(getExportRow());
   await advanceTime(0);
@@ -50,7 +49,7 @@ test('disables Erase during an export', async () => {
 });
 
 test('a second tap shares no second file', async () => {
-  const { backupFiles } = await openSettings();
+  const { backupFiles } = await openSettingsWithData();
 
   fireEvent.press(getExportRow());
   fireEvent.press(getExportRow());
@@ -60,7 +59,7 @@ test('a second tap shares no second file', async () => {
 });
 
 test('reports a failed export', async () => {
-  const { backupFiles } = await openSettings();
+  const { backupFiles } = await openSettingsWithData();
   backupFiles.setFailure(new Error('ENOSPC'));
 
   await pressButton('Export backup');
@@ -70,7 +69,7 @@ test('reports a failed export', async () => {
 
 test('warns when the file is too large to import', async () => {
   const tasks = [createTask({ notes: '語'.repeat(17000000) })];
-  await openSettings({ data: { tasks } });
+  await openSettingsWithData({ data: { tasks } });
 
   await pressButton('Export backup');
 
@@ -79,7 +78,7 @@ test('warns when the file is too large to import', async () => {
 
 describe('for a free user', () => {
   test('Settings says that an export needs Premium', async () => {
-    await openSettings({ isPremium: false });
+    await openSettingsWithData({ isPremium: false });
 
     expect(screen.getByText(/new phone needs Premium/)).toBeOnTheScreen();
   });
@@ -87,7 +86,7 @@ describe('for a free user', () => {
   test.each([/^Export backup/, /^Import backup/])(
     '%s opens the paywall',
     async name => {
-      await openSettings({ isPremium: false });
+      await openSettingsWithData({ isPremium: false });
 
       await pressButton(name);
 
@@ -96,7 +95,7 @@ describe('for a free user', () => {
   );
 
   test('closing the paywall exports nothing', async () => {
-    const { backupFiles } = await openSettings({ isPremium: false });
+    const { backupFiles } = await openSettingsWithData({ isPremium: false });
     await pressButton(/^Export backup/);
 
     await pressButton('Close');
@@ -105,7 +104,7 @@ describe('for a free user', () => {
   });
 
   test('the export continues after a purchase', async () => {
-    const { backupFiles } = await openSettings({ isPremium: false });
+    const { backupFiles } = await openSettingsWithData({ isPremium: false });
     await pressButton(/^Export backup/);
 
     await pressButton('Subscribe');

@@ -24,7 +24,7 @@ function renderWithData({ isPremium = true } = {}) {
   return renderApp({
     data: DATA,
     isPremium,
-    prepareServices: ({ notifier }) => notifier.setPermission('granted'),
+    permission: 'granted',
   });
 }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MILLISECONDS_PER_MINUTE } from '../../src/utils/dates';
 import {
   openTab,
   pressButton,
@@ -14,7 +15,6 @@ import {
   suspendApp,
 } from '../support/renderApp';
 
-const MINUTE_MS = 60000;
 const tasks = [
   createTask({ title: 'Report' }),
   createTask({ title: 'Invoice' }),
@@ -89,7 +89,7 @@ describe('a running session', () => {
     await startSession();
     await pressButton('Pause');
 
-    suspendApp(10 * MINUTE_MS);
+    suspendApp(10 * MILLISECONDS_PER_MINUTE);
     await pressButton('Resume');
 
     expect(screen.getByText('25:00')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('a running session', () => {
   test('continues after a restart', async () => {
     const services = await startSession();
 
-    await relaunchApp(services, 10 * MINUTE_MS);
+    await relaunchApp(services, 10 * MILLISECONDS_PER_MINUTE);
     await openTab('Focus');
 
     expect(screen.getByText('15:00')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('a running session', () => {
     const services = await openFocus();
     await pressControl('radio', '60 minutes');
     await pressButton('Start');
-    await relaunchApp(services, 10 * MINUTE_MS);
+    await relaunchApp(services, 10 * MILLISECONDS_PER_MINUTE);
     await openTab('Focus');
 
     await pressButton('Stop');
@@ -118,10 +118,10 @@ describe('a running session', () => {
 
   test('keeps its elapsed time when the clock is set back', async () => {
     const services = await startSession();
-    suspendApp(10 * MINUTE_MS);
+    suspendApp(10 * MILLISECONDS_PER_MINUTE);
     await advanceTime(1000);
 
-    services.clock.advanceBy(-60 * MINUTE_MS);
+    services.clock.advanceBy(-60 * MILLISECONDS_PER_MINUTE);
     await advanceTime(1000);
 
     expect(screen.getByText('14:58')).toBeOnTheScreen();
@@ -155,9 +155,9 @@ describe('a running session', () => {
 
   test('is saved for the day of its pause when stopped days later', async () => {
     await startSession();
-    suspendApp(20 * MINUTE_MS);
+    suspendApp(20 * MILLISECONDS_PER_MINUTE);
     await pressButton('Pause');
-    suspendApp(3 * 24 * 60 * MINUTE_MS);
+    suspendApp(3 * 24 * 60 * MILLISECONDS_PER_MINUTE);
 
     await pressButton('Stop');
 
@@ -169,7 +169,7 @@ describe('a running session', () => {
   test('is saved with its time when stopped after a minute', async () => {
     await startSession();
 
-    suspendApp(2 * MINUTE_MS);
+    suspendApp(2 * MILLISECONDS_PER_MINUTE);
     await pressButton('Stop');
 
     expect(screen.getByText('Saved 2m of focus')).toBeOnTheScreen();

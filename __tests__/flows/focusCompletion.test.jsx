@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MILLISECONDS_PER_MINUTE } from '../../src/utils/dates';
 import { openTab, pressButton, pressControl } from '../support/interactions';
 import { createHabit, createTask, TODAY } from '../support/records';
 import {
@@ -9,7 +10,6 @@ import {
   suspendApp,
 } from '../support/renderApp';
 
-const MINUTE_MS = 60000;
 const COMPLETED_DIAL = { name: '60 minutes, well spent' };
 const report = createTask({ title: 'Report' });
 
@@ -25,13 +25,13 @@ async function startSession({ task = report, now } = {}) {
 
 async function completeSession(options) {
   const services = await startSession(options);
-  suspendApp(60 * MINUTE_MS);
+  suspendApp(60 * MILLISECONDS_PER_MINUTE);
   await returnToForeground();
   return services;
 }
 
 async function reopenFocus(services, minuteCount) {
-  await relaunchApp(services, minuteCount * MINUTE_MS);
+  await relaunchApp(services, minuteCount * MILLISECONDS_PER_MINUTE);
   await openTab('Focus');
 }
 

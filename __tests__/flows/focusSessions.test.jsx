@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pickValue } from '../support/editor';
 import {
   openTab,
   pressButton,
@@ -25,11 +26,9 @@ async function openEditor(rowName) {
   return services;
 }
 
-async function pickValue(rowName, mode, value) {
+async function pickInRow(rowName, mode, value) {
   await pressButton(rowName);
-  fireEvent(screen.getByLabelText(`${mode} picker`), 'change', {
-    target: { value },
-  });
+  pickValue(mode, value);
 }
 
 test('three sessions of 1:50 read 2m each and 6m together', async () => {
@@ -118,8 +117,8 @@ describe('adding a session', () => {
   test('stores it at the chosen date and time', async () => {
     const services = await openEditor('Add a session');
 
-    await pickValue(/^Date/, 'date', '2027-01-04');
-    await pickValue(/^Ended at/, 'time', '21:30');
+    await pickInRow(/^Date/, 'date', '2027-01-04');
+    await pickInRow(/^Ended at/, 'time', '21:30');
     await pressButton('Save');
 
     expect(readStored(services, 'focusSessions')[1]).toMatchObject({
@@ -131,7 +130,7 @@ describe('adding a session', () => {
   test('says on which day it counts', async () => {
     await openEditor('Add a session');
 
-    await pickValue(/^Date/, 'date', '2027-01-10');
+    await pickInRow(/^Date/, 'date', '2027-01-10');
     await pressButton('Save');
 
     expect(
@@ -142,7 +141,7 @@ describe('adding a session', () => {
   test('explains an end in the future', async () => {
     await openEditor('Add a session');
 
-    await pickValue(/^Ended at/, 'time', '21:30');
+    await pickInRow(/^Ended at/, 'time', '21:30');
     await pressButton('Save');
 
     expect(

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  openTab,
   pressButton,
   pressControl,
   waitForAnimations,
 } from '../support/interactions';
+import { openLists } from '../support/navigation';
 import { createCheck, createHabit, TODAY } from '../support/records';
 import { readStored, renderApp } from '../support/renderApp';
 
@@ -17,12 +17,7 @@ const data = {
   ),
 };
 
-async function openHabits(storedData) {
-  const services = await renderApp({ data: storedData });
-  await openTab('Lists');
-  await pressButton(/^Habits/);
-  return services;
-}
+const openHabits = storedData => openLists(storedData, 'Habits');
 
 function getYesterday() {
   return screen.getByRole('checkbox', { name: /^Read, Yesterday/ });
@@ -105,7 +100,7 @@ test('Resume at the free limit continues after a purchase', async () => {
 });
 
 describe('Pause', () => {
-  async function pauseBeside(otherHabitCount) {
+  async function pauseWithOtherHabits(otherHabitCount) {
     const otherHabits = Array.from({ length: otherHabitCount }, () =>
       createHabit(),
     );
@@ -115,13 +110,13 @@ describe('Pause', () => {
   }
 
   test('asks nothing when Resume would be free', async () => {
-    await pauseBeside(2);
+    await pauseWithOtherHabits(2);
 
     expect(screen.getByText('Habit paused')).toBeOnTheScreen();
   });
 
   test('warns when Resume would need Premium', async () => {
-    await pauseBeside(3);
+    await pauseWithOtherHabits(3);
 
     expect(
       screen.getByText(/^Resuming it will need Premium/),

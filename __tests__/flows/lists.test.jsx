@@ -1,13 +1,14 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   listRowTitles,
   openTab,
   pressButton,
   pressControl,
+  pressNotification,
   submitEntry,
   typeText,
-  waitForAnimations,
 } from '../support/interactions';
+import { openLists } from '../support/navigation';
 import {
   createCategory,
   createCheck,
@@ -16,7 +17,7 @@ import {
   createTask,
   TODAY,
 } from '../support/records';
-import { readStored, renderApp } from '../support/renderApp';
+import { readStored } from '../support/renderApp';
 
 const work = createCategory({ name: 'Work' });
 const swim = createHabit({
@@ -39,15 +40,6 @@ const DATA = {
     createDoneTask({ title: 'Invoice', categoryId: work.id }),
   ],
 };
-
-async function openLists(data, ...buttonNames) {
-  const services = await renderApp({ data });
-  await openTab('Lists');
-  for (const name of buttonNames) {
-    await pressButton(new RegExp(`^${name}`));
-  }
-  return services;
-}
 
 function getListCount(name) {
   return within(screen.getByRole('button', { name })).getByText(/^\d+$/);
@@ -86,6 +78,18 @@ test.each([
   await openLists({ categories: [work] }, listName);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('a hidden overview is not recomputed', async () => {
+  await openLists(DATA);
+  await openTab('Today');
+
+  await pressControl('checkbox', 'Report');
+
+  const options = { includeHiddenElements: true };
+  expect(screen.getByText('4 open', options)).toBeOnTheScreen();
+  await openTab('Lists');
+  expect(screen.getByText('3 open')).toBeOnTheScreen();
 });
 
 test('a tap on a circle in Completed reopens the task', async () => {
@@ -216,11 +220,10 @@ describe('the category editor', () => {
   });
 
   test('asks before a notification drops a typed name', async () => {
-    const { notifier } = await openLists(DATA, 'New category');
+    const services = await openLists(DATA, 'New category');
     typeText('Name', 'Garden');
 
-    act(() => notifier.press('focus'));
-    await waitForAnimations();
+    await pressNotification(services, 'focus');
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Garden');

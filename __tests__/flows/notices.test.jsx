@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeNotifier } from '../../dev/notifier.fake';
 import { createReminderId } from '../../src/domain/reminders/notificationIds';
 import {
   pressButton,
+  pressNotification,
   submitEntry,
-  waitForAnimations,
 } from '../support/interactions';
 import { createTask, TODAY } from '../support/records';
 import { relaunchApp, renderApp } from '../support/renderApp';
@@ -16,11 +16,6 @@ const reminderId = createReminderId({
   date: TODAY,
   time: '09:00',
 });
-
-async function pressNotification({ notifier }, id) {
-  act(() => notifier.press(id));
-  await waitForAnimations();
-}
 
 test('the splash hides once the first screen is ready', async () => {
   const services = await renderApp();

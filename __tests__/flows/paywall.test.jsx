@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SLOW_RESPONSE_MS } from '../../dev/billing.fake';
 import { BILLING_TIMEOUT_MS } from '../../src/constants/limits';
 import {
+  getButton,
   pressButton,
   pressControl,
   waitForAnimations,
 } from '../support/interactions';
-import { getButton, openPaywall } from '../support/paywall';
+import { openPaywall } from '../support/paywall';
 import { advanceTime } from '../support/renderApp';
 
 test('preselects the yearly plan, with its price and terms', async () => {

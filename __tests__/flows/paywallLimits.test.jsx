@@ -5,6 +5,7 @@ import { chooseRepeat } from '../support/editor';
 import {
   openTab,
   pressButton,
+  pressNotification,
   submitEntry,
   typeText,
   waitForAnimations,
@@ -145,8 +146,7 @@ describe('a habit saved from a reminder that opened above the paywall', () => {
       date: TODAY,
       time: '10:00',
     });
-    await act(async () => services.notifier.press(reminderId));
-    await waitForAnimations();
+    await pressNotification(services, reminderId);
     await chooseRepeat('Every day');
     await pressButton('Save');
     return services;

@@ -2,11 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { SLOW_RESPONSE_MS } from '../../dev/billing.fake';
 import { PREMIUM_STATUS } from '../support/launchStore';
 import {
+  getButton,
   pressButton,
   pressControl,
   waitForAnimations,
 } from '../support/interactions';
-import { getButton, openPaywall } from '../support/paywall';
+import { openPaywall } from '../support/paywall';
 import {
   advanceTime,
   readStored,

@@ -1,22 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import {
-  openTab,
-  pressButton,
-  submitEntry,
-  typeText,
-} from '../support/interactions';
+import { submitEntry, typeText } from '../support/interactions';
+import { openLists } from '../support/navigation';
 import { createCategory } from '../support/records';
-import { readStored, renderApp } from '../support/renderApp';
+import { readStored } from '../support/renderApp';
 
 const WORK = createCategory({ name: 'Work' });
 const HOME = createCategory({ name: 'Home' });
 
-async function openList(name) {
-  const services = await renderApp({ data: { categories: [WORK, HOME] } });
-  await openTab('Lists');
-  await pressButton(new RegExp(`^${name}`));
-  return services;
-}
+const openList = name => openLists({ categories: [WORK, HOME] }, name);
 
 // The time is Monday, January 11, 10:15.
 test.each([

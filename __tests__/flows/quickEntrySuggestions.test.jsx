@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { TYPING_PAUSE_MS } from '../../src/components/entry/useHintAnnouncement';
-import { pressButton, typeText } from '../support/interactions';
+import { getButton, pressButton, typeText } from '../support/interactions';
 import { createCategory } from '../support/records';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const REPEAT_NOTICE = "Sorrel can't repeat it that way.";
-
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderWithLine(text) {
   await renderApp({ data: { categories: [createCategory({ name: 'Home' })] } });

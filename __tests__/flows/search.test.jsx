@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
   listRowTitles,
-  openTab,
   pressButton,
   pressControl,
   typeText,
   waitForAnimations,
 } from '../support/interactions';
+import { openLists } from '../support/navigation';
 import { createDoneTask, createHabit, createTask } from '../support/records';
-import { renderApp } from '../support/renderApp';
 
 const tasks = [
   createDoneTask({
@@ -24,9 +23,7 @@ const tasks = [
 ];
 
 async function searchFor(query) {
-  await renderApp({ data: { tasks } });
-  await openTab('Lists');
-  await pressButton('Search');
+  await openLists({ tasks }, 'Search');
   typeText('Search tasks', query);
   await waitForAnimations();
 }

@@ -8,6 +8,7 @@ import {
   toggleSwitch,
   submitEntry,
 } from '../support/interactions';
+import { openSettings } from '../support/navigation';
 import { createTask } from '../support/records';
 import {
   readStored,
@@ -20,15 +21,6 @@ const REMINDER_DATA = {
     createTask({ dueDate: '2027-01-12', dueTime: '09:00', reminderOn: true }),
   ],
 };
-
-async function openSettings({ permission = 'granted', ...options } = {}) {
-  const services = await renderApp({
-    prepareServices: ({ notifier }) => notifier.setPermission(permission),
-    ...options,
-  });
-  await pressButton('Settings');
-  return services;
-}
 
 test('the week start decides what "next week" means', async () => {
   const services = await openSettings({ data: { settings: { weekStart: 1 } } });
@@ -76,7 +68,10 @@ test('closing a sheet keeps the setting', async () => {
 });
 
 test('the reminders switch cancels the reminders', async () => {
-  const { notifier } = await openSettings({ data: REMINDER_DATA });
+  const { notifier } = await openSettings({
+    data: REMINDER_DATA,
+    permission: 'granted',
+  });
 
   await toggleSwitch('Reminders');
 
@@ -85,7 +80,7 @@ test('the reminders switch cancels the reminders', async () => {
 
 test('the reminders switch schedules them again', async () => {
   const data = { ...REMINDER_DATA, settings: { remindersOn: false } };
-  const { notifier } = await openSettings({ data });
+  const { notifier } = await openSettings({ data, permission: 'granted' });
 
   await toggleSwitch('Reminders');
 
@@ -139,7 +134,7 @@ test('no banner shows before permission was requested', async () => {
 
 describe('without exact alarms', () => {
   async function revokeExactAlarms() {
-    const { notifier } = await openSettings();
+    const { notifier } = await openSettings({ permission: 'granted' });
     notifier.setCanScheduleExactly(false);
     await returnToForeground();
     return notifier;

@@ -13,7 +13,7 @@ function renderWithData() {
   return renderApp({
     data: DATA,
     isPremium: true,
-    prepareServices: ({ notifier }) => notifier.setPermission('granted'),
+    permission: 'granted',
   });
 }
 

@@ -2,17 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { PLAN_IDS } from '../../src/adapters/billingPlans';
 import { BILLING_TIMEOUT_MS } from '../../src/constants/limits';
 import { pressButton } from '../support/interactions';
-import {
-  advanceTime,
-  renderApp,
-  returnToForeground,
-} from '../support/renderApp';
-
-async function openSettings(options) {
-  const services = await renderApp(options);
-  await pressButton('Settings');
-  return services;
-}
+import { openSettings } from '../support/navigation';
+import { advanceTime, returnToForeground } from '../support/renderApp';
 
 test('restores a purchase from another phone', async () => {
   const { billing } = await openSettings();

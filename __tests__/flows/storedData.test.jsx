@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   listRowTitles,
   pressButton,
+  pressNotification,
   waitForAnimations,
 } from '../support/interactions';
 import { createTask, TODAY } from '../support/records';
@@ -36,10 +37,9 @@ describe('damaged data', () => {
   });
 
   test('the notice stays after a tap on a notification', async () => {
-    const { notifier } = await renderDamagedApp();
+    const services = await renderDamagedApp();
 
-    act(() => notifier.press('focus'));
-    await waitForAnimations();
+    await pressNotification(services, 'focus');
     await waitForAnimations();
 
     expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe('a store from a newer version', () => {
   async function renderDowngradedApp() {
     const services = await renderApp({
       data: { tasks: [reminderTask] },
-      prepareServices: ({ notifier }) => notifier.setPermission('granted'),
+      permission: 'granted',
     });
     services.storage.set('formatVersion', '99');
     await relaunchApp(services);

@@ -148,7 +148,7 @@ describe("a row's time", () => {
 
   test('has no reminder when notifications are denied', async () => {
     await renderApp({
-      prepareServices: ({ notifier }) => notifier.setPermission('denied'),
+      permission: 'denied',
     });
 
     await submitEntry('Report 3pm');

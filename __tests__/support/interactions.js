@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -29,6 +29,10 @@ export async function toggleSwitch(name) {
   await waitForAnimations();
 }
 
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
 export function pressButton(name) {
   return pressControl('button', name);
 }
@@ -46,6 +50,11 @@ export function typeText(label, text) {
 export async function submitEntry(text) {
   typeText('New task', text);
   fireEvent(screen.getByLabelText('New task'), 'submitEditing');
+  await waitForAnimations();
+}
+
+export async function pressNotification({ notifier }, id) {
+  act(() => notifier.press(id));
   await waitForAnimations();
 }
 

@@ -11,11 +11,11 @@ function getHolderName({ node }) {
 function listFileClassNames(filename) {
   const classNames = [];
   const collectClassNames = (path, text) => {
-    const isHeld = path.findParent(parent =>
+    const isInClassHolder = path.findParent(parent =>
       CLASS_HOLDER_PATTERN.test(getHolderName(parent)),
     );
     const isOperand = path.findParent(parent => parent.isBinaryExpression());
-    if (isHeld && !isOperand) {
+    if (isInClassHolder && !isOperand) {
       classNames.push(...text.split(/\s+/).filter(Boolean));
     }
   };

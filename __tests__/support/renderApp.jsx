@@ -10,6 +10,7 @@ import {
   PREMIUM_SETTINGS,
 } from '../../dev/createStoredEntries';
 import { FakeDateTimePicker } from '../../dev/DateTimePicker.fake';
+import { createFakeNotifier } from '../../dev/notifier.fake';
 import { createFakeStorage } from '../../dev/storage.fake';
 import { NOW } from './records';
 
@@ -27,12 +28,14 @@ async function launchApp(services) {
 /**
  * Launches the app on fakes at `now`, and returns them.
  * @param {object} [options.data] stored collections and partial settings; none is a fresh install
+ * @param {string} [options.permission] the notification permission
  * @param {(services: object) => void} [options.prepareServices] runs before the launch
  */
 export async function renderApp({
   data,
   now = NOW,
   isPremium = false,
+  permission,
   prepareServices,
 } = {}) {
   jest.useFakeTimers({ now });
@@ -43,6 +46,7 @@ export async function renderApp({
   const services = createFakeServices({
     clock,
     storage: createFakeStorage(entries),
+    notifier: createFakeNotifier({ clock, permission }),
     billing: createFakeBilling({ clock, status: getBillingStatus(entries) }),
     DateTimePicker: FakeDateTimePicker,
   });

@@ -4,8 +4,7 @@ import {
   openStore,
   openStoreWith,
 } from '../../../__tests__/support/launchStore';
-
-const MINUTE_MS = 60000;
+import { MILLISECONDS_PER_MINUTE } from '../../utils/dates';
 
 installFakeTimers();
 
@@ -17,7 +16,7 @@ async function runForTenMinutes() {
 }
 
 function setClockBack(minuteCount) {
-  jest.setSystemTime(Date.now() - minuteCount * MINUTE_MS);
+  jest.setSystemTime(Date.now() - minuteCount * MILLISECONDS_PER_MINUTE);
 }
 
 test.each([1, 10, 60, 2880])(
@@ -33,7 +32,7 @@ test.each([1, 10, 60, 2880])(
 
 test('the time that passed during device sleep stays once it was shown', async () => {
   const { actions, services } = await runForTenMinutes();
-  services.clock.advanceBy(5 * MINUTE_MS);
+  services.clock.advanceBy(5 * MILLISECONDS_PER_MINUTE);
   actions.advanceTimer();
 
   setClockBack(60);

@@ -1,7 +1,6 @@
 import {
   installFakeTimers,
-  openStoreWith,
-  PREMIUM_STATUS,
+  openPremiumStore,
 } from '../../../__tests__/support/launchStore';
 import {
   createCategory,
@@ -16,8 +15,7 @@ const categories = Array.from('abcdef', name => createCategory({ name }));
 const habitId = tasks[3].id;
 
 async function openLapsedStore() {
-  const store = openStoreWith({ tasks, categories });
-  store.actions.applyPremiumStatus(PREMIUM_STATUS);
+  const store = openPremiumStore({ tasks, categories });
   await store.actions.refreshPremium();
   return store;
 }

@@ -146,7 +146,7 @@ describe('a delivered reminder', () => {
     expect(notifier.getDelivered()).toHaveLength(1);
   });
 
-  test("gives way to its habit's next one", async () => {
+  test("is replaced by its habit's next one", async () => {
     const { notifier, sync } = await launchAndDeliver(remindedHabit);
     jest.setSystemTime(new Date('2027-01-12T15:05:00'));
 

@@ -16,14 +16,16 @@ async function runSessionFor(seconds) {
   return { ...store, notifier: store.services.notifier };
 }
 
-test('shows a countdown, then delivers the alert in the foreground', async () => {
+test('shows a countdown while the session runs', async () => {
   const { notifier } = await runSessionFor(59);
   expect(notifier.getCountdown()).toEqual({
     title: 'Focusing',
     endsAt: NOW.getTime() + 60000,
   });
+});
 
-  await advanceSeconds(1);
+test('delivers the alert in the foreground', async () => {
+  const { notifier } = await runSessionFor(60);
 
   expect(notifier.getDelivered()).toMatchObject([
     { title: 'Focus session complete' },
