@@ -1,5 +1,5 @@
 import { MAX_PENDING_NOTIFICATIONS } from '../../constants/limits';
-import { MILLISECONDS_PER_DAY } from '../../utils/dates';
+import { getLocalDate, MILLISECONDS_PER_DAY } from '../../utils/dates';
 import { deriveNotifications, deriveTimerAlert } from './deriveNotifications';
 import { isTimerAlertId, parseReminderId, REFILL_ID } from './notificationIds';
 import { findOpenReminderTask } from './openReminders';
@@ -35,26 +35,33 @@ function shouldStayPending(state, id, delayMs) {
   );
 }
 
-/** Android drops an app's new notifications once 50 are in the tray. */
-function isSuperseded(id, deliveredIds) {
+/**
+ * Android drops an app's new notifications once 50 are in the tray. One dated
+ * after `today` was delivered under a wrong clock, and supersedes nothing.
+ */
+function isSuperseded(id, deliveredIds, today) {
   const { taskId, date } = parseReminderId(id);
   return deliveredIds
     .map(parseReminderId)
-    .some(other => other?.taskId === taskId && other.date > date);
+    .some(
+      other =>
+        other?.taskId === taskId && other.date > date && other.date <= today,
+    );
 }
 
-function listWithdrawnIds(state, deliveredIds, nowMs) {
+function listWithdrawnIds(state, deliveredIds, now) {
+  const today = getLocalDate(now);
   return deliveredIds.filter(id => {
     if (id === REFILL_ID) {
       return state.isForeground;
     }
     if (isTimerAlertId(id)) {
-      return deriveTimerAlert(state)?.at > nowMs;
+      return deriveTimerAlert(state)?.at > now.getTime();
     }
     // Android also lists the countdown and its own group summary.
     return (
       parseReminderId(id) !== null &&
-      (!isOpenReminderId(state, id) || isSuperseded(id, deliveredIds))
+      (!isOpenReminderId(state, id) || isSuperseded(id, deliveredIds, today))
     );
   });
 }
@@ -98,7 +105,7 @@ export function planNotifications(state, system, now) {
   return {
     expected,
     cancelledIds: pending.map(({ id }) => id).filter(id => !keptIds.has(id)),
-    withdrawnIds: listWithdrawnIds(state, deliveredIds, nowMs),
+    withdrawnIds: listWithdrawnIds(state, deliveredIds, now),
     immediateAlert: replacedAlert
       ? { ...replacedAlert, kind: replacedAlert.id }
       : null,

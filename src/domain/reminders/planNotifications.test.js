@@ -68,3 +68,15 @@ test("leaves Android's countdown and group summary in the tray", () => {
     [],
   );
 });
+
+test("keeps today's reminder beside one that a wrong clock delivered early", () => {
+  const earlyId = createReminderId({
+    taskId: habit.id,
+    date: '2027-02-01',
+    time: '10:00',
+  });
+
+  const plan = planWith({ deliveredIds: [earlyId, lateReminder.id] });
+
+  expect(plan.withdrawnIds).not.toContain(lateReminder.id);
+});
