@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 
@@ -18,8 +19,18 @@ const VARIANT_CLASSES = {
 };
 
 // Text that is already large grows less, as the systems' own titles do.
-const MAX_FONT_SCALES = { timer: 1, title: 1.4, headline: 1.6 };
+export const MAX_FONT_SCALES = { timer: 1, title: 1.4, headline: 1.6 };
 export const MAX_FONT_SCALE = 2;
+const MAX_BAR_FONT_SCALE = 1.3;
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the font scale of a bar that does not scroll, so that content keeps its space. */
+export const BarFontScale = ({ children }) => (
+  <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+    {children}
+  </MaxFontScaleContext>
+);
 
 const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } });
 
@@ -32,11 +43,15 @@ export const AppText = ({
   ...textProps
 }) => {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+  );
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[styles.text, { color: colors[tone] }, style]}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
   );

@@ -34,7 +34,7 @@ export const Button = ({
     <Touchable
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      className={`flex-row items-center justify-center gap-2.5 rounded-full py-2 ${SIZE_CLASSES[size]} ${className}`}
+      className={`flex-row items-center justify-center gap-2.5 rounded-sheet py-2 ${SIZE_CLASSES[size]} ${className}`}
       style={{ backgroundColor: colors[background] }}
       {...touchableProps}
     >

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 export const DetailList = ({ items }) => {
   const hasLargeText = useHasLargeText();
   return (
-    <View className="mb-2 gap-2 rounded-control bg-streak-surface px-3.5 py-3">
+    <View className="gap-2 rounded-control bg-streak-surface px-3.5 py-3">
       {items.map(({ icon, text }) => (
         <View key={text} className="flex-row items-center gap-2">
           {!hasLargeText && (

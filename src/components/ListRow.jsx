@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
-import { useHasLargeText } from './layout/useHasLargeText';
+import { useHasLargeText, useTitleLineCount } from './layout/useHasLargeText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -11,9 +11,11 @@ import { Touchable } from './Touchable';
 export const IsCompactContext = createContext(false);
 
 function useRowClasses() {
-  const heightClasses = useContext(IsCompactContext)
-    ? 'min-h-12 py-1'
-    : 'min-h-row py-2';
+  const hasLargeText = useHasLargeText();
+  const heightClasses =
+    useContext(IsCompactContext) && !hasLargeText
+      ? 'min-h-12 py-1'
+      : 'min-h-row py-2';
   return `flex-row items-center gap-3 px-4 ${heightClasses}`;
 }
 
@@ -29,6 +31,7 @@ const RowContent = ({
   accessory,
 }) => {
   const hasLargeText = useHasLargeText();
+  const lineCount = useTitleLineCount();
   return (
     <>
       {icon && !hasLargeText && (
@@ -39,7 +42,7 @@ const RowContent = ({
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full">
-          <AppText variant="row" tone={tone} numberOfLines={2}>
+          <AppText variant="row" tone={tone} numberOfLines={lineCount}>
             {label}
           </AppText>
           {caption && (
@@ -54,7 +57,7 @@ const RowContent = ({
             <AppText
               tone="foreground-muted"
               className="shrink"
-              numberOfLines={1}
+              numberOfLines={hasLargeText ? 2 : 1}
             >
               {value}
             </AppText>

@@ -14,7 +14,7 @@ export const Pill = ({
   const { colors } = useTheme();
   return (
     <View
-      className={`flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${className}`}
+      className={`flex-row items-center gap-1.5 rounded-card px-2.5 py-1 ${className}`}
       style={{ backgroundColor: colors[`${tone}-surface`] }}
     >
       {icon && <Icon icon={icon} size={12} tone={tone} />}

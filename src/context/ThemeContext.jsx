@@ -1,6 +1,11 @@
 import { colorScheme, vars } from 'nativewind';
-import { createContext, useContext, useEffect } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { createContext, useContext, useEffect, useMemo } from 'react';
+import {
+  StatusBar,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { PALETTES, SHADOWS } from '../constants/tokens';
 import { useAppState } from './StoreContext';
 
@@ -36,7 +41,11 @@ export const ThemeProvider = ({ children }) => {
   const setting = useAppState(state => state.settings.theme);
   const systemScheme = useColorScheme();
   const isDark = (setting === 'system' ? systemScheme : setting) === 'dark';
-  const theme = THEME_BY_SCHEME[isDark ? 'dark' : 'light'];
+  const { fontScale } = useWindowDimensions();
+  const theme = useMemo(
+    () => ({ ...THEME_BY_SCHEME[isDark ? 'dark' : 'light'], fontScale }),
+    [isDark, fontScale],
+  );
 
   // Makes the system's pickers, keyboard and share sheet follow the setting.
   useEffect(() => {
@@ -53,7 +62,7 @@ export const ThemeProvider = ({ children }) => {
   );
 };
 
-/** @returns {{scheme: 'light' | 'dark', colors: object, shadows: object}} */
+/** @returns {{scheme: 'light' | 'dark', colors: object, shadows: object, fontScale: number}} */
 export function useTheme() {
   return useContext(ThemeContext);
 }

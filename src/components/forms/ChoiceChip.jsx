@@ -17,7 +17,7 @@ export const ChoiceChip = ({
       role="radio"
       aria-checked={isSelected}
       hitSlop={{ top: 5, bottom: 5 }}
-      className="min-h-chip flex-row items-center gap-1 rounded-full border px-2.5"
+      className="min-h-chip grow flex-row items-center justify-center gap-1 rounded-full border px-2"
       style={{
         borderColor: colors[isSelected ? tone : 'card-muted'],
         backgroundColor: colors[isSelected ? `${tone}-surface` : 'card-muted'],

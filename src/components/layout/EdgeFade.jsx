@@ -7,11 +7,16 @@ import { useTheme } from '../../context/ThemeContext';
 const styles = StyleSheet.create({ fade: { pointerEvents: 'none' } });
 
 /**
- * Fades scrolled content into the page at the 'top' or 'bottom' `edge` of its
- * parent. `opaqueShare` is the part of `height`, from 0 to 1, that hides it fully.
+ * Fades scrolled content into the `tone` surface at the 'top' or 'bottom' `edge` of
+ * its parent. `opaqueShare` is the part of `height`, from 0 to 1, that hides it fully.
  */
-export const EdgeFade = ({ edge, height = SIZES.fade, opaqueShare = 0 }) => {
-  const { background } = useTheme().colors;
+export const EdgeFade = ({
+  edge,
+  height = SIZES.fade,
+  opaqueShare = 0,
+  tone = 'background',
+}) => {
+  const color = useTheme().colors[tone];
   const gradientId = useId();
   const [y1, y2] = edge === 'top' ? [0, 1] : [1, 0];
   return (
@@ -23,8 +28,8 @@ export const EdgeFade = ({ edge, height = SIZES.fade, opaqueShare = 0 }) => {
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={y1} x2={0} y2={y2}>
-            <Stop offset={opaqueShare} stopColor={background} stopOpacity={1} />
-            <Stop offset={1} stopColor={background} stopOpacity={0} />
+            <Stop offset={opaqueShare} stopColor={color} stopOpacity={1} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height={height} fill={`url(#${gradientId})`} />

@@ -2,7 +2,7 @@ import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
+import { AppText, BarFontScale } from '../AppText';
 import { IconButton } from '../IconButton';
 
 /** The fixed header of a pushed screen. */
@@ -16,14 +16,16 @@ export const PageHeader = ({ title, accessory }) => {
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <AppText
-        role="heading"
-        variant="headline"
-        className="flex-1"
-        numberOfLines={1}
-      >
-        {title}
-      </AppText>
+      <BarFontScale>
+        <AppText
+          role="heading"
+          variant="headline"
+          className="flex-1"
+          numberOfLines={1}
+        >
+          {title}
+        </AppText>
+      </BarFontScale>
       {accessory}
     </View>
   );

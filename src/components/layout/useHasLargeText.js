@@ -1,8 +1,13 @@
-import { useWindowDimensions } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 
 const LARGE_FONT_SCALE = 1.3;
 
 /** True when the system's text size leaves no room for parts side by side. */
 export function useHasLargeText() {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  return useTheme().fontScale > LARGE_FONT_SCALE;
+}
+
+/** The `numberOfLines` of a user's title in a row. */
+export function useTitleLineCount() {
+  return useHasLargeText() ? 4 : 2;
 }

@@ -53,21 +53,25 @@ export const RecoveryDialog = ({ notice, onClose }) => {
       title={t('recovery.title')}
       message={t('recovery.message')}
       onDismiss={onClose}
+      buttons={
+        <>
+          <Button label={t('common.ok')} onPress={() => onClose(true)} />
+          <Button
+            label={t('recovery.share')}
+            variant="neutral"
+            onPress={shareRecoveryCopies}
+          />
+        </>
+      }
     >
       <DetailList items={items} />
       <AppText
         variant="caption"
         tone="foreground-muted"
-        className="mb-2 text-center"
+        className="text-center"
       >
         {t('recovery.copyNote')}
       </AppText>
-      <Button label={t('common.ok')} onPress={() => onClose(true)} />
-      <Button
-        label={t('recovery.share')}
-        variant="neutral"
-        onPress={shareRecoveryCopies}
-      />
     </Dialog>
   );
 };

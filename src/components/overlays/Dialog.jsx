@@ -1,10 +1,15 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { DURATIONS_MS, SIZES } from '../../constants/tokens';
-import { AppText } from '../AppText';
+import { AppText, BarFontScale } from '../AppText';
 import { IconTile } from '../IconTile';
 import { OverlayFrame } from './OverlayFrame';
 import { useOverlayProgress } from './useOverlayProgress';
+import { EdgeFade } from '../layout/EdgeFade';
+import { useKeyboardInset } from '../layout/useKeyboardInset';
+import { useVisibleHeight } from '../layout/useVisibleHeight';
+
+const MIN_HEIGHT_FOR_ICON = 600;
 
 const styles = StyleSheet.create({
   panel: {
@@ -15,12 +20,16 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A centred card. `children` holds its fields and buttons. */
+/**
+ * A centred card. `buttons` stay in view below the scrolling text and `children`,
+ * except while the keyboard needs the space.
+ */
 export const Dialog = ({
   icon,
   tone = 'primary',
   title,
   message,
+  buttons,
   onDismiss,
   children,
 }) => {
@@ -29,6 +38,14 @@ export const Dialog = ({
     opacity: progress.value,
     transform: [{ scale: 0.94 + 0.06 * progress.value }],
   }));
+
+  const hasRoomForIcon = useVisibleHeight() >= MIN_HEIGHT_FOR_ICON;
+  const hasKeyboard = useKeyboardInset() > 0;
+  const buttonColumn = (
+    <BarFontScale>
+      <View className="gap-2 px-5 pb-5">{buttons}</View>
+    </BarFontScale>
+  );
 
   return (
     <OverlayFrame
@@ -42,28 +59,32 @@ export const Dialog = ({
           aria-label={title}
           className="shrink overflow-hidden rounded-sheet bg-card"
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="p-5"
-          >
-            <View className="items-center gap-2 pb-5 pt-1">
-              {icon && <IconTile icon={icon} tone={tone} size={48} />}
-              <AppText
-                role="heading"
-                variant="heading"
-                className="mt-1 max-w-full text-center"
-              >
-                {title}
-              </AppText>
-              <AppText
-                tone="foreground-muted"
-                className="max-w-full text-center"
-              >
-                {message}
-              </AppText>
-            </View>
-            <View className="gap-2">{children}</View>
-          </ScrollView>
+          <View className="shrink">
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View className="items-center gap-2 p-5 pt-6">
+                {icon && hasRoomForIcon && (
+                  <IconTile icon={icon} tone={tone} size={48} />
+                )}
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  className="mt-1 max-w-full text-center"
+                >
+                  {title}
+                </AppText>
+                <AppText
+                  tone="foreground-muted"
+                  className="max-w-full text-center"
+                >
+                  {message}
+                </AppText>
+              </View>
+              {children && <View className="gap-2 px-5 pb-4">{children}</View>}
+              {hasKeyboard && buttonColumn}
+            </ScrollView>
+            <EdgeFade edge="bottom" tone="card" />
+          </View>
+          {!hasKeyboard && buttonColumn}
         </View>
       </Animated.View>
     </OverlayFrame>

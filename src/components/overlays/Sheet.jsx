@@ -10,7 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS_MS, SIZES } from '../../constants/tokens';
 import { useReportUnsavedChanges } from '../../context/OverlayContext';
-import { AppText } from '../AppText';
+import { AppText, BarFontScale } from '../AppText';
 import { useConfirmDiscard } from './useConfirm';
 import { IconButton } from '../IconButton';
 import { OverlayFrame } from './OverlayFrame';
@@ -98,23 +98,25 @@ export const Sheet = ({
           <GestureDetector gesture={gesture}>
             <View collapsable={false} className="px-gutter">
               <View className="my-2 h-1 w-10 self-center rounded-full bg-border" />
-              <View className="flex-row items-center gap-2">
-                <View className="min-w-16">
-                  <IconButton
-                    icon={faXmark}
-                    label={t('common.close')}
-                    onPress={dismissSheet}
-                  />
+              <BarFontScale>
+                <View className="flex-row items-center gap-2">
+                  <View className="min-w-16">
+                    <IconButton
+                      icon={faXmark}
+                      label={t('common.close')}
+                      onPress={dismissSheet}
+                    />
+                  </View>
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    className="flex-1 text-center"
+                  >
+                    {title}
+                  </AppText>
+                  <View className="min-w-16 items-end">{action}</View>
                 </View>
-                <AppText
-                  role="heading"
-                  variant="heading"
-                  className="flex-1 text-center"
-                >
-                  {title}
-                </AppText>
-                <View className="min-w-16 items-end">{action}</View>
-              </View>
+              </BarFontScale>
             </View>
           </GestureDetector>
           {header && <View className="px-gutter pt-3">{header}</View>}

@@ -1,4 +1,4 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../constants/tokens';
 import { useToastLayout } from '../../context/ToastContext';
@@ -6,6 +6,7 @@ import { EdgeFade } from '../layout/EdgeFade';
 import { useKeyboardInset } from '../layout/useKeyboardInset';
 import { useTabBarLayout } from '../layout/useTabBarLayout';
 import { ToastDock } from './ToastDock';
+import { useVisibleHeight } from '../layout/useVisibleHeight';
 
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 700;
 
@@ -25,8 +26,7 @@ export function useSheetScrollProps() {
 
 export const SheetBody = ({ footer, hasOwnScroll, children }) => {
   const scrollProps = useSheetScrollProps();
-  const { height, fontScale } = useWindowDimensions();
-  const visibleHeight = (height - useKeyboardInset()) / fontScale;
+  const visibleHeight = useVisibleHeight();
   const isFooterPinned =
     Boolean(footer) && visibleHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const { height: toastHeight } = useToastLayout();

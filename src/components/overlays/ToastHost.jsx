@@ -9,7 +9,7 @@ import {
   useToastLayout,
   useVisibleToasts,
 } from '../../context/ToastContext';
-import { AppText } from '../AppText';
+import { AppText, BarFontScale } from '../AppText';
 import { Button } from '../Button';
 import { useKeyboardInset } from '../layout/useKeyboardInset';
 import { useTabBarLayout } from '../layout/useTabBarLayout';
@@ -100,9 +100,11 @@ export const ToastHost = () => {
         style={[styles.stack, { bottom }]}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
-        {toasts.map(({ key, ...toast }) => (
-          <Toast key={key} {...toast} />
-        ))}
+        <BarFontScale>
+          {toasts.map(({ key, ...toast }) => (
+            <Toast key={key} {...toast} />
+          ))}
+        </BarFontScale>
       </View>
     </WindowLayer>
   );

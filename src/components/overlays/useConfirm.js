@@ -1,3 +1,4 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePresentOverlay } from '../../context/OverlayContext';
@@ -22,6 +23,7 @@ export function useConfirmDiscard() {
   return useCallback(
     () =>
       askConfirmation({
+        icon: faPen,
         title: t('discard.title'),
         message: t('discard.message'),
         confirmLabel: t('discard.confirm'),

@@ -37,21 +37,27 @@ export const DeleteTaskDialog = ({ task, checkCount, onClose }) => {
       title={t(`deleteTask.titles.${kind}`)}
       message={sentences.filter(Boolean).join(' ')}
       onDismiss={onClose}
-    >
-      {isSeries && (
-        <Button label={t('deleteTask.skip')} onPress={() => onClose('skip')} />
-      )}
-      <Button
-        label={t(isSeries ? 'deleteTask.endSeries' : 'common.delete')}
-        variant={isSeries ? 'tinted' : 'filled'}
-        tone="danger"
-        onPress={() => onClose('delete')}
-      />
-      <Button
-        label={t('common.cancel')}
-        variant="neutral"
-        onPress={() => onClose()}
-      />
-    </Dialog>
+      buttons={
+        <>
+          {isSeries && (
+            <Button
+              label={t('deleteTask.skip')}
+              onPress={() => onClose('skip')}
+            />
+          )}
+          <Button
+            label={t(isSeries ? 'deleteTask.endSeries' : 'common.delete')}
+            variant={isSeries ? 'tinted' : 'filled'}
+            tone="danger"
+            onPress={() => onClose('delete')}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="neutral"
+            onPress={() => onClose()}
+          />
+        </>
+      }
+    />
   );
 };

@@ -12,6 +12,7 @@ import { Icon } from '../Icon';
 import { StreakPill } from '../StreakPill';
 import { Touchable } from '../Touchable';
 import { describeTask } from './describeTask';
+import { useTitleLineCount } from '../layout/useHasLargeText';
 
 const DOT_SIZE = 10;
 
@@ -55,6 +56,7 @@ const Detail = ({ icon, color, text, query, tone = 'foreground-muted' }) => (
 export const TaskSummary = ({ row, ...touchableProps }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
+  const lineCount = useTitleLineCount();
   const { task, status, streak, dayStatuses, isReminded, query } = row;
   const details = describeTask(task, { ...row, formatOptions, t });
   const { title, priority } = task;
@@ -82,7 +84,7 @@ export const TaskSummary = ({ row, ...touchableProps }) => {
           variant="row"
           tone={isMuted ? 'foreground-muted' : 'foreground'}
           className={isMuted && !isHabit(task) ? 'line-through' : ''}
-          numberOfLines={2}
+          numberOfLines={lineCount}
         >
           {highlightMatches(title, query, 'button')}
         </AppText>

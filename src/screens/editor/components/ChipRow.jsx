@@ -10,7 +10,7 @@ export const ChipRow = ({ label, children }) => {
     <View
       role="radiogroup"
       aria-label={label}
-      className={`-mt-1 flex-row flex-wrap gap-y-2.5 pb-3 ${isIndented ? 'gap-x-1.5 pl-indent' : 'gap-x-1 pl-2.5'}`}
+      className={`-mt-1 max-w-sm flex-row flex-wrap gap-x-1.5 gap-y-2.5 pb-3 pr-3 ${isIndented ? 'pl-indent' : 'pl-3'}`}
     >
       {children}
     </View>

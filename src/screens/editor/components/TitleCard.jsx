@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText, MAX_FONT_SCALES } from '../../../components/AppText';
 import { AppTextInput } from '../../../components/forms/AppTextInput';
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/forms/FieldError';
@@ -45,6 +45,7 @@ export const TitleCard = ({ editor, onToggle }) => {
           placeholder={t('editor.title')}
           value={changes.title ?? task.title}
           className="max-h-56 pb-1 pt-3.5 text-headline font-bold"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.headline}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onChangeText={title => editFields({ title })}

@@ -16,7 +16,7 @@ export const WeekdayPicker = ({ weekdays, onChange }) => {
     );
 
   return (
-    <View className="flex-row justify-between gap-1">
+    <View className="flex-row items-center justify-between gap-1">
       {listWeekdays(weekStart).map(weekday => {
         const isSelected = weekdays.includes(weekday);
         return (
@@ -25,7 +25,8 @@ export const WeekdayPicker = ({ weekdays, onChange }) => {
             role="checkbox"
             aria-label={formatWeekday(weekday, 'long')}
             aria-checked={isSelected}
-            className={`h-touch w-touch shrink items-center justify-center rounded-full border ${isSelected ? 'border-primary bg-primary-surface' : 'border-card-muted bg-card-muted'}`}
+            hitSlop={{ top: 6, bottom: 6, left: 2, right: 2 }}
+            className={`aspect-square w-touch shrink items-center justify-center rounded-full border ${isSelected ? 'border-primary bg-primary-surface' : 'border-card-muted bg-card-muted'}`}
             onPress={() => toggleWeekday(weekday)}
           >
             <AppText

@@ -14,18 +14,27 @@ export const FixedListTile = ({ listName, count }) => {
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
   const { icon, tone } = FIXED_LISTS[listName];
+  const nameText = <AppText variant="button">{t(`lists.${listName}`)}</AppText>;
+  const countText = <AppText variant="headline">{formatCount(count)}</AppText>;
   return (
     <Touchable
       className={hasLargeText ? 'w-full' : 'grow basis-2/5'}
       onPress={() => navigation.navigate('FixedList', { listName })}
     >
-      <Card className="grow flex-col-reverse gap-3.5 p-4">
-        <AppText variant="button">{t(`lists.${listName}`)}</AppText>
-        <View className="flex-row flex-wrap items-center justify-between">
-          <IconTile icon={icon} tone={tone} size={40} />
-          <AppText variant="headline">{formatCount(count)}</AppText>
-        </View>
-      </Card>
+      {hasLargeText ? (
+        <Card className="flex-row flex-wrap items-center justify-between gap-x-3 p-4">
+          {nameText}
+          {countText}
+        </Card>
+      ) : (
+        <Card className="grow flex-col-reverse gap-3.5 p-4">
+          {nameText}
+          <View className="flex-row flex-wrap items-center justify-between">
+            <IconTile icon={icon} tone={tone} size={40} />
+            {countText}
+          </View>
+        </Card>
+      )}
     </Touchable>
   );
 };

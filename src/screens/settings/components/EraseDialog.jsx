@@ -22,6 +22,21 @@ export const EraseDialog = ({ onClose }) => {
       title={t('erase.title')}
       message={t('erase.message')}
       onDismiss={onClose}
+      buttons={
+        <>
+          <Button
+            label={t('erase.confirm')}
+            tone="danger"
+            disabled={!isMatch}
+            onPress={submitText}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="neutral"
+            onPress={() => onClose(false)}
+          />
+        </>
+      }
     >
       <TextField
         label={t('erase.label', { word })}
@@ -32,18 +47,6 @@ export const EraseDialog = ({ onClose }) => {
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={submitText}
-      />
-      <Button
-        label={t('erase.confirm')}
-        tone="danger"
-        className="mt-2"
-        disabled={!isMatch}
-        onPress={submitText}
-      />
-      <Button
-        label={t('common.cancel')}
-        variant="neutral"
-        onPress={() => onClose(false)}
       />
     </Dialog>
   );

@@ -2,7 +2,7 @@ import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText, BarFontScale } from '../../../components/AppText';
 import { useAnnouncement } from '../../../components/forms/useAnnouncement';
 import { IconButton } from '../../../components/IconButton';
 import { joinPhrases } from '../headings';
@@ -40,9 +40,15 @@ export const Pager = ({
         disabled={!hasEarlierPage}
         onPress={() => changePage(pageIndex + 1)}
       />
-      <AppText role="heading" variant="section" className="flex-1 text-center">
-        {joinPhrases(titlePrefix, title)}
-      </AppText>
+      <BarFontScale>
+        <AppText
+          role="heading"
+          variant="section"
+          className="flex-1 text-center"
+        >
+          {joinPhrases(titlePrefix, title)}
+        </AppText>
+      </BarFontScale>
       <IconButton
         isPlain
         isRepeatable

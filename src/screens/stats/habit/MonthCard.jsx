@@ -100,6 +100,7 @@ export const MonthCard = ({ habit, checkedDates }) => {
             variant="tag"
             tone="foreground-muted"
             className="flex-1 text-center"
+            maxFontSizeMultiplier={1.4}
           >
             {formatWeekday(weekday, 'narrow')}
           </AppText>
