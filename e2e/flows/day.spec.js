@@ -51,10 +51,7 @@ test('a swipe postpones a task without opening it, and Undo returns it', async (
   app,
 }) => {
   await app.openScenario('sample');
-  await app.waitForAnimations();
-
-  await app.dragElement(app.getControl('button', /^Call dentist/), 140);
-  await app.page.mouse.up();
+  await app.swipeRow(/^Call dentist/, 140);
   await expect(app.getControl('checkbox', 'Call dentist')).toBeHidden();
   await app.pressButton('Undo');
 
@@ -63,11 +60,9 @@ test('a swipe postpones a task without opening it, and Undo returns it', async (
 
 test('a short swipe neither changes nor opens a task', async ({ app }) => {
   await app.openScenario('sample');
-  await app.waitForAnimations();
-
-  await app.dragElement(app.getControl('button', /^Call dentist/), -50);
-  await app.page.mouse.up();
-  await app.waitForAnimations();
+  await app.swipeRow(/^Call dentist/, -50);
+  // The action's label is mounted until the row has slid back.
+  await expect(app.getText('Delete')).toBeHidden();
 
   await expect(app.getControl('checkbox', 'Call dentist')).toBeVisible();
 });

@@ -3,8 +3,9 @@ const { expect, test } = require('../support/app');
 async function openChart(app) {
   await app.openScenario('sample');
   await app.openTab('Stats');
-  await app.waitForAnimations();
-  return app.page.getByTestId('completed-chart');
+  const chart = app.page.getByTestId('completed-chart');
+  await chart.hover();
+  return chart;
 }
 
 /** Sends real touch input, which the browser may turn into a scroll. */

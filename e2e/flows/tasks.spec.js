@@ -1,11 +1,5 @@
 const { expect, test } = require('../support/app');
 
-async function swipeRow(app, name, distance) {
-  await app.waitForAnimations();
-  await app.dragElement(app.getControl('button', name), distance);
-  await app.page.mouse.up();
-}
-
 async function openList(app, name) {
   await app.openScenario('sample');
   await app.openTab('Lists');
@@ -14,8 +8,8 @@ async function openList(app, name) {
 
 test('two deletions in a row are undone one at a time', async ({ app }) => {
   await app.openScenario('sample');
-  await swipeRow(app, /^Call dentist/, -140);
-  await swipeRow(app, /^Review pull requests/, -140);
+  await app.swipeRow(/^Call dentist/, -140);
+  await app.swipeRow(/^Review pull requests/, -140);
 
   await app.pressButton('Undo');
   await app.pressButton('Undo');

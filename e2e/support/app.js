@@ -16,6 +16,17 @@ function createAppDriver(page, hasFixedTime) {
     await getControl(role, name).click();
   };
 
+  /** A positive `distance` drags right. The button stays down until `page.mouse.up()`. */
+  async function dragElement(locator, distance) {
+    // hover() waits until the element has stopped moving.
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    const startX = x + width / 2 - distance / 2;
+    await page.mouse.move(startX, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(startX + distance, y + height / 2, { steps: 12 });
+  }
+
   return {
     page,
     getControl,
@@ -27,6 +38,7 @@ function createAppDriver(page, hasFixedTime) {
         .getByText(text, { exact: typeof text === 'string' })
         .filter({ visible: true })
         .last(),
+    // Only for pictures and timings, which need a still frame. A flow waits for its result.
     waitForAnimations: () => page.waitForTimeout(ANIMATION_MS),
     advanceClock: minuteCount =>
       page.evaluate(count => window.preview.advanceClock(count), minuteCount),
@@ -49,13 +61,11 @@ function createAppDriver(page, hasFixedTime) {
       await page.keyboard.press('Enter');
     },
 
-    /** A positive `distance` drags right. The button stays down until `page.mouse.up()`. */
-    async dragElement(locator, distance) {
-      const { x, y, width, height } = await locator.boundingBox();
-      const startX = x + width / 2 - distance / 2;
-      await page.mouse.move(startX, y + height / 2);
-      await page.mouse.down();
-      await page.mouse.move(startX + distance, y + height / 2, { steps: 12 });
+    dragElement,
+
+    async swipeRow(name, distance) {
+      await dragElement(getControl('button', name), distance);
+      await page.mouse.up();
     },
   };
 }
