@@ -13,13 +13,15 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {
+  getButton,
   listRowTitles,
+  openTab,
   pressButton,
   pressControl,
   typeText,
   waitForAnimations,
 } from '../support/interactions';
-import { createTask, TODAY } from '../support/records';
+import { createDoneTask, createTask, TODAY } from '../support/records';
 import { advanceTime, readStored, renderApp } from '../support/renderApp';
 
 const data = { tasks: [createTask({ title: 'Report', dueDate: TODAY })] };
@@ -129,6 +131,40 @@ test('dragging a sheet down closes it', async () => {
   await waitForAnimations();
 
   expect(screen.queryByText('Edit task')).toBeNull();
+});
+
+test('a sheet drag that the system cancels leaves the sheet open', async () => {
+  await renderApp({ data });
+  await pressButton('Report');
+
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [
+    { state: State.ACTIVE },
+    { state: State.CANCELLED, translationY: 200 },
+  ]);
+  await waitForAnimations();
+
+  expect(screen.getByText('Edit task')).toBeOnTheScreen();
+});
+
+test('the pinned pager responds although it is measured at its unpinned position', async () => {
+  const task = createDoneTask({ completedAt: '2027-01-02T09:00:00-05:00' });
+  await renderApp({ data: { tasks: [task] } });
+  await openTab('Stats');
+  const { props } = getButton('Previous period');
+  const event = {
+    persist() {},
+    currentTarget: { measure: report => report(0, 0, 44, 44, 10, -900) },
+    nativeEvent: { pageX: 30, pageY: 80 },
+  };
+
+  act(() => {
+    props.onResponderGrant(event);
+    props.onResponderMove(event);
+    props.onResponderRelease(event);
+  });
+  await waitForAnimations();
+
+  expect(getButton('Next period')).toBeEnabled();
 });
 
 test('a swipe that interrupts the return of the previous one shows its action', async () => {

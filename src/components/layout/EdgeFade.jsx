@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { SIZES } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
@@ -18,6 +18,8 @@ export const EdgeFade = ({
 }) => {
   const color = useTheme().colors[tone];
   const gradientId = useId();
+  // react-native-svg caches a shape's path, so a percentage is stale after a rotation.
+  const { width } = useWindowDimensions();
   const [y1, y2] = edge === 'top' ? [0, 1] : [1, 0];
   return (
     <View
@@ -32,7 +34,7 @@ export const EdgeFade = ({
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
+        <Rect width={width} height={height} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

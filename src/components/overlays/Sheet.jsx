@@ -33,10 +33,10 @@ function useDragToDismiss(onDismiss) {
     .onUpdate(event => {
       dragOffset.value = Math.max(0, event.translationY);
     })
-    .onEnd(event => {
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
       if (
-        event.translationY > DISMISS_DISTANCE ||
-        event.velocityY > DISMISS_VELOCITY
+        isCompleted &&
+        (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)
       ) {
         scheduleOnRN(onDismiss);
       }

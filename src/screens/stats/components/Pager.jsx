@@ -7,6 +7,21 @@ import { useAnnouncement } from '../../../components/forms/useAnnouncement';
 import { IconButton } from '../../../components/IconButton';
 import { joinPhrases } from '../headings';
 
+// React Native measures a sticky header at its unpinned position, above the
+// touch, and would cancel the press at the first movement (react-native#51763).
+const PRESS_RETENTION_OFFSET = { bottom: Infinity };
+
+const ArrowButton = ({ isEnabled, ...buttonProps }) => (
+  <IconButton
+    isPlain
+    isRepeatable
+    tone={isEnabled ? 'primary' : 'outline'}
+    disabled={!isEnabled}
+    pressRetentionOffset={PRESS_RETENTION_OFFSET}
+    {...buttonProps}
+  />
+);
+
 /**
  * `pageIndex` counts back from the present, which is page 0. A page change
  * announces `title`, without `titlePrefix`.
@@ -31,13 +46,10 @@ export const Pager = ({
 
   return (
     <View className={`-mx-2.5 flex-row items-center ${className}`}>
-      <IconButton
-        isPlain
-        isRepeatable
+      <ArrowButton
         icon={faChevronLeft}
         label={previousLabel}
-        tone={hasEarlierPage ? 'primary' : 'outline'}
-        disabled={!hasEarlierPage}
+        isEnabled={hasEarlierPage}
         onPress={() => changePage(pageIndex + 1)}
       />
       <BarFontScale>
@@ -49,13 +61,10 @@ export const Pager = ({
           {joinPhrases(titlePrefix, title)}
         </AppText>
       </BarFontScale>
-      <IconButton
-        isPlain
-        isRepeatable
+      <ArrowButton
         icon={faChevronRight}
         label={nextLabel}
-        tone={pageIndex > 0 ? 'primary' : 'outline'}
-        disabled={pageIndex === 0}
+        isEnabled={pageIndex > 0}
         onPress={() => changePage(pageIndex - 1)}
       />
     </View>
