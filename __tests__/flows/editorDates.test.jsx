@@ -47,6 +47,15 @@ describe('a time on an undated task', () => {
     expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
+  test('closes its picker when the date is cleared', async () => {
+    await openEditor(createUndatedTask());
+    await pressButton(/^Time/);
+
+    await pressButton('Clear date');
+
+    expect(screen.queryByLabelText('time picker')).toBeNull();
+  });
+
   test('keeps a chosen date that equals the implied one', async () => {
     const services = await openEditor(createUndatedTask());
     await pressButton(/^Time/);

@@ -1,5 +1,5 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
@@ -31,10 +31,13 @@ export const PickerRow = ({
     setIsOpen(!isOpen);
   };
 
-  const clearValue = () => {
-    setIsOpen(false);
-    onClear();
-  };
+  // Another row can clear the value too, as Date does with Time.
+  const isClearable = Boolean(onClear);
+  useEffect(() => {
+    if (!isClearable) {
+      setIsOpen(false);
+    }
+  }, [isClearable]);
 
   return (
     <View>
@@ -53,7 +56,7 @@ export const PickerRow = ({
               icon={faXmark}
               tone="outline"
               label={clearLabel}
-              onPress={clearValue}
+              onPress={onClear}
             />
           </View>
         )}
