@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { openEditor } from '../support/editor';
-import {
-  openTab,
-  pressButton,
-  pressControl,
-  typeText,
-} from '../support/interactions';
+import { pressButton, pressControl, typeText } from '../support/interactions';
+import { openLists } from '../support/navigation';
 import { createDoneTask, createTask, TODAY } from '../support/records';
-import { readStored, renderApp } from '../support/renderApp';
+import { readStored } from '../support/renderApp';
 
 describe('closing', () => {
   test('asks nothing without changes', async () => {
@@ -73,14 +69,9 @@ test('Start focus saves the edits and runs a linked session', async () => {
 });
 
 describe('a completed task', () => {
-  async function openCompletedTask() {
-    const services = await renderApp({
-      data: { tasks: [createDoneTask({ title: 'Report' })] },
-    });
-    await openTab('Lists');
-    await pressButton('Completed');
-    await pressButton('Report');
-    return services;
+  function openCompletedTask() {
+    const tasks = [createDoneTask({ title: 'Report' })];
+    return openLists({ tasks }, 'Completed', 'Report');
   }
 
   test('offers no repeat, which would drop its completion', async () => {

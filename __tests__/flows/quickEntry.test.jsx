@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import {
+  getButton,
   pressButton,
   pressElement,
   submitEntry,
@@ -9,8 +10,6 @@ import {
 } from '../support/interactions';
 import { createCategory } from '../support/records';
 import { readStored, relaunchApp, renderApp } from '../support/renderApp';
-
-const getButton = name => screen.getByRole('button', { name });
 
 function getEntryInput() {
   return screen.getByLabelText('New task');

@@ -1,5 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openTab, pressButton, typeText } from '../support/interactions';
+import {
+  getButton,
+  openTab,
+  pressButton,
+  typeText,
+} from '../support/interactions';
 import { createCategory, createHabit } from '../support/records';
 import { readStored, renderApp } from '../support/renderApp';
 
@@ -36,11 +41,18 @@ test('says that it resets the preferences', async () => {
   expect(screen.getByText(/resets your preferences/)).toBeOnTheScreen();
 });
 
-test('another word erases nothing, by button or by Return', async () => {
+test('another word disables the button', async () => {
+  await renderWithData();
+
+  await typeConfirmation('yes');
+
+  expect(getButton('Erase everything')).toBeDisabled();
+});
+
+test('Return after another word erases nothing, and says why', async () => {
   const services = await renderWithData();
   await typeConfirmation('yes');
 
-  await pressButton('Erase everything');
   fireEvent(screen.getByLabelText(FIELD_LABEL), 'submitEditing');
 
   expect(screen.getByText("That doesn't match ERASE.")).toBeOnTheScreen();

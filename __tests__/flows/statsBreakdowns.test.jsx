@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createList } from '../../src/domain/statistics/testSupport/fixtures';
 import { pressButton, pressElement } from '../support/interactions';
 import {
   createCategory,
@@ -23,10 +24,6 @@ const DATA = {
   tasks: [essay, createDoneTask({ completedAt: `${TODAY}T07:00:00-05:00` })],
   focusSessions: [createSession({ taskId: essay.id })],
 };
-
-function createMany(length, createRecord, fields) {
-  return Array.from({ length }, () => createRecord(fields));
-}
 
 function chooseMeasure(cardName, name) {
   return pressElement(getCard(cardName).getByRole('radio', { name }));
@@ -121,9 +118,9 @@ test('equal categories get equal percentages', async () => {
   await renderStats({
     categories: [study, home],
     tasks: [
-      ...createMany(8, createDoneTask, { categoryId: study.id }),
-      ...createMany(8, createDoneTask, { categoryId: home.id }),
-      ...createMany(2, createDoneTask),
+      ...createList(8, () => createDoneTask({ categoryId: study.id })),
+      ...createList(8, () => createDoneTask({ categoryId: home.id })),
+      ...createList(2, () => createDoneTask()),
     ],
   });
 
@@ -150,7 +147,9 @@ test('five minutes in a week do not read as 0m a day', async () => {
 
 test('three sessions stopped early yield a true insight', async () => {
   const fields = { state: 'stopped', activeSeconds: 300 };
-  await renderStats({ focusSessions: createMany(3, createSession, fields) });
+  await renderStats({
+    focusSessions: createList(3, () => createSession(fields)),
+  });
 
   expect(screen.getByTestId('insights-card')).toHaveTextContent(
     /You focus most between 9 and 10 AM\.$/,
@@ -160,7 +159,7 @@ test('three sessions stopped early yield a true insight', async () => {
 test("an insight shows a habit's title as typed", async () => {
   const title = '<b>{{days}}</b> $t(stats.title)';
   await renderStats({
-    tasks: [createHabit({ title }), ...createMany(10, createDoneTask)],
+    tasks: [createHabit({ title }), ...createList(10, () => createDoneTask())],
   });
 
   expect(

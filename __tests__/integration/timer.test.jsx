@@ -48,7 +48,7 @@ describe.each(PLATFORMS)('on %s', os => {
   test('a session keeps its end across a change of time zone', async () => {
     const phone = await startSession(os);
     await phone.leaveApp();
-    await phone.flyTo('America/Chicago');
+    await phone.changeTimeZone('America/Chicago');
     await phone.openApp();
     await phone.leaveApp();
 

@@ -27,7 +27,7 @@ describe.each(PLATFORMS)('on %s', os => {
       const phone = createPhone(os, { now, data });
       await phone.openApp();
       await phone.leaveApp();
-      await phone.flyTo(timeZone);
+      await phone.changeTimeZone(timeZone);
       return phone;
     }
 

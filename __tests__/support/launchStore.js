@@ -51,7 +51,7 @@ export function openPremiumStore(values) {
   return store;
 }
 
-/** @param file of setNextPickedFile */
+/** @param {?{text: string, byteCount?: number}} file null dismisses the picker */
 export function pickBackupFile({ actions, services }, file) {
   services.backupFiles.setNextPickedFile(file);
   return actions.pickBackup();

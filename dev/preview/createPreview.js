@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_MINUTE } from '../../src/utils/dates';
 import { createFakeBilling } from '../billing.fake';
 import { createFakeClock } from '../clock.fake';
 import { createFakeServices } from '../createFakeServices';
@@ -71,7 +72,7 @@ export function createPreview() {
   }
 
   function advanceClock(minuteCount) {
-    clock.advanceBy(minuteCount * 60000);
+    clock.advanceBy(minuteCount * MILLISECONDS_PER_MINUTE);
     returnToForeground();
   }
 

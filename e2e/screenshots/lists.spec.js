@@ -15,12 +15,6 @@ async function searchFor(app, query) {
   await app.getControl('textbox', 'Search tasks').fill(query);
 }
 
-async function swipeRow(app, name, distance) {
-  await app.waitForAnimations();
-  await app.dragElement(app.getControl('button', name), distance);
-  await app.page.mouse.up();
-}
-
 FIXED_LISTS.forEach(name =>
   captureStates({
     [`list-${name.toLowerCase()}`]: app => openList(app, 'sample', name),
@@ -37,11 +31,11 @@ captureStates({
   },
   'today-skipped': async app => {
     await app.openScenario('sample');
-    await swipeRow(app, /^Read 10 pages/, 140);
+    await app.swipeRow(/^Read 10 pages/, 140);
   },
   'delete-series': async app => {
     await openList(app, 'sample', 'Bills');
-    await swipeRow(app, /^Pay the mortgage/, -140);
+    await app.swipeRow(/^Pay the mortgage/, -140);
   },
   search: app => searchFor(app, 'morning'),
   'search-many': app => searchFor(app, 'groc'),

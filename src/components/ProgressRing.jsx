@@ -45,10 +45,8 @@ export const ProgressRing = ({
   extraProgress = 0,
   size,
   strokeWidth,
-
   trackTone = 'border',
   label,
-
   children,
 }) => {
   const { colors } = useTheme();

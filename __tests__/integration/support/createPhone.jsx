@@ -35,7 +35,7 @@ function runWithTimePreserved(callback) {
 
 /**
  * Runs index.js above models of the native modules. Storage and notifications
- * outlive the process. The phone starts in New York, and `flyTo` changes only
+ * outlive the process. The phone starts in New York, and `changeTimeZone` changes only
  * the device's zone: Date keeps the old one, as on Hermes.
  * @param {object} [options.data] stored collections
  */
@@ -169,7 +169,7 @@ export function createPhone(os, { now, data = {}, ...notificationOptions }) {
       );
     },
 
-    async flyTo(timeZone) {
+    async changeTimeZone(timeZone) {
       readUtcOffset = createOffsetReader(timeZone);
       if (os === 'android') {
         await runStep(() => notifications.runHeadlessTask('TimeZoneChanged'));

@@ -8,8 +8,9 @@ import { useFeatureGate } from '../premium/useFeatureGate';
 import { dismissToken } from './draft';
 
 /**
- * Returns `saveEntry(draft)`, which shows any paywall or category prompt and then
- * stores the entry. It resolves to the new task, or to undefined when the draft must be kept.
+ * Returns `saveEntry(draft)`, which shows any paywall or category prompt and
+ * then stores the entry. It resolves to the new task, or to undefined when the
+ * draft must be kept.
  */
 export function useSaveEntry(parseEntry) {
   const { t } = useTranslation();

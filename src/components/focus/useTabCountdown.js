@@ -21,7 +21,6 @@ export function useTabCountdown(isEnabled) {
   const time = formatCountdown(seconds);
   return {
     icon: ICON_BY_MODE[mode],
-
     time,
     spokenLabel: t(`focus.tab.${mode}`, { time }),
   };

@@ -27,7 +27,10 @@ function toNotification({ task, date, at }) {
   };
 }
 
-/** With more than `slotCount` reminders, the last slot is the refill notice, at the first omitted one's time. */
+/**
+ * With more than `slotCount` reminders, the last slot holds the refill notice,
+ * at the time of the first omitted reminder.
+ */
 function deriveReminders({ tasks, habitChecks }, now, slotCount) {
   const reminders = listReminders(
     listRemindedTasks(tasks),

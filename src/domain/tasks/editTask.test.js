@@ -15,10 +15,14 @@ function applyEdit(task, changes) {
 }
 
 describe('fields', () => {
-  test('trims the title and stores blank notes as null', () => {
-    expect(
-      applyEdit(createTask(), { title: ' pay \n rent ', notes: ' \n' }),
-    ).toMatchObject({ title: 'pay rent', notes: null });
+  test('normalizes the whitespace of the title', () => {
+    expect(applyEdit(createTask(), { title: ' pay \n rent ' }).title).toBe(
+      'pay rent',
+    );
+  });
+
+  test('stores blank notes as null', () => {
+    expect(applyEdit(createTask(), { notes: ' \n' }).notes).toBeNull();
   });
 
   test('keeps the line breaks inside notes', () => {

@@ -123,7 +123,7 @@ export function createPersistence(services) {
     atomicStorage.writeWithUndo(createEntries(DATA_KEYS, data));
   }
 
-  /** Skips the pending writes, which may not fit on the disk and are now moot. */
+  /** Skips the pending writes, which may not fit on the disk and which `emptyData` supersedes. */
   function eraseData(emptyData) {
     const entries = createEntries(DATA_KEYS, emptyData);
     atomicStorage.writeWithRedo([...entries, VERSION_ENTRY]);

@@ -1,15 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
+import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { ChangePill } from '../components/ChangePill';
 import { MetricRow } from '../components/MetricRow';
 import { RateSummary } from '../components/RateSummary';
 import { formatDayCount } from '../headings';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 const RateChange = ({ ratePoints, range, isBrief }) => {
   const { t } = useTranslation();
@@ -27,7 +26,7 @@ const RateChange = ({ ratePoints, range, isBrief }) => {
 
 export const SummaryCard = memo(({ statistics, range }) => {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const { ratePoints } = statistics.comparison;
   const metrics = [
     {
