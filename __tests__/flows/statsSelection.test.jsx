@@ -177,8 +177,17 @@ test('the hour grid names no weekday on a tie', async () => {
   expect(readHeading('hours')).toBe('Busiest hour 8–9 AM 2 done');
 });
 
-test('the hour grid names the one weekday that leads the busiest hour', async () => {
+test('the hour grid names no weekday from one completion', async () => {
   await openRange('30 days', { tasks: [report] });
+
+  expect(readHeading('hours')).toBe('Busiest hour 2–3 PM 1 done');
+});
+
+test('the hour grid names the one weekday that leads the busiest hour', async () => {
+  const { completedAt } = report;
+  await openRange('30 days', {
+    tasks: Array.from({ length: 10 }, () => createDoneTask({ completedAt })),
+  });
 
   expect(readHeading('hours')).toBe('Busiest hour 2–3 PM peaks on Tuesdays');
 });

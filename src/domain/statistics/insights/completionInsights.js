@@ -2,8 +2,7 @@ import { ALL_WEEKDAYS } from '../../../utils/dates';
 import { isOverdue } from '../../tasks/filters';
 import { computeRate, findUniquePeakIndex, sumBy } from '../arithmetic';
 import { countCompletions } from '../summarizeDays';
-
-export const MIN_COMPLETION_COUNT = 10;
+import { hasEnoughRecords, MIN_COMPLETION_COUNT } from './hasEnoughRecords';
 
 const MIN_WEEKDAY_SAMPLE_DAYS = 14;
 // The hours before this continue the previous evening, so they are after noon.
@@ -72,7 +71,7 @@ function findNoonShare({ hours }) {
 
 /** @returns {Insight[]} in order of preference */
 export function listCompletionInsights(statistics, today) {
-  if (statistics.completedCount < MIN_COMPLETION_COUNT) {
+  if (!hasEnoughRecords(statistics, 'completedCount')) {
     return [];
   }
   return [

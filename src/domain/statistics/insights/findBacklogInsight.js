@@ -3,7 +3,7 @@ import { countDaysBetween } from '../../../utils/dates';
 import { isOverdue } from '../../tasks/filters';
 import { findUniquePeakIndex } from '../arithmetic';
 import { summarizeStatuses } from '../computeHabitStreaks';
-import { MIN_COMPLETION_COUNT } from './completionInsights';
+import { hasEnoughRecords } from './hasEnoughRecords';
 
 // A single day is not a pattern.
 const MIN_DAY_COUNT = 2;
@@ -40,7 +40,7 @@ function findOverdueTask(tasks, today) {
  * @returns {?Insight}
  */
 export function findBacklogInsight(statistics, tasks, today) {
-  if (statistics.completedCount < MIN_COMPLETION_COUNT) {
+  if (!hasEnoughRecords(statistics, 'completedCount')) {
     return null;
   }
   const [insight = null] = [

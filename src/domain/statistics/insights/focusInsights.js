@@ -1,7 +1,7 @@
 import { HOURS_PER_DAY } from '../../../utils/dates';
 import { summarizeSessions } from '../summarizeSessions';
+import { hasEnoughRecords } from './hasEnoughRecords';
 
-const MIN_SESSION_COUNT = 3;
 const MIN_INCREASE_SECONDS = 60;
 
 // The peak hour, joined by its larger neighbour if that has half as much time.
@@ -28,7 +28,7 @@ function findFocusIncrease({ focusSecondsPerDay, previous, comparison }) {
     focusSecondsPerDay - previous.focusSecondsPerDay,
   );
   return comparison.focusPercentage !== null &&
-    previous.sessionCount >= MIN_SESSION_COUNT &&
+    hasEnoughRecords(previous, 'focusSeconds') &&
     extraSecondsPerDay >= MIN_INCREASE_SECONDS
     ? { type: 'focusIncrease', values: { extraSecondsPerDay } }
     : null;
@@ -47,7 +47,7 @@ function findCompletedSessions(statistics) {
 
 /** @returns {Insight[]} in order of preference */
 export function listFocusInsights(statistics) {
-  if (statistics.sessionCount < MIN_SESSION_COUNT) {
+  if (!hasEnoughRecords(statistics, 'focusSeconds')) {
     return [];
   }
   return [

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { listHourCells } from '../../../domain/statistics/heatMaps';
+import { hasEnoughRecords } from '../../../domain/statistics/insights/hasEnoughRecords';
 import { formatWeekday } from '../../../utils/formatting';
 import { formatHourRange } from '../../../utils/statisticsFormatting';
 import { BarChart } from '../charts/BarChart';
@@ -23,11 +24,12 @@ function formatWeekdays(weekday, t) {
 }
 
 /** Bars by hour or, with `isGrid`, a cell for each weekday and hour. */
-const HoursChartCard = ({ hours, measure, isGrid, periodKey }) => {
+const HoursChartCard = ({ statistics, measure, isGrid, periodKey }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
   const selection = useSelection(periodKey);
-  const { rows, values, peakHour, peakWeekday } = hours;
+  const { rows, values, peakHour, peakWeekday } =
+    statistics.hours[measure.name];
   const items = useMemo(
     () =>
       isGrid
@@ -39,7 +41,9 @@ const HoursChartCard = ({ hours, measure, isGrid, periodKey }) => {
     title: t('stats.hours.title'),
     value: formatHourRange(peakHour, formatOptions),
     detail:
-      isGrid && peakWeekday !== null
+      isGrid &&
+      peakWeekday !== null &&
+      hasEnoughRecords(statistics, measure.name)
         ? t('stats.hours.peakWeekday', {
             weekdays: formatWeekdays(peakWeekday, t),
           })
@@ -117,7 +121,7 @@ export const HoursCard = memo(({ statistics, range, periodKey }) => {
 
   return (
     <HoursChartCard
-      hours={statistics.hours[measure.name]}
+      statistics={statistics}
       measure={measure}
       isGrid={range !== '7d'}
       periodKey={periodKey}
