@@ -48,6 +48,16 @@ test('the entry bar keeps a fourth habit when the paywall is closed', async () =
   expect(screen.getByDisplayValue('meditate every day')).toBeOnTheScreen();
 });
 
+test('the paywall does not show the toast of the previous task', async () => {
+  await renderAtLimits();
+  await submitEntry('call mom tomorrow');
+  expect(screen.getByText('Added for tomorrow')).toBeOnTheScreen();
+
+  await submitEntry('meditate every day');
+
+  expect(screen.queryByText('Added for tomorrow')).toBeNull();
+});
+
 test('a purchase closes the paywall and saves the waiting habit', async () => {
   const services = await renderAtLimits();
   await submitEntry('meditate every day');

@@ -13,6 +13,7 @@ import { TOAST_DURATION_MS } from '../constants/limits';
  * @typedef {object} Toast
  * @property {string} message
  * @property {boolean} [isError]
+ * @property {boolean} [isLowPriority] dropped while another notice shows
  * @property {{label: string, onPress: Function}} [action]
  * @property {() => {error?: string}} [undo] the `undo` of a store action's result
  */
@@ -27,6 +28,9 @@ const NO_TOASTS = { notice: null, undoStack: [], shownCount: 0 };
 function reduceToasts(state, { type, toast }) {
   switch (type) {
     case 'show': {
+      if (toast.isLowPriority && state.notice) {
+        return state;
+      }
       const shownCount = state.shownCount + 1;
       const keyedToast = { ...toast, key: shownCount };
       return toast.undo

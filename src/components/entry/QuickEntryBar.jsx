@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useToastCommands } from '../../context/ToastContext';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { useAnnounceDestination } from '../tasks/useAnnounceDestination';
@@ -41,6 +42,7 @@ export const QuickEntryBar = memo(({ ref, placeholder, ...listDefaults }) => {
   const parseEntry = useEntryParser(listDefaults);
   const saveEntry = useSaveEntry(parseEntry);
   const { announceAdded } = useAnnounceDestination();
+  const { hideNotice } = useToastCommands();
   const entry = parseEntry(draft);
   const changeText = text => setDraft(current => setDraftText(current, text));
 
@@ -59,6 +61,8 @@ export const QuickEntryBar = memo(({ ref, placeholder, ...listDefaults }) => {
       return;
     }
     submittedDraft.current = draft;
+    // The previous line's toast would be read as the result of this one.
+    hideNotice();
     const task = await saveEntry(draft);
     if (task) {
       setDraft(createDraft());

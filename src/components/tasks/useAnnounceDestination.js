@@ -6,7 +6,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useAppStore } from '../../context/StoreContext';
-import { useToastCommands } from '../../context/ToastContext';
+import { useShowToast } from '../../context/ToastContext';
 import { useFormatOptions } from '../../context/useFormatOptions';
 import { findDestinationList, isInList } from '../../domain/tasks/lists';
 import { findById } from '../../utils/collections';
@@ -37,7 +37,7 @@ export function useAnnounceDestination() {
   const { t } = useTranslation();
   const container = useContext(NavigationContainerRefContext);
   const { getState } = useAppStore();
-  const { showToast, hideNotice } = useToastCommands();
+  const showToast = useShowToast();
   const openList = useOpenList();
   const formatOptions = useFormatOptions();
 
@@ -68,10 +68,8 @@ export function useAnnounceDestination() {
     if (list && !isListed(task)) {
       showDestination(task, list, 'added');
     } else if (state.tasks.filter(isListed).length > VISIBLE_ROW_COUNT) {
-      showToast({ message: t('destination.addedBelow') });
+      showToast({ message: t('destination.addedBelow'), isLowPriority: true });
     } else {
-      // The previous task's destination would be read as that of `task`.
-      hideNotice();
       AccessibilityInfo.announceForAccessibility(t('destination.added'));
     }
   }
