@@ -5,22 +5,34 @@ import { isUnambiguousTime } from './phrases/times/times';
 import { scanLine } from './scanLine';
 import { isSymbol } from './splitWords';
 
-// The line starts after "remind me" and after any leading tags and times.
-function findLineStart(words, matches) {
-  const verbIndex = words[0] === 'please' ? 1 : 0;
-  const hasPrefix =
-    words[verbIndex] === 'remind' && words[verbIndex + 1] === 'me';
-  let index = hasPrefix ? verbIndex + 2 : 0;
+// "can you remind me", "set a reminder", "new alarm"
+function isAfterRequest(words, index) {
+  const word = words[index - 1];
+  return (
+    word === 'reminder' ||
+    word === 'alarm' ||
+    (word === 'me' && words[index - 2] === 'remind')
+  );
+}
+
+// The line starts again after a request, and after a leading tag, priority or time.
+function findLineStartMatches(words, matches) {
+  let startIndex = 0;
+  const startMatches = new Set();
   matches.forEach(match => {
-    const isSkipped =
-      match.type === 'priority' ||
-      match.type === 'category' ||
-      isUnambiguousTime(match);
-    if (isSkipped && match.startIndex === index) {
-      index = match.endIndex;
+    if (
+      match.startIndex === startIndex ||
+      isAfterRequest(words, match.startIndex)
+    ) {
+      startMatches.add(match);
+      const isSkipped =
+        match.type === 'priority' ||
+        match.type === 'category' ||
+        isUnambiguousTime(match);
+      startIndex = isSkipped ? match.endIndex : startIndex;
     }
   });
-  return index;
+  return startMatches;
 }
 
 /**
@@ -31,12 +43,12 @@ function findLineStart(words, matches) {
  * @property {?Match} previousMatch the adjacent match; it has no outcome yet
  * @property {?Match} nextMatch the adjacent match, if it is applied
  * @property {boolean} isAtBoundary no ordinary word follows
- * @property {boolean} isLineStart no word of the title precedes
+ * @property {boolean} isLineStart see findLineStartMatches
  * @property {boolean} isTitleEnd only applied matches and symbols follow
  * @property {boolean} hasTime the line has a time anywhere
  */
 function createContext(lineContext, match, previous, nextApplied) {
-  const { words, startIndex, hasTime } = lineContext;
+  const { words, startMatches, hasTime } = lineContext;
   const nextWord = words[match.endIndex];
   const nextMatch = isAdjacent(words, match, nextApplied) ? nextApplied : null;
   return {
@@ -52,7 +64,7 @@ function createContext(lineContext, match, previous, nextApplied) {
     isAtBoundary: nextMatch
       ? !nextMatch.isDayPart || nextMatch.context.isAtBoundary
       : isBoundary(nextWord),
-    isLineStart: match.startIndex <= startIndex,
+    isLineStart: startMatches.has(match),
     isTitleEnd:
       (nextApplied?.context.isTitleEnd ?? true) &&
       words.slice(match.endIndex, nextApplied?.startIndex).every(isSymbol),
@@ -61,17 +73,17 @@ function createContext(lineContext, match, previous, nextApplied) {
 }
 
 // Removing the phrase would break the title: "keep it until", "prep meeting".
-function isPartOfTitle({ type, preposition, context }) {
+function isPartOfTitle({ type, startIndex, preposition, context }) {
   if (!SCHEDULE_TYPES.includes(type) || context.previousMatch) {
     return false;
   }
   return preposition === null
     ? DANGLING_WORDS.has(context.previousWord)
-    : preposition === 'for' && !context.isAtBoundary && !context.isLineStart;
+    : preposition === 'for' && !context.isAtBoundary && startIndex > 0;
 }
 
 // "move it to friday" and "notes from friday" may not say when the task is due.
-function isMentionedDate(match, hasRepeat) {
+function isMentionedDate(match, matches) {
   if (match.type !== 'date') {
     return false;
   }
@@ -80,10 +92,17 @@ function isMentionedDate(match, hasRepeat) {
       return true;
     case 'from':
       // "starting from friday" has a second leading word.
-      return !hasRepeat && match.startIndex === match.index - 1;
+      return (
+        match.startIndex === match.index - 1 &&
+        !matches.some(({ type }) => type === 'repeat')
+      );
     case 'about':
     case 're':
-      return !match.isRelative;
+      // "call tomorrow about friday"
+      return (
+        !match.isRelative &&
+        matches.some(other => other.type === 'date' && other !== match)
+      );
     default:
       return false;
   }
@@ -96,10 +115,10 @@ export function findMatches(line) {
   if (matches.length === 0) {
     return matches;
   }
-  const hasRepeat = matches.some(({ type }) => type === 'repeat');
+
   const lineContext = {
     words,
-    startIndex: findLineStart(words, matches),
+    startMatches: findLineStartMatches(words, matches),
     hasTime: matches.some(isUnambiguousTime),
   };
   let nextApplied;
@@ -117,7 +136,7 @@ export function findMatches(line) {
     if (match.outcome === APPLIED) {
       nextApplied = match;
       lineContext.hasTime ||= match.type === 'time';
-      match.outcome = applyOrSuggest(!isMentionedDate(match, hasRepeat));
+      match.outcome = applyOrSuggest(!isMentionedDate(match, matches));
     }
   }
   return matches.filter(({ outcome }) => outcome !== TEXT);

@@ -5,6 +5,9 @@ import { listTagCompletions } from './phrases/tags';
 import { resolveSchedule } from './resolveSchedule';
 import { sliceLine } from './splitWords';
 
+const POSSESSIVE_DAY_PATTERN =
+  /\b(?:tomorrow|(?:mon|tues|wednes|thurs|fri|satur|sun)day)(?=['’]s\b)/i;
+
 function appendText(line, text) {
   return `${line.text.trimEnd()} ${text}`;
 }
@@ -59,6 +62,17 @@ function listDateEdits(line, { date, time, repeat, suggestedMatches }) {
         ? replaceWords(line, match, text)
         : appendText(line, text);
     });
+}
+
+// The time in "friday's meeting at 3pm" may be on that day, or on the inferred one.
+function listPossessiveEdits(line, { date, time, repeat }) {
+  const isDayInferred = time?.timeOfDay && !date && !repeat;
+  const result = isDayInferred && POSSESSIVE_DAY_PATTERN.exec(line.text);
+  if (!result) {
+    return [];
+  }
+  const day = result[0].toLowerCase();
+  return [appendText(line, day === 'tomorrow' ? day : `on ${day}`)];
 }
 
 function listTimeEdits(line, selection) {
@@ -147,6 +161,7 @@ function listTagEdits(line, { category }) {
 const EDIT_SOURCES = [
   { kind: 'time', listTexts: listSingleTimeEdits },
   { kind: 'date', listTexts: listDateEdits },
+  { kind: 'date', listTexts: listPossessiveEdits },
   { kind: 'time', listTexts: listTimeEdits },
   { kind: 'time', listTexts: listMeridiemEdits },
   { kind: 'date', listTexts: listTodayEdits },

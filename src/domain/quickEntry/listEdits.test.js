@@ -165,6 +165,7 @@ test.each([
   ['drink 8 glasses a day', ['drink 8 glasses a day every day']],
   ['gym tue and thu 6pm', ['gym every tue and thu 6pm']],
   ['gym mon-fri', ['gym every mon-fri']],
+  ['recurring call friday', ['recurring call friday every week']],
 ])('suggests a repeat that is not applied: %s', (line, texts) => {
   expect(listSuggestedTexts(line)).toEqual(texts);
 });
@@ -211,3 +212,14 @@ test.each([
 ])('suggests nothing on an ordinary line: %s', line => {
   expect(listSuggestedTexts(line)).toEqual([]);
 });
+
+test.each([
+  ["Friday's meeting at 3pm", ["Friday's meeting at 3pm on friday"]],
+  ['tomorrow’s call at 3pm', ['tomorrow’s call at 3pm tomorrow']],
+  ["print friday's slides", []],
+])(
+  'suggests a possessive day only for a time without a date: %s',
+  (line, texts) => {
+    expect(listSuggestedTexts(line)).toEqual(texts);
+  },
+);

@@ -16,7 +16,7 @@ const DAY_PART_TIMES = {
 const MERIDIEM_HINTS = createWordMap({
   'wake wakeup wake-up waking awake alarm breakfast brunch lunch sunrise morning':
     'am',
-  'dinner supper drinks cocktails beers pub bar movie movies film cinema theatre theater concert gig party bed bedtime sleep sunset afternoon evening night tonight':
+  'dinner supper drinks cocktails beers pub bar movie movies film cinema theatre theater concert gig party bed bedtime sleep sunset afternoon evening night tonight weeknight weeknights':
     'pm',
 });
 

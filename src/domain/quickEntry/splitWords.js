@@ -34,12 +34,12 @@ const MERIDIEM_GROUP = 2;
 const OCLOCK_GROUP = 3;
 const EXCLAMATION_GROUP = 4;
 
-const PUNCTUATION_PATTERN = new RegExp(`^[${PUNCTUATION}]$`);
-const EMOJI_PATTERN = /^[\u2190-\u2BFF\uD83C-\uD83E]/;
+const EMOJI = '[\\u2190-\\u2BFF\\uD83C-\\uD83E]';
+const SYMBOL_PATTERN = new RegExp(`^(?:[${PUNCTUATION}]$|${EMOJI})`);
 
 /** Whether `word` is a punctuation mark or an emoji. */
 export function isSymbol(word) {
-  return PUNCTUATION_PATTERN.test(word) || EMOJI_PATTERN.test(word);
+  return SYMBOL_PATTERN.test(word);
 }
 
 export function startsWithDigit(word) {

@@ -42,15 +42,26 @@ export const UNIT_WORDS = createWordSet(
   'people pages reps sets laps',
 );
 
-/** A number after one of these is a label: "chapter 8 tonight", "part 1/2". */
-export const LABEL_WORDS = createWordSet(
-  'chapter chapters ch chap page pages pg pp part section sections step steps unit',
+const LABEL_ABBREVIATIONS = createWordSet('ch chap p pg pp ex q');
+const LABEL_WORDS = createWordSet(
+  'chapter chapters page pages part section sections step steps unit pset',
   'module verse verses episode episodes season volume version level grade grades',
   'size number problem problems question questions exercise exercises slides ages',
   'lesson lessons room gate route channel ratio scale score',
   'genesis exodus leviticus deuteronomy psalm psalms proverbs isaiah acts',
   'romans corinthians galatians ephesians philippians hebrews revelation',
 );
+
+/** Whether the number at `index` is a label: "chapter 8", "ch. 3-4", "problem set 2". */
+export function isLabelNumber({ words, index }) {
+  const word = words[index - 1];
+  if (word === '.') {
+    return LABEL_ABBREVIATIONS.has(words[index - 2]);
+  }
+  return word === 'set'
+    ? words[index - 2] === 'problem'
+    : LABEL_WORDS.has(word) || LABEL_ABBREVIATIONS.has(word);
+}
 
 /** "for N" after one of these is a time: "alarm for 6", not "table for 6". */
 export const ALARM_WORDS = createWordSet(

@@ -1,6 +1,6 @@
 import { CARDINALS, MONTHS, ORDINALS } from '../../lexicon/calendarWords';
 import {
-  LABEL_WORDS,
+  isLabelNumber,
   LEADING_WORDS,
   UNIT_WORDS,
 } from '../../lexicon/contextWords';
@@ -58,7 +58,8 @@ function matchMonthFirst(values, { words, index, previousWord }) {
   return createMonthNameMatch(values, isAmbiguous, previousWord);
 }
 
-function matchDayFirst(values, { words, endIndex, previousWord, nextWord }) {
+function matchDayFirst(values, position) {
+  const { words, endIndex, previousWord, nextWord } = position;
   const { isSpelled, isOrdinal } = values.day;
   // The month takes the next number in "at 10 march 3" and "room 4 june 5th".
   const isDayAfterMonth =
@@ -66,10 +67,7 @@ function matchDayFirst(values, { words, endIndex, previousWord, nextWord }) {
     ORDINALS.has(nextWord) ||
     (previousWord === 'at' &&
       (/^\d\d?$/.test(nextWord) || CARDINALS.has(nextWord)));
-  if (
-    !isOrdinal &&
-    (isSpelled || isDayAfterMonth || LABEL_WORDS.has(previousWord))
-  ) {
+  if (!isOrdinal && (isSpelled || isDayAfterMonth || isLabelNumber(position))) {
     return null;
   }
   const isAmbiguous =
@@ -110,9 +108,7 @@ export const CALENDAR_DATE = createPhraseTable(
     [
       'the? {day} -|to|through|and the? {lastDay} of? {month} {year}?',
       (values, position) =>
-        LABEL_WORDS.has(position.previousWord)
-          ? null
-          : matchDayRange(values, position),
+        isLabelNumber(position) ? null : matchDayRange(values, position),
     ],
   ],
 );

@@ -1,6 +1,6 @@
 import {
   DATE_PREPOSITIONS,
-  LABEL_WORDS,
+  isLabelNumber,
   UNIT_WORDS,
 } from '../../lexicon/contextWords';
 import { createWordSet } from '../../lexicon/wordCollections';
@@ -47,7 +47,7 @@ function matchSlashed({ slashed }, position) {
   const isQuantity =
     UNIT_WORDS.has(nextWord) ||
     FRACTION_NOUNS.has(nextWord) ||
-    LABEL_WORDS.has(previousWord) ||
+    isLabelNumber(position) ||
     (isFraction && /^\d$/.test(previousWord)) ||
     (text === '24/7' && !DATE_PREPOSITIONS.has(previousWord));
   return isQuantity && !yearText
@@ -60,14 +60,15 @@ function matchSlashed({ slashed }, position) {
 }
 
 // "28.1." is written day first; "section 3.1." and "at 14.10." end a sentence.
-function matchDotted({ dotted }, { words, index, options, previousWord }) {
+function matchDotted({ dotted }, position) {
+  const { words, index, options, previousWord } = position;
   const [day, month] = dotted.slice(1).map(Number);
   const hasDateMarker = words[index + 1] === '.' || previousWord === 'on';
   const isDate =
     hasDateMarker &&
     (options.dateOrder === 'DMY' || day > 12) &&
     previousWord !== 'at' &&
-    !LABEL_WORDS.has(previousWord);
+    !isLabelNumber(position);
   const match = createCalendarMatch({ month, day });
   return isDate && match.type === 'date' ? match : null;
 }
@@ -78,7 +79,7 @@ function matchDashed({ first, second }, position) {
   const hasPreposition = previousWord === 'on' || previousWord === 'due';
   const isBeforeTime =
     nextWord === 'at' && startsWithDigit(words[endIndex + 1]);
-  return (hasPreposition || isBeforeTime) && !LABEL_WORDS.has(previousWord)
+  return (hasPreposition || isBeforeTime) && !isLabelNumber(position)
     ? matchNumeric(
         { first: first[0], second: second[0] },
         position,

@@ -1,18 +1,14 @@
 import {
-  addDays,
   getLaterDate,
   getLocalDate,
   getLocalTime,
-  getWeekday,
   MILLISECONDS_PER_MINUTE,
-  WEEKEND_DAYS,
 } from '../../../../utils/dates';
 import { WEEKDAYS } from '../../lexicon/calendarWords';
 import { ALARM_WORDS } from '../../lexicon/contextWords';
 import { createWordSet } from '../../lexicon/wordCollections';
 import { getShortFormOutcome } from '../../outcomes';
 import { addDuration, DURATION, isCalendarDuration } from '../durations';
-import { NUMBER } from '../numbers';
 import { createPhraseTable } from '../phraseTable';
 import { createRelativeMatch } from './dateMatch';
 import { NAMED_DATE } from './namedDates';
@@ -83,24 +79,6 @@ function matchFromOrigin({ duration = ONE_DAY, origin }, sign) {
   );
 }
 
-function addWorkDays(startDate, count) {
-  let date = startDate;
-  let remainingCount = count;
-  while (remainingCount > 0) {
-    date = addDays(date, 1);
-    remainingCount -= WEEKEND_DAYS.includes(getWeekday(date)) ? 0 : 1;
-  }
-  return date;
-}
-
-function matchWorkDays({ count }) {
-  return {
-    type: 'date',
-    isRelative: true,
-    resolveDate: ({ today }) => addWorkDays(today, count),
-  };
-}
-
 function matchWeekdayInWeeks({ duration, weekday }) {
   return duration.unit === 'day' && duration.amount % 7 === 0
     ? createLaterWeekMatch(weekday, duration.amount / 7)
@@ -109,9 +87,10 @@ function matchWeekdayInWeeks({ duration, weekday }) {
 
 /** "in 20 minutes", "a week from friday", "2 days before jan 20" */
 export const OFFSET = createPhraseTable(
-  { duration: DURATION, origin: NAMED_DATE, weekday: WEEKDAYS, count: NUMBER },
+  { duration: DURATION, origin: NAMED_DATE, weekday: WEEKDAYS },
   [
     ['in|after|within about|around|exactly? {duration}', matchAfterPreposition],
+    ['in|within the? next {duration}', matchAfterPreposition],
     ["in {duration} '|’? time", matchFromNow],
     ['in? {duration} from now', matchFromNow],
     ['for {duration}', matchTimerLength],
@@ -119,12 +98,12 @@ export const OFFSET = createPhraseTable(
       'in? {duration} from|after {origin}',
       values => matchFromOrigin(values, 1),
     ],
-    ['in|within {count} business|working|work day|days', matchWorkDays],
+
     ['in {duration} on {weekday}', matchWeekdayInWeeks],
     ['{weekday} in {duration}', matchWeekdayInWeeks],
     ['{duration} before {origin}', values => matchFromOrigin(values, -1)],
     ['the day after {origin}', values => matchFromOrigin(values, 1)],
-    ['the day before {origin}', values => matchFromOrigin(values, -1)],
+    ['the day|night before {origin}', values => matchFromOrigin(values, -1)],
     [
       'a week on? {origin}',
       ({ origin }) => matchFromOrigin({ origin, duration: ONE_WEEK }, 1),

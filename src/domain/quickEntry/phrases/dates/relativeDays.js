@@ -63,9 +63,6 @@ export const TOMORROW = createRelativeMatch(({ today }) => addDays(today, 1), {
 const THIS_WEEKEND = createRelativeMatch(({ today }) =>
   findInThisWeek(today, SATURDAY),
 );
-const END_OF_WEEK = createShortMatch(({ today }) =>
-  findInThisWeek(today, FRIDAY),
-);
 const END_OF_MONTH = createShortMatch(resolveLastDayOfMonth);
 
 /** A day named from today: "tomorrow", "next week", "end of the month". */
@@ -108,15 +105,18 @@ export const RELATIVE_DAY = createPhraseTable(
     ],
     ['the? start|beginning of next month', createShortMatch(resolveNextMonth)],
 
-    ['the? end of the|this? week', END_OF_WEEK],
-    ['eow', END_OF_WEEK],
+    [
+      'the? end of the|this? week',
+      createShortMatch(({ today }) => findInThisWeek(today, FRIDAY)),
+    ],
+
     [
       'the? end of next week',
       createShortMatch(({ today }) => findInNextWeek(today, FRIDAY)),
     ],
     ['the? end of the|this? month', END_OF_MONTH],
     ['the? last day of the|this month', END_OF_MONTH],
-    ['eom', END_OF_MONTH],
+
     [
       'the? end of next month',
       createShortMatch(({ today }) =>
@@ -125,7 +125,7 @@ export const RELATIVE_DAY = createPhraseTable(
     ],
     ['the? end of {month}', matchMonthEnd],
     ['the? last day of {month}', matchMonthEnd],
-    ['the? end of the|this? year', matchMonthEnd({ month: 12 })],
+    ['by|at|before the? end of the|this? year', matchMonthEnd({ month: 12 })],
 
     // These only end a habit: "every day this week".
     ['this week', { type: 'end', resolveDate: resolveLastDayOfWeek }],

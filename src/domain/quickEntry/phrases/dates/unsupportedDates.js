@@ -19,5 +19,6 @@ export const UNSUPPORTED_DATES = createPhraseTable(
         startsWithDigit(nextWord) ? null : UNSUPPORTED_DATE,
     ],
     ['on christmas|xmas|easter|halloween|thanksgiving', UNSUPPORTED_DATE],
+    ["on new? years|year's|valentines|valentine's day|eve", UNSUPPORTED_DATE],
   ],
 );

@@ -87,9 +87,12 @@ export const REPEAT = createPhraseTable(
     ['on a daily basis', DAILY],
     ['once daily', DAILY],
     ['every early|late? {dayPart}', { ...DAILY, wordCount: 1 }],
+    ['every noon|midnight', { ...DAILY, wordCount: 1 }],
+    ['in the mornings|afternoons|evenings', { ...DAILY, wordCount: 2 }],
     ['every single {dayPart}', { ...DAILY, wordCount: 2 }],
 
     ['on a weekly basis', WEEKLY],
+    ['once weekly', WEEKLY],
     ['every single? {list}', matchList],
     ['every week on? {list}', matchList],
     ['weekly on|every {list}', matchList],

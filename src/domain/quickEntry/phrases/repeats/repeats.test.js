@@ -194,3 +194,21 @@ test('keeps an end before the start as text', () => {
 test('keeps a duration without a habit as text', () => {
   expectEntry('rent a van for 3 days', {});
 });
+
+test.each([
+  ['every noon', 'daily', [], '12:00'],
+  ['in the evenings', 'daily', [], '18:00'],
+  ['every weeknight at 9', 'weekdays', [], '21:00'],
+  ['every Mon. and Wed. at 5pm', 'weekly', [1, 3], '17:00'],
+  ['once weekly at 5pm', 'weekly', [1], '17:00'],
+])(
+  'reads a habit with its time: %s',
+  (phrase, repeatRule, repeatDays, dueTime) => {
+    expectEntry(`swim ${phrase}`, {
+      title: 'swim',
+      repeatRule,
+      repeatDays,
+      dueTime,
+    });
+  },
+);

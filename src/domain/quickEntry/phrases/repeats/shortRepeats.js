@@ -73,9 +73,17 @@ const DAILY_RATE = {
       : TEXT,
 };
 
+// "recurring meeting on monday"
+const RECURRING = {
+  ...WEEKLY,
+  explicitText: 'every week',
+  getOutcome: ({ words }) => (includesAny(words, WEEKDAYS) ? SUGGESTED : TEXT),
+};
+
 /** A repeat without "every". When it is only suggested, `explicitText` is appended. */
 export const SHORT_REPEAT = createPhraseTable({ list: WEEKDAY_LIST }, [
   ['{list}', matchList],
   ['a|per day', DAILY_RATE],
+  ['recurring|repeating|repeat', RECURRING],
   ...ADVERB_ROWS,
 ]);

@@ -37,7 +37,7 @@ const ITEM = createPhraseTable(
 );
 
 const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
-  [',|/? and? every? {item}', ({ item }) => item],
+  ['.? ,|/? and? every? {item}', ({ item }) => item],
 ]);
 
 /**

@@ -1,3 +1,4 @@
+import { MONTHS, WEEKDAYS } from '../../lexicon/calendarWords';
 import { ALARM_WORDS } from '../../lexicon/contextWords';
 import { createWordSet, includesAny } from '../../lexicon/wordCollections';
 import { isDateOrRepeat } from '../../match';
@@ -15,6 +16,7 @@ import { hasLeadingZero, isSpelledNumber } from '../numbers';
 // Below this, a number beside a part of day is usually a count: "take 2 at night".
 const MIN_BARE_HOUR = 5;
 const LIMIT_PREPOSITIONS = ['by', 'before', 'after', 'around', 'due'];
+const DEADLINE_PREPOSITIONS = ['by', 'before', 'due', 'for'];
 // In a line with one of these, "for N" beside a date is a time too.
 const EVENT_WORDS = createWordSet(
   'alarm reminder remind schedule meeting appointment event calendar',
@@ -26,20 +28,20 @@ const AMOUNT_VERBS = createWordSet(
 // "at N" after one of these is a count or a price: "look at 3".
 const NON_TIME_VERBS = ['look', 'looking', 'priced', 'sell'];
 
-function isBesideDay(context) {
-  return (
-    isDateOrRepeat(context.nextMatch) ||
-    (isDateOrRepeat(context.previousMatch) && isNumberAtBoundary(context))
-  );
-}
-
 function isAfterDayOrDayPart({ previousMatch }) {
   return isDateOrRepeat(previousMatch) || Boolean(previousMatch?.isDayPart);
 }
 
-// "alarm 6", "alarm for 6", "alarm clock for 6"
-function isAfterAlarmWord({ words, index, preposition }) {
-  return preposition === 'for'
+function isBesideDay(context) {
+  return (
+    isDateOrRepeat(context.nextMatch) ||
+    (isAfterDayOrDayPart(context) && isNumberAtBoundary(context))
+  );
+}
+
+// "alarm 6", "alarm to 6", "alarm clock for 6"
+function isAfterAlarmWord({ words, index, previousWord }) {
+  return previousWord === 'for' || previousWord === 'to'
     ? ALARM_WORDS.has(words[index - 2]) || ALARM_WORDS.has(words[index - 3])
     : ALARM_WORDS.has(words[index - 1]);
 }
@@ -62,7 +64,9 @@ function getOutcomeAfterAt(context) {
   if (
     isNumberAtBoundary(context) ||
     isLineStart ||
-    isAfterDayOrDayPart(context)
+    isAfterDayOrDayPart(context) ||
+    WEEKDAYS.has(nextWord) ||
+    MONTHS.has(nextWord)
   ) {
     return APPLIED;
   }
@@ -120,7 +124,11 @@ function getBareNumberOutcome(time, context) {
   if (isAfterAlarmWord(context)) {
     return applyOrIgnore(isLikelyHour && isNumberAtBoundary(context));
   }
-  if (!isDateOrRepeat(nextMatch)) {
+  // A number before a deadline is the work that is due: "read 10-12 by monday".
+  if (
+    !isDateOrRepeat(nextMatch) ||
+    DEADLINE_PREPOSITIONS.includes(nextMatch.preposition)
+  ) {
     return TEXT;
   }
   const isTime =

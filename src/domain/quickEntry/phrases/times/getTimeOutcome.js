@@ -1,4 +1,4 @@
-import { LABEL_WORDS, UNIT_WORDS } from '../../lexicon/contextWords';
+import { isLabelNumber, UNIT_WORDS } from '../../lexicon/contextWords';
 import { createWordSet, includesAny } from '../../lexicon/wordCollections';
 import { isDateOrRepeat } from '../../match';
 import { applyOrIgnore, TEXT } from '../../outcomes';
@@ -34,7 +34,7 @@ function isVerseOrDuration(time, { words, endIndex, previousWord, nextWord }) {
 
 /** Decides whether the line means `time`, a TimeOfDay, as a time. */
 export function getTimeOutcome(time, dayPart, context) {
-  const { preposition, previousWord, previousMatch, isAtBoundary } = context;
+  const { preposition, previousMatch, isAtBoundary } = context;
   if (time.isExplicit) {
     // "midnight mass"
     const isModifier =
@@ -44,7 +44,7 @@ export function getTimeOutcome(time, dayPart, context) {
       !isDateOrRepeat(previousMatch);
     return applyOrIgnore(!isModifier);
   }
-  if (LABEL_WORDS.has(previousWord)) {
+  if (isLabelNumber(context)) {
     return TEXT;
   }
   if (time.separator === ':') {

@@ -1,4 +1,4 @@
-import { isBoundary, LABEL_WORDS } from '../../lexicon/contextWords';
+import { isBoundary, isLabelNumber } from '../../lexicon/contextWords';
 import { isDateOrRepeat } from '../../match';
 import { NAMED_DATE } from '../dates/namedDates';
 import { createPhraseTable, joinReaders } from '../phraseTable';
@@ -42,16 +42,14 @@ function isUnambiguousItem(item) {
 }
 
 // "chapter 3 and 4pm" starts with a label, and "5pm and 2 tickets" ends in a count.
-function matchList(
-  { first, second, third, fourth },
-  { previousWord, nextWord },
-) {
+function matchList({ first, second, third, fourth }, position) {
+  const { previousWord, nextWord } = position;
   const items = [first, second, third, fourth].filter(Boolean);
   const last = items[items.length - 1];
   const startsWithTime =
     isUnambiguousItem(first) ||
     previousWord === 'at' ||
-    (isUnambiguousItem(last) && !LABEL_WORDS.has(previousWord));
+    (isUnambiguousItem(last) && !isLabelNumber(position));
   const endsWithTime =
     (isUnambiguousItem(last) && !last.isDayPart) ||
     isBoundary(nextWord) ||

@@ -1,7 +1,7 @@
 import {
   CHANGE_VERBS,
   isBoundary,
-  LABEL_WORDS,
+  isLabelNumber,
 } from '../../lexicon/contextWords';
 import { includesAny } from '../../lexicon/wordCollections';
 import { DURATION } from '../durations';
@@ -21,8 +21,8 @@ function inferStartMeridiem(start, end) {
 }
 
 /** Returns `start` as the time of a range, or null if the numbers are no range. */
-function createRange({ start, end }, { previousWord }) {
-  if (LABEL_WORDS.has(previousWord) && !start.isExplicit) {
+function createRange({ start, end }, position) {
+  if (isLabelNumber(position) && !start.isExplicit) {
     return null;
   }
   return {

@@ -1,5 +1,5 @@
 import { DAY_PARTS } from '../../lexicon/calendarWords';
-import { isBoundary, LABEL_WORDS } from '../../lexicon/contextWords';
+import { isBoundary, isLabelNumber } from '../../lexicon/contextWords';
 import { createPhraseTable } from '../phraseTable';
 import { INTRODUCED_DAY_PART } from './dayParts';
 import { getTimeOutcome } from './getTimeOutcome';
@@ -25,17 +25,17 @@ function matchTime({ time, dayPart }) {
 }
 
 // The number is no hour in "read chapter 3 in the morning".
-function matchUnlessCount(values, { previousWord }) {
+function matchUnlessCount(values, position) {
   const isCount =
     values.dayPart &&
     !values.time.isExplicit &&
-    (LABEL_WORDS.has(previousWord) || previousWord === 'take');
+    (isLabelNumber(position) || position.previousWord === 'take');
   return isCount ? null : matchTime(values);
 }
 
 // "morning" belongs to the title in "7am morning run".
 function matchBeforeDayPart({ time, name }, { nextWord }) {
-  return time.isExplicit && isBoundary(nextWord)
+  return isUnambiguous(time) && isBoundary(nextWord)
     ? matchTime({ time, dayPart: name })
     : null;
 }

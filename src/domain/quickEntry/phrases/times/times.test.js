@@ -241,3 +241,32 @@ test.each([
 ])('keeps an address or a label beside a date: %s', (line, title, dueDate) => {
   expectEntry(line, { title, dueDate });
 });
+
+test.each([
+  [
+    'meet Bo at 5 friday bring cash',
+    'meet Bo friday bring cash',
+    '2027-01-15',
+    '17:00',
+  ],
+  ['party saturday night from 7 to 11', 'party', '2027-01-16', '19:00'],
+  ['alarm for 6 15 tomorrow', 'alarm', '2027-01-12', '06:15'],
+  ['change the alarm to six', 'change the alarm to six', '2027-01-12', '06:00'],
+  ['run 6:30 morning', 'run', '2027-01-12', '06:30'],
+  ['tea friday 4 ish', 'tea', '2027-01-15', '16:00'],
+  ['tea friday at twenty past three', 'tea', '2027-01-15', '15:20'],
+])(
+  'reads an hour beside a day, a part of day or an alarm: %s',
+  (line, title, dueDate, dueTime) => {
+    expectEntry(line, { title, dueDate, dueTime });
+  },
+);
+
+test.each([
+  ['read ch. 3-4 fri', 'read ch. 3-4'],
+  ['worksheets 2-5 by friday', 'worksheets 2-5'],
+  ['do ex 2-3 fri', 'do ex 2-3'],
+  ['problem set 2-3 fri', 'problem set 2-3'],
+])('reads no time in a range of labels: %s', (line, title) => {
+  expectEntry(line, { title, dueDate: '2027-01-15' });
+});

@@ -75,9 +75,11 @@ function parseDigits({ digits }, position) {
 
 // "flat 7 10 am" is ten o'clock; "at 7 10 am" and "7 30 am" have minutes.
 function parseSpacedDigits({ hour, minute }, position) {
+  const { previousWord, nextWord } = position;
+  const mayBeHour = /^1[0-2]/.test(minute[0]);
   const hasMinutes =
-    position.previousWord === 'at' ||
-    (MERIDIEMS.has(position.nextWord) && !/^1[0-2]/.test(minute[0]));
+    previousWord === 'at' ||
+    (!mayBeHour && (previousWord === 'for' || MERIDIEMS.has(nextWord)));
   return hasMinutes
     ? createTime(Number(hour[0]), Number(minute[0]), ' ', position)
     : null;
