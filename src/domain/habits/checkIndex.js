@@ -19,3 +19,8 @@ const indexDatesByTaskId = memoizeByIdentity(habitChecks => {
 export function getCheckedDates(habitChecks, taskId) {
   return indexDatesByTaskId(habitChecks).get(taskId) ?? NO_DATES;
 }
+
+export function countChecksOn(habitChecks, date) {
+  const dateSets = Array.from(indexDatesByTaskId(habitChecks).values());
+  return dateSets.filter(dates => dates.has(date)).length;
+}

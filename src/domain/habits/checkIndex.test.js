@@ -3,7 +3,7 @@ import {
   createHabit,
   TODAY,
 } from '../../../__tests__/support/records';
-import { getCheckedDates } from './checkIndex';
+import { countChecksOn, getCheckedDates } from './checkIndex';
 
 const habit = createHabit();
 const checks = [
@@ -30,4 +30,8 @@ test('keeps the dates of each version of the collection apart', () => {
       getCheckedDates(version, habit.id).has(TODAY),
     ),
   ).toEqual([false, true, false]);
+});
+
+test('counts the checks of all habits on one date', () => {
+  expect(countChecksOn([...checks, createCheck(habit, TODAY)], TODAY)).toBe(2);
 });

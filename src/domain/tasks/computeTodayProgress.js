@@ -1,3 +1,4 @@
+import { countChecksOn } from '../habits/checkIndex';
 import { getCompletionDate } from '../statistics/recordDates';
 import { getRowStatus, isListedToday } from './filters';
 
@@ -9,7 +10,7 @@ import { getRowStatus, isListedToday } from './filters';
 export function computeTodayProgress({ tasks, habitChecks }, today) {
   // Comparing the timestamp first avoids getCompletionDate for every earlier task.
   const completedCount =
-    habitChecks.filter(check => check.date === today).length +
+    countChecksOn(habitChecks, today) +
     tasks.filter(
       task => task.completedAt >= today && getCompletionDate(task) === today,
     ).length;
