@@ -42,7 +42,7 @@ function createChecks(factory, habit, template) {
  */
 export function createHabit(factory, template, categoryId) {
   const { getRelativeDate } = factory;
-  const { endOffset, pauseOffset, skipOffsets } = template;
+  const { endOffset, pauseOffset, skipOffsets, missOffsets = [] } = template;
   const habit = factory.createTask({
     ...template.fields,
     categoryId,
@@ -51,5 +51,9 @@ export function createHabit(factory, template, categoryId) {
     ...(pauseOffset && { pausedOn: getRelativeDate(pauseOffset) }),
     ...(skipOffsets && { skippedDates: skipOffsets.map(getRelativeDate) }),
   });
-  return { habit, checks: createChecks(factory, habit, template) };
+  const missedDates = missOffsets.map(getRelativeDate);
+  const checks = createChecks(factory, habit, template).filter(
+    check => !missedDates.includes(check.date),
+  );
+  return { habit, checks };
 }

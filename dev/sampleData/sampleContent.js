@@ -27,14 +27,15 @@ export const HISTORY_TITLES = {
 };
 
 /**
- * `streak` is the current streak, `hour` is the usual hour of the check, and an
- * offset counts days from today.
+ * `streak` is the run of checks up to today, from which `missOffsets` removes days.
+ * `hour` is the usual hour of the check, and an offset counts days from today.
  */
 export const HABITS = [
   {
     fields: { title: 'Read 10 pages', repeatRule: 'daily' },
     ageInDays: 364,
     skipOffsets: [-40, -39, -4],
+    missOffsets: [-12, -10, -9, -6, -5],
     streak: 12,
     hour: 21,
     isCheckedToday: false,

@@ -1,4 +1,5 @@
 import { NOW, TODAY } from '../../__tests__/support/records';
+import { findBacklogInsight } from '../../src/domain/statistics/insights/findBacklogInsight';
 import { computeStatistics } from '../../src/domain/statistics/computeStatistics';
 import { SCENARIOS } from './scenarios';
 
@@ -38,7 +39,7 @@ test('the sample has a day in progress and three running streaks', () => {
     completedCount: 2,
     plannedCount: 5,
   });
-  expect(habitStreaks.map(row => row.currentStreak)).toEqual([24, 12, 5]);
+  expect(habitStreaks.map(row => row.currentStreak)).toEqual([24, 5, 3]);
 });
 
 describe.each(['7d', '30d'])('the sample over %s', range => {
@@ -61,6 +62,16 @@ test('the sample has missed days in the last week', () => {
   expect(
     buckets.filter(bucket => bucket.completionRate < 100).length,
   ).toBeGreaterThan(2);
+});
+
+test('the sample has a habit with two misses in the last week', () => {
+  const data = SCENARIOS.sample(NOW);
+  const statistics = computeStatistics(data, WEEK_OPTIONS);
+
+  expect(findBacklogInsight(statistics, data.tasks, TODAY)).toEqual({
+    type: 'missedHabit',
+    values: { title: 'Read 10 pages', dayCount: 2 },
+  });
 });
 
 test('the idle week has activity only before it', () => {

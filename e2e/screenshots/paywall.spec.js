@@ -27,6 +27,10 @@ captureStates({
   'paywall-suspended': app => openPaywall(app, 'suspended'),
   'paywall-pending': app => subscribeToPlan(app, 'pending'),
   'paywall-subscribed': app => subscribeToPlan(app, 'ok'),
+  'paywall-plan-switch': async app => {
+    await subscribeToPlan(app, 'ok');
+    await app.pressButton(/^Switch to Weekly/);
+  },
   'paywall-terms': async app => {
     await openPaywall(app, 'ok');
     await app.pressButton('Terms');

@@ -50,7 +50,8 @@ captureStates({
   'stats-focus': createCardOpener('sample', '7 days', 'focus'),
   'stats-focus-hours': createFocusOpener('7 days', ['categories', 'hours']),
   'stats-focus-calendar': createFocusOpener('12 months', ['calendar', 'hours']),
-  'stats-insights': createCardOpener('crowded', '7 days', 'insights'),
+  'stats-insights': createCardOpener('sample', '7 days', 'insights'),
+  'stats-insights-crowded': createCardOpener('crowded', '7 days', 'insights'),
   'stats-habits': createCardOpener('sample', '7 days', 'habits'),
   'stats-30-days': app => openStats(app, 'sample', '30 days'),
   'stats-30-days-selected': async app => {
@@ -59,7 +60,14 @@ captureStates({
     await app.page.getByTestId('calendar-chart-0').click();
   },
   'stats-12-months': app => openStats(app, 'sample', '12 months'),
-  'stats-12-months-calendar': createCardOpener('sample', '12 months', 'hours'),
+  'stats-12-months-calendar': async app => {
+    await createCardOpener('sample', '12 months', 'calendar')(app);
+    await app.page.getByTestId('calendar-card').evaluate(element => {
+      // Clears the pinned pager.
+      element.style.scrollMarginTop = '58px';
+      element.scrollIntoView();
+    });
+  },
   'stats-empty': app => openStats(app, 'empty'),
   'stats-one-completion': app => openStats(app, 'oneCompletion'),
   'stats-focus-only': app => openStats(app, 'focusOnly'),

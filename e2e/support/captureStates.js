@@ -21,9 +21,26 @@ function suspendLongTimers() {
     delayMs >= 3000 ? 0 : startTimer(callback, delayMs, ...args);
 }
 
+/**
+ * Runs in the page. Of a control that the window's edge clips, axe reads only
+ * part of the text, so its comparison with the label is dropped.
+ */
+async function runAxe() {
+  const { violations } = await window.axe.run('#root');
+  const isUnclipped = ({ target }) =>
+    window.document.querySelector(target[0]).getBoundingClientRect().bottom <=
+    window.innerHeight;
+  return violations.map(({ id, impact, nodes }) => ({
+    id,
+    impact,
+    nodes:
+      id === 'label-content-name-mismatch' ? nodes.filter(isUnclipped) : nodes,
+  }));
+}
+
 async function findSeriousViolations(page) {
   await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
-  const { violations } = await page.evaluate(() => window.axe.run('#root'));
+  const violations = await page.evaluate(runAxe);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
