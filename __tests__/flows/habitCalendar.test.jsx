@@ -100,6 +100,12 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test('the streak of a finished habit is its final one', async () => {
+  await openHistory({ endDate: '2027-01-05' });
+
+  expect(screen.getByText(/^Final streak/)).toBeOnTheScreen();
+});
+
 test('the weekday chart tells an unscheduled day from 0%', async () => {
   await openHistory({ repeatRule: 'weekdays' });
 

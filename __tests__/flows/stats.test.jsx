@@ -37,7 +37,7 @@ test('without a completion or a session, Stats offers to start focus', async () 
 test('an idle week shows zeros', async () => {
   await renderStats({ tasks: createTasksDoneOn('2027-01-02', 2) });
 
-  expect(readHeading('completed')).toBe('Completed 0 nothing done');
+  expect(readHeading('completed')).toBe('Completed 0 in this period');
 });
 
 test('the pager runs from today back to the first record', async () => {

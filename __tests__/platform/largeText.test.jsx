@@ -1,13 +1,13 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { Dimensions, ScrollView } from 'react-native';
-import { pressButton } from '../support/interactions';
+import { Dimensions, ScrollView, StyleSheet } from 'react-native';
+import { openTab, pressButton } from '../support/interactions';
 import { createTask, TODAY } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const data = { tasks: [createTask({ title: 'Report', dueDate: TODAY })] };
 
-function setFontScale(fontScale) {
-  const window = { width: 320, height: 568, scale: 2, fontScale };
+function setFontScale(fontScale, height = 568) {
+  const window = { width: 320, height, scale: 2, fontScale };
   act(() => Dimensions.set({ window }));
 }
 
@@ -29,6 +29,19 @@ test("a sheet's header scales less than its content", async () => {
 
   expect(screen.getByText('Save')).toHaveProp('maxFontSizeMultiplier', 1.3);
   expect(screen.getByText('Repeat')).toHaveProp('maxFontSizeMultiplier', 2);
+});
+
+test("Focus's dial gives up height to large text", async () => {
+  await renderApp({ data });
+  await openTab('Focus');
+  const getDigitSize = () =>
+    StyleSheet.flatten(screen.getByText('25:00').props.style).fontSize;
+  setFontScale(1, 700);
+  const regularSize = getDigitSize();
+
+  setFontScale(2, 700);
+
+  expect(getDigitSize()).toBeLessThan(regularSize);
 });
 
 test("a dialog's buttons do not scroll with its message", async () => {

@@ -23,11 +23,11 @@ export const EmptyState = ({
       <AppText
         role="heading"
         variant="heading"
-        className="mt-4 max-w-80 text-center"
+        className="mt-4 max-w-72 text-center"
       >
         {title}
       </AppText>
-      <AppText tone="foreground-muted" className="mt-1.5 text-center">
+      <AppText tone="foreground-muted" className="mt-1.5 max-w-80 text-center">
         {message}
       </AppText>
       {children && <View className="mt-6 min-w-52">{children}</View>}

@@ -7,7 +7,7 @@ import { useHasLargeText, useTitleLineCount } from './layout/useHasLargeText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** True inside a form, whose rows are lower than those of a list. */
+/** True inside a form or a short window, where rows and controls are lower. */
 export const IsCompactContext = createContext(false);
 
 function useRowClasses() {

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({ chip: { maxWidth: '100%' } });
 
 const ChipButton = props => (
   <Animated.View entering={CHIP_ENTRANCE} style={styles.chip}>
-    <Touchable className="min-h-touch justify-center" {...props} />
+    <Touchable className="min-h-touch justify-center py-1" {...props} />
   </Animated.View>
 );
 
@@ -61,7 +61,7 @@ export const SuggestionChip = ({ kind, label, isAlternative, onPress }) => {
       aria-label={t('entry.useSuggestion', { name: label })}
       onPress={onPress}
     >
-      <View className="min-h-chip flex-row items-center gap-1.5 rounded-full border border-dashed border-outline px-2.5 py-1">
+      <View className="min-h-chip flex-row items-center gap-1.5 rounded-card border border-dashed border-outline px-2.5 py-1">
         <Icon
           icon={isAlternative ? faRightLeft : ICON_BY_TYPE[kind]}
           size={12}

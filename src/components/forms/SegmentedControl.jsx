@@ -17,10 +17,10 @@ const VARIANTS = {
 
 /** A minimum width evens out the segments, and a longer label still fits. */
 function getWidthClass(optionCount, hasLargeText) {
-  if (hasLargeText || optionCount === 2) {
-    return 'min-w-[48%]';
+  if (optionCount === 3) {
+    return hasLargeText ? 'w-full py-1' : 'min-w-[31%]';
   }
-  return optionCount === 3 ? 'min-w-[31%]' : 'min-w-[22%]';
+  return hasLargeText || optionCount === 2 ? 'min-w-[48%]' : 'min-w-[22%]';
 }
 
 /**

@@ -4,6 +4,10 @@ import { EdgeFade } from './EdgeFade';
 import { useKeyboardInset } from './useKeyboardInset';
 import { useIsInTab } from './useTabBarLayout';
 import { ToastDock } from '../overlays/ToastDock';
+import { useToastLayout } from '../../context/ToastContext';
+
+const ToastFade = () =>
+  useToastLayout().height > 0 && <EdgeFade edge="bottom" />;
 
 /**
  * The page behind a screen, clear of the status bar, cut-outs and keyboard.
@@ -27,6 +31,7 @@ export const Screen = ({ header, children }) => {
       <View className="flex-1">
         {children}
         <EdgeFade edge="top" />
+        {!isInTab && <ToastFade />}
       </View>
       {!isInTab && <ToastDock />}
     </View>

@@ -2,7 +2,7 @@ import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
+import { AppText, BarFontScale } from '../AppText';
 import { IconButton } from '../IconButton';
 
 /** The first child of a tab's scrolling content. */
@@ -12,15 +12,16 @@ export const TabHeader = ({ caption, title, accessory }) => {
   return (
     <View className="flex-row items-center gap-2.5 pb-4">
       <View className="flex-1">
-        <AppText variant="caption" tone="foreground-muted">
-          {caption}
-        </AppText>
+        <BarFontScale>
+          <AppText variant="caption" tone="foreground-muted">
+            {caption}
+          </AppText>
+        </BarFontScale>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
       </View>
       {accessory}
-
       <IconButton
         icon={faGear}
         label={t('common.settings')}

@@ -2,7 +2,7 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faFire } from '@fortawesome/free-solid-svg-icons/faFire';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
-import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
+import { faHashtag } from '@fortawesome/free-solid-svg-icons/faHashtag';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useTranslation } from 'react-i18next';
 import { useActions } from '../../context/StoreContext';
@@ -16,7 +16,7 @@ import { Dialog } from '../overlays/Dialog';
 const ICON_BY_KEY = {
   tasks: faCircleCheck,
   habitChecks: faFire,
-  categories: faTag,
+  categories: faHashtag,
   focusSessions: faStopwatch,
   settings: faSliders,
   focusBreak: faStopwatch,

@@ -43,7 +43,7 @@ export const Dialog = ({
   const hasKeyboard = useKeyboardInset() > 0;
   const buttonColumn = (
     <BarFontScale>
-      <View className="gap-2 px-5 pb-5">{buttons}</View>
+      <View className="gap-2 px-5 pb-5 pt-1">{buttons}</View>
     </BarFontScale>
   );
 
@@ -61,7 +61,7 @@ export const Dialog = ({
         >
           <View className="shrink">
             <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="items-center gap-2 p-5 pt-6">
+              <View className="items-center gap-2 px-5 pb-4 pt-6">
                 {icon && hasRoomForIcon && (
                   <IconTile icon={icon} tone={tone} size={48} />
                 )}

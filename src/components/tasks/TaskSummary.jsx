@@ -12,7 +12,7 @@ import { Icon } from '../Icon';
 import { StreakPill } from '../StreakPill';
 import { Touchable } from '../Touchable';
 import { describeTask } from './describeTask';
-import { useTitleLineCount } from '../layout/useHasLargeText';
+import { useTitleLineCount, useHasLargeText } from '../layout/useHasLargeText';
 
 const DOT_SIZE = 10;
 
@@ -56,10 +56,12 @@ const Detail = ({ icon, color, text, query, tone = 'foreground-muted' }) => (
 export const TaskSummary = ({ row, ...touchableProps }) => {
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
+  const hasLargeText = useHasLargeText();
   const lineCount = useTitleLineCount();
   const { task, status, streak, dayStatuses, isReminded, query } = row;
   const details = describeTask(task, { ...row, formatOptions, t });
   const { title, priority } = task;
+  const streakPill = streak > 0 && <StreakPill streak={streak} />;
   const isMuted = status === 'done' || status === 'skipped';
   const label = [
     title,
@@ -88,7 +90,8 @@ export const TaskSummary = ({ row, ...touchableProps }) => {
         >
           {highlightMatches(title, query, 'button')}
         </AppText>
-        <View className="flex-row flex-wrap gap-x-2.5">
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
+          {hasLargeText && streakPill}
           {dayStatuses && <WeekDots dayStatuses={dayStatuses} />}
           {details.map((detail, index) => (
             <Detail key={index} {...detail} />
@@ -98,7 +101,7 @@ export const TaskSummary = ({ row, ...touchableProps }) => {
       {priority > 0 && (
         <Icon icon={faFlag} size={13} tone={PRIORITY_TONES[priority]} />
       )}
-      {streak > 0 && <StreakPill streak={streak} />}
+      {!hasLargeText && streakPill}
     </Touchable>
   );
 };

@@ -14,6 +14,8 @@ import { FocusDial } from './components/FocusDial';
 import { SetupControls } from './components/SetupControls';
 import { BreakControls, SessionControls } from './components/TimerControls';
 import { useFocusSetup } from './useFocusSetup';
+import { useFocusLayout } from './useFocusLayout';
+import { IsCompactContext } from '../../components/ListRow';
 
 function getMode(timer, completedSession) {
   if (timer) {
@@ -38,6 +40,7 @@ export const FocusScreen = () => {
   const completedSession = findCompletedSession(focusSessions);
   const mode = getMode(timer, completedSession);
   const setup = useFocusSetup(data);
+  const { isCompact, dialSize, topMargin } = useFocusLayout();
   const caption = useCaption(mode, timer?.endsAt);
 
   function renderControls() {
@@ -62,13 +65,19 @@ export const FocusScreen = () => {
   return (
     <ScrollScreen>
       <TabHeader caption={caption} title={t('focus.title')} />
+      <View style={{ height: topMargin }} />
       <FocusDial
+        size={dialSize}
         mode={mode}
         timer={timer}
         minutes={setup.minutes}
         completedSession={completedSession}
       />
-      <View className="mt-4 min-h-44">{renderControls()}</View>
+      <View className={isCompact ? 'mt-2 min-h-36' : 'mb-2 mt-4 min-h-44'}>
+        <IsCompactContext value={isCompact}>
+          {renderControls()}
+        </IsCompactContext>
+      </View>
       <DayTotalRow focusSessions={focusSessions} today={today} />
     </ScrollScreen>
   );

@@ -42,10 +42,10 @@ export const PaywallScreen = ({ navigation, route }) => {
   const feature = route.params?.feature;
   const isPremium = useAppState(state => state.isPremium);
   const isPurchasing = useAppState(state => state.isPurchasing);
-  const { height } = useWindowDimensions();
-  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   // Centring the content itself would move it whenever the offer's state changes.
-  const paddingTop = Math.max(0, (height - MAX_PAGE_HEIGHT) / 2);
+  const paddingTop = Math.max(0, (height - MAX_PAGE_HEIGHT * fontScale) / 2);
   const catalog = usePlans();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const closePaywall = () => navigation.goBack();

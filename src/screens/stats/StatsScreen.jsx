@@ -76,6 +76,8 @@ const StatsEmptyState = () => {
       <Button
         icon={faPlay}
         label={t('stats.startFocus')}
+        variant="tinted"
+        tone="focus"
         onPress={() => navigation.navigate('Focus')}
       />
     </EmptyState>

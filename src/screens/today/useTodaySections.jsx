@@ -19,12 +19,12 @@ import { formatCount } from '../../utils/formatting';
 
 /** A section header whose right side, `children`, is a button. */
 const HeaderWithButton = ({ title, tone, children, ...touchableProps }) => (
-  <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
-    <AppText role="heading" variant="section" tone={tone} className="pb-2 pt-4">
+  <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pt-2">
+    <AppText role="heading" variant="section" tone={tone} className="py-2">
       {title}
     </AppText>
     <Touchable
-      className="min-h-touch min-w-touch flex-row items-center justify-end gap-1.5 pb-2 pt-4"
+      className="-mt-2 min-h-touch min-w-touch flex-row items-center justify-end gap-1.5 pb-2 pt-4"
       {...touchableProps}
     >
       {children}

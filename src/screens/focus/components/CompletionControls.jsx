@@ -1,6 +1,6 @@
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useActions } from '../../../context/StoreContext';
 import { getTimestampDate } from '../../../utils/dates';
 import { MarkDoneCard } from './MarkDoneCard';
+import { IsCompactContext } from '../../../components/ListRow';
 
 // In a narrower window, the two buttons share a row only without their icons.
 const MIN_WIDTH_FOR_ICONS = 360;
@@ -17,6 +18,8 @@ export const CompletionControls = ({ session, task, onStartNext }) => {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { startBreak, dismissCompletion } = useActions();
+  const isCompact = useContext(IsCompactContext);
+  const size = isCompact ? 'small' : 'large';
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   useEffect(() => {
@@ -24,7 +27,7 @@ export const CompletionControls = ({ session, task, onStartNext }) => {
   }, [haptics]);
 
   return (
-    <View className="gap-3">
+    <View className={isCompact ? 'gap-2' : 'gap-3'}>
       {task && (
         <MarkDoneCard task={task} date={getTimestampDate(session.startedAt)} />
       )}
@@ -33,6 +36,7 @@ export const CompletionControls = ({ session, task, onStartNext }) => {
           icon={hasIcons && faMugHot}
           label={t('focus.takeBreak', { minutes: BREAK_MINUTES })}
           className="grow"
+          size={size}
           onPress={startBreak}
         />
         <Button
@@ -41,6 +45,7 @@ export const CompletionControls = ({ session, task, onStartNext }) => {
           variant="tinted"
           tone="focus"
           className="grow"
+          size={size}
           onPress={onStartNext}
         />
       </View>

@@ -20,7 +20,7 @@ export const DayTotalRow = memo(({ focusSessions, today }) => {
     <Touchable
       testID="focus-total"
       aria-label={t('focus.sessions.open', { duration })}
-      className="mt-2 min-h-touch flex-row items-center gap-3 px-1.5"
+      className="min-h-touch flex-row items-center gap-3 px-1.5"
       onPress={() => presentOverlay(DaySessionsSheet)}
     >
       <AppText tone="foreground-muted">{t('dates.today')}</AppText>

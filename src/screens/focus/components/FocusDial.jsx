@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { useTimerSeconds } from '../../../components/focus/useTimerSeconds';
@@ -12,10 +11,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { formatCountdown } from '../../../utils/formatting';
 import { Dial, DIAL_SIZE } from './Dial';
 
-const MIN_SIZE = 168;
 const MIN_LABEL_SCALE = 0.78;
-// The header, the controls, the day's total and the tab bar.
-const RESERVED_HEIGHT = 420;
 
 const FOCUS_TONES = { tone: 'focus', trackTone: 'focus-surface' };
 const PRIMARY_TONES = { tone: 'primary', trackTone: 'primary-surface' };
@@ -26,13 +22,6 @@ const TONES_BY_MODE = {
   completed: PRIMARY_TONES,
   break: PRIMARY_TONES,
 };
-
-function useDialSize() {
-  const { top, bottom } = useSafeAreaInsets();
-  const freeHeight =
-    useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
-  return Math.min(DIAL_SIZE, Math.max(MIN_SIZE, freeHeight));
-}
 
 /** Text that scales with the dial, which has no room for the system's text size. */
 const DialText = ({ variant, scale, ...textProps }) => {
@@ -74,9 +63,8 @@ const CompletedSummary = ({ text, scale }) => {
  * The one dial of every `mode`, and the only part of the screen that renders
  * each second. `minutes` is the length of the current or next session.
  */
-export const FocusDial = ({ mode, timer, minutes, completedSession }) => {
+export const FocusDial = ({ size, mode, timer, minutes, completedSession }) => {
   const { t } = useTranslation();
-  const size = useDialSize();
   const scale = size / DIAL_SIZE;
   const totalSeconds = (mode === 'break' ? BREAK_MINUTES : minutes) * 60;
   const seconds = useTimerSeconds(timer, useIsFocused()) ?? totalSeconds;

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,9 +7,11 @@ import { FocusLengthSheet } from '../../../components/focus/FocusLengthSheet';
 import { FocusPresets } from '../../../components/focus/FocusPresets';
 import { LinkedTaskCard } from '../../../components/focus/LinkedTaskCard';
 import { usePresentOverlay } from '../../../context/OverlayContext';
+import { IsCompactContext } from '../../../components/ListRow';
 
 export const SetupControls = ({ setup }) => {
   const { t } = useTranslation();
+  const isCompact = useContext(IsCompactContext);
   const presentOverlay = usePresentOverlay();
   const { minutes, openTask, setMinutes, setTaskId, startSession } = setup;
 
@@ -21,7 +24,7 @@ export const SetupControls = ({ setup }) => {
   };
 
   return (
-    <View className="gap-3">
+    <View className={isCompact ? 'gap-2' : 'gap-3'}>
       <FocusPresets
         minutes={minutes}
         onChange={setMinutes}
@@ -32,6 +35,7 @@ export const SetupControls = ({ setup }) => {
         icon={faPlay}
         label={t('focus.start')}
         tone="focus"
+        size={isCompact ? 'small' : 'large'}
         onPress={startSession}
       />
     </View>

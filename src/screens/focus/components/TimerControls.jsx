@@ -3,6 +3,7 @@ import { faForwardStep } from '@fortawesome/free-solid-svg-icons/faForwardStep';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -14,23 +15,36 @@ import { useShowToast } from '../../../context/ToastContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { getSessionDate } from '../../../domain/focus/totals';
 import { formatDuration, formatInlineDate } from '../../../utils/formatting';
+import { IsCompactContext } from '../../../components/ListRow';
 
-const RoundButton = ({ icon, label, isMain = false, onPress }) => (
-  <Touchable className="items-center gap-2" onPress={onPress}>
-    <View
-      className={`h-20 w-20 items-center justify-center rounded-full ${isMain ? 'bg-focus' : 'bg-border'}`}
-    >
-      <Icon icon={icon} size={24} tone={isMain ? 'on-primary' : 'foreground'} />
+const RoundButton = ({ icon, label, isMain = false, onPress }) => {
+  const sizeClasses = useContext(IsCompactContext) ? 'h-16 w-16' : 'h-20 w-20';
+  return (
+    <Touchable className="items-center gap-2" onPress={onPress}>
+      <View
+        className={`${sizeClasses} items-center justify-center rounded-full ${isMain ? 'bg-focus' : 'bg-border'}`}
+      >
+        <Icon
+          icon={icon}
+          size={24}
+          tone={isMain ? 'on-primary' : 'foreground'}
+        />
+      </View>
+      <AppText variant="caption" tone="foreground-muted">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const ButtonRow = ({ children }) => {
+  const marginClass = useContext(IsCompactContext) ? 'mt-2' : 'mt-4';
+  return (
+    <View className={`flex-row justify-center gap-7 ${marginClass}`}>
+      {children}
     </View>
-    <AppText variant="caption" tone="foreground-muted">
-      {label}
-    </AppText>
-  </Touchable>
-);
-
-const ButtonRow = ({ children }) => (
-  <View className="mt-4 flex-row justify-center gap-7">{children}</View>
-);
+  );
+};
 
 const TaskButton = ({ task, onPick }) => {
   const { t } = useTranslation();

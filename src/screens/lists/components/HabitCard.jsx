@@ -19,6 +19,10 @@ import {
   formatWeekday,
 } from '../../../utils/formatting';
 import { formatDayOfMonth } from '../../../utils/statisticsFormatting';
+import {
+  useTitleLineCount,
+  useHasLargeText,
+} from '../../../components/layout/useHasLargeText';
 
 const MAX_DAY_SIZE = 38;
 // Keeps a gap between seven days on a narrow screen.
@@ -72,6 +76,9 @@ export const HabitCard = memo(props => {
   const { habit, streak, firstDate, dayStatuses, onOpen, onSetDay } = props;
   const { t } = useTranslation();
   const formatOptions = useFormatOptions();
+  const hasLargeText = useHasLargeText();
+  const streakPill = streak > 0 && <StreakPill streak={streak} />;
+  const lineCount = useTitleLineCount();
   const caption = [
     formatRepeat(habit, formatOptions),
     habit.dueTime && formatTime(habit.dueTime, formatOptions),
@@ -91,14 +98,15 @@ export const HabitCard = memo(props => {
         onPress={() => onOpen(habit)}
       >
         <View className="flex-1">
-          <AppText variant="button" numberOfLines={2}>
+          <AppText variant="button" numberOfLines={lineCount}>
             {habit.title}
           </AppText>
           <AppText variant="caption" tone="foreground-muted">
             {caption.join(' · ')}
           </AppText>
+          {hasLargeText && <View className="flex-row">{streakPill}</View>}
         </View>
-        {streak > 0 && <StreakPill streak={streak} />}
+        {!hasLargeText && streakPill}
         <Icon icon={faChevronRight} size={12} tone="outline" />
       </Touchable>
       <View className="flex-row px-2">

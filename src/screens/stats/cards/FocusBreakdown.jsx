@@ -13,25 +13,33 @@ import { formatRate } from '../../../utils/statisticsFormatting';
 import { MetricRow } from '../components/MetricRow';
 import { describeCategory } from '../headings';
 import { useCollapsedList } from './useCollapsedList';
+import { useHasLargeText } from '../../../components/layout/useHasLargeText';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-const TaskBar = ({ title, focusSeconds, color, share }) => (
-  <View accessible testID="task-focus" className="gap-1">
-    <View className="flex-row items-baseline justify-between gap-3">
-      <AppText className="flex-1" numberOfLines={1}>
-        {title}
-      </AppText>
-      <AppText variant="caption" tone="foreground-muted">
-        {formatDuration(focusSeconds)}
-      </AppText>
+const TaskBar = ({ title, focusSeconds, color, share }) => {
+  const hasLargeText = useHasLargeText();
+  return (
+    <View accessible testID="task-focus" className="gap-1">
+      <View
+        className={
+          hasLargeText ? '' : 'flex-row items-baseline justify-between gap-3'
+        }
+      >
+        <AppText className="shrink" numberOfLines={hasLargeText ? 2 : 1}>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone="foreground-muted">
+          {formatDuration(focusSeconds)}
+        </AppText>
+      </View>
+      <View
+        className="h-1.5 min-w-1.5 rounded-full"
+        style={{ width: `${share * 100}%`, backgroundColor: color }}
+      />
     </View>
-    <View
-      className="h-1.5 min-w-1.5 rounded-full"
-      style={{ width: `${share * 100}%`, backgroundColor: color }}
-    />
-  </View>
-);
+  );
+};
 
 const TopTasks = ({ topTasks, unlinkedSeconds, categories }) => {
   const { t } = useTranslation();

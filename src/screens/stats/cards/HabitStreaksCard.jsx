@@ -16,6 +16,7 @@ import { formatRate } from '../../../utils/statisticsFormatting';
 import { HabitStrip } from '../charts/HabitStrip';
 import { TitledCard } from '../components/ChartCard';
 import { useCollapsedList } from './useCollapsedList';
+import { useTitleLineCount } from '../../../components/layout/useHasLargeText';
 
 const COLLAPSED_ROW_COUNT = 5;
 // Fits "100%", so that the strips of all rows line up.
@@ -24,6 +25,7 @@ const RATE_WIDTH = 38;
 const HabitRow = ({ habit, streak, buckets }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const lineCount = useTitleLineCount();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const totals = summarizeStatuses(streak.statuses);
   const stripSummary = t('stats.habits.summary', {
@@ -36,7 +38,7 @@ const HabitRow = ({ habit, streak, buckets }) => {
       onPress={() => navigation.navigate('HabitHistory', { taskId: habit.id })}
     >
       <View className="flex-row items-center gap-2.5">
-        <AppText variant="row" className="flex-1" numberOfLines={2}>
+        <AppText variant="row" className="flex-1" numberOfLines={lineCount}>
           {habit.title}
         </AppText>
         <View

@@ -6,7 +6,7 @@ import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHa
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
+import { faMugSaucer } from '@fortawesome/free-solid-svg-icons/faMugSaucer';
 import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -70,7 +70,7 @@ const PRESENTATION_BY_TYPE = {
     formatValues: ({ onTimeCount, datedCount }) =>
       formatFraction(onTimeCount, datedCount),
   },
-  beforeNoon: { icon: faSun, tone: 'primary' },
+  beforeNoon: { icon: faMugSaucer, tone: 'primary' },
   afterNoon: { icon: faMoon, tone: 'primary' },
   missedHabit: { icon: faRepeat, tone: 'streak', formatValues: formatDays },
   overdueTask: {

@@ -12,6 +12,10 @@ import { findById } from '../../../utils/collections';
 import { getTimestampDate, getTimestampTime } from '../../../utils/dates';
 import { formatDate, formatTime } from '../../../utils/formatting';
 import { describeCategory, joinPhrases } from '../headings';
+import {
+  useTitleLineCount,
+  useHasLargeText,
+} from '../../../components/layout/useHasLargeText';
 
 // No circles: these rows cannot be ticked. Each key is a list of listDayRecords.
 const PRESENTATION_BY_LIST = {
@@ -35,11 +39,20 @@ export const DayRecordRow = memo(
   ({ entry, listName, categories, isFirst, isLast }) => {
     const { t } = useTranslation();
     const formatOptions = useFormatOptions();
+    const hasLargeText = useHasLargeText();
+    const lineCount = useTitleLineCount();
     const { task, type, timestamp } = entry;
     const { icon, tone, formatTimestamp } = PRESENTATION_BY_LIST[listName];
     const category = describeCategory(
       findById(categories, task?.categoryId),
       t,
+    );
+    const timestampText = formatTimestamp && (
+      <AppText variant="caption" tone="foreground-muted">
+        {timestamp
+          ? formatTimestamp(timestamp, formatOptions)
+          : t('stats.day.addedLater')}
+      </AppText>
     );
     return (
       <CardSlice isFirst={isFirst} isLast={isLast}>
@@ -52,7 +65,7 @@ export const DayRecordRow = memo(
             <Icon icon={icon} size={16} tone={tone} />
           </View>
           <View className="flex-1">
-            <AppText variant="row" numberOfLines={2}>
+            <AppText variant="row" numberOfLines={lineCount}>
               {task?.title ?? t('stats.day.deletedHabit')}
             </AppText>
             <View className="flex-row items-center gap-1.5">
@@ -68,14 +81,9 @@ export const DayRecordRow = memo(
                 )}
               </AppText>
             </View>
+            {hasLargeText && timestampText}
           </View>
-          {formatTimestamp && (
-            <AppText variant="caption" tone="foreground-muted">
-              {timestamp
-                ? formatTimestamp(timestamp, formatOptions)
-                : t('stats.day.addedLater')}
-            </AppText>
-          )}
+          {!hasLargeText && timestampText}
         </View>
       </CardSlice>
     );

@@ -1,7 +1,7 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, BarFontScale } from '../../../components/AppText';
 import { useAnnouncement } from '../../../components/forms/useAnnouncement';
 import { IconButton } from '../../../components/IconButton';
@@ -22,6 +22,9 @@ const ArrowButton = ({ isEnabled, ...buttonProps }) => (
   />
 );
 
+// In a narrower window, the title fits on one line only without its prefix.
+const MIN_WIDTH_FOR_PREFIX = 360;
+
 /**
  * `pageIndex` counts back from the present, which is page 0. A page change
  * announces `title`, without `titlePrefix`.
@@ -37,6 +40,7 @@ export const Pager = ({
   onChange,
 }) => {
   const [hasPaged, setHasPaged] = useState(false);
+  const hasPrefix = useWindowDimensions().width >= MIN_WIDTH_FOR_PREFIX;
   useAnnouncement(hasPaged ? title : null);
 
   const changePage = index => {
@@ -58,7 +62,7 @@ export const Pager = ({
           variant="section"
           className="flex-1 text-center"
         >
-          {joinPhrases(titlePrefix, title)}
+          {joinPhrases(hasPrefix && titlePrefix, title)}
         </AppText>
       </BarFontScale>
       <ArrowButton

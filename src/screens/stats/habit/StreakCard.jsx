@@ -27,6 +27,10 @@ import {
 import { formatRate } from '../../../utils/statisticsFormatting';
 import { MetricRow } from '../components/MetricRow';
 import { formatDayCount, joinPhrases } from '../headings';
+import { useTheme } from '../../../context/ThemeContext';
+
+// The button wraps under a text that would be narrower.
+const MIN_TEXT_WIDTH = 96;
 
 /** @returns {?{icon: object, key: string, date?: string}} null for an active habit without an end date */
 function describeLifecycle(habit, today) {
@@ -49,6 +53,7 @@ function describeLifecycle(habit, today) {
 const LifecycleRow = ({ habit }) => {
   const { t } = useTranslation();
   const { resumeHabit } = useTaskCommands();
+  const { fontScale } = useTheme();
   const formatOptions = useFormatOptions();
   const { today } = formatOptions;
   const lifecycle = describeLifecycle(habit, today);
@@ -62,7 +67,10 @@ const LifecycleRow = ({ habit }) => {
       <Divider />
       <View className="flex-row flex-wrap items-center gap-2.5">
         <Icon icon={lifecycle.icon} size={14} tone="foreground-muted" />
-        <AppText className="shrink grow basis-24">
+        <AppText
+          className="shrink grow"
+          style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+        >
           {t(`habitHistory.${lifecycle.key}`, { date })}
         </AppText>
         {isHabit(habit) && !isActiveHabit(habit, today) && (
@@ -105,7 +113,11 @@ export const StreakCard = ({ habit, history }) => {
           </AppText>
           <AppText variant="caption" tone="foreground-muted">
             {joinPhrases(
-              t('habitHistory.currentStreak'),
+              t(
+                isFinishedHabit(habit, formatOptions.today)
+                  ? 'habitHistory.finalStreak'
+                  : 'habitHistory.currentStreak',
+              ),
               isHabit(habit) && formatRepeat(habit, formatOptions),
             )}
           </AppText>
