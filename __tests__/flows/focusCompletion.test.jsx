@@ -116,6 +116,21 @@ test('the length outlasts a restart during the break', async () => {
   expect(screen.getByText('60:00')).toBeOnTheScreen();
 });
 
+test('the length outlasts a session added during the break', async () => {
+  await completeSession();
+  await pressButton('5-min break');
+  suspendApp(2 * MILLISECONDS_PER_MINUTE);
+  await returnToForeground();
+  await pressButton(/^Focus today/);
+  await pressButton('Add a session');
+  await pressButton('Save');
+  await pressButton('Close');
+
+  await pressButton('End break');
+
+  expect(screen.getByText('60:00')).toBeOnTheScreen();
+});
+
 test('Finish returns to a timer with the same task', async () => {
   await completeSession();
 

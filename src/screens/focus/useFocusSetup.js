@@ -15,7 +15,10 @@ export function useFocusSetup({ focusSessions, focusBreak, tasks }) {
     taskId: null,
     defaultMinutes,
   });
-  const session = findCurrentSession({ focusSessions, focusBreak });
+  // A session that is added during a break is not the one that the break follows.
+  const session =
+    (focusBreak && setup.session) ??
+    findCurrentSession({ focusSessions, focusBreak });
 
   if (session && session !== setup.session) {
     const { plannedMinutes: minutes, taskId } = session;
