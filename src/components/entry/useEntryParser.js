@@ -20,6 +20,7 @@ export function useEntryParser(listDefaults = {}) {
       categories,
       dismissedTokens,
       hasDefaultDay: hasDefaultDay(listDefaults),
+      defaultRepeatRule: listDefaults.repeatRule,
     });
     return applyListDefaults(entry, listDefaults, getLocalDate(now));
   };
