@@ -73,12 +73,17 @@ function createContext(lineContext, match, previous, nextApplied) {
 }
 
 // Removing the phrase would break the title: "keep it until", "prep meeting".
-function isPartOfTitle({ type, startIndex, preposition, context }) {
+function isPartOfTitle({ type, isRelative, startIndex, preposition, context }) {
   if (!SCHEDULE_TYPES.includes(type) || context.previousMatch) {
     return false;
   }
+  // "a" is no article in "vitamin a every day" and "part a tomorrow".
+  const isAfterLetter =
+    context.previousWord === 'a' &&
+    context.isAtBoundary &&
+    (type === 'repeat' || isRelative);
   return preposition === null
-    ? DANGLING_WORDS.has(context.previousWord)
+    ? DANGLING_WORDS.has(context.previousWord) && !isAfterLetter
     : preposition === 'for' && !context.isAtBoundary && startIndex > 0;
 }
 

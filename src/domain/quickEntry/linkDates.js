@@ -26,7 +26,7 @@ function getLinkType(words, first, second) {
   return isPair ? 'pair' : null;
 }
 
-function createEndMatch({ index, endIndex, resolveDate }) {
+function createEndMatch({ index, endIndex, resolveDate, isRelative }) {
   return {
     type: 'end',
     outcome: APPLIED,
@@ -34,6 +34,7 @@ function createEndMatch({ index, endIndex, resolveDate }) {
     startIndex: index - 1,
     endIndex,
     resolveDate,
+    isRelative,
   };
 }
 
@@ -94,13 +95,16 @@ function joinNextWeek(matches) {
 }
 
 /** Joins the dates that form one range or name one day, and marks end dates. */
-export function linkDates({ words }, matches) {
-  if (matches.length < 2) {
+export function linkDates({ words, options }, matches) {
+  const isDailyByDefault = options.defaultRepeatRule === 'daily';
+  if (matches.length < 2 && !isDailyByDefault) {
     return matches;
   }
-  const hasRepeat = matches.some(
-    ({ type, outcome }) => type === 'repeat' && outcome === APPLIED,
-  );
+  const hasRepeat =
+    isDailyByDefault ||
+    matches.some(
+      ({ type, outcome }) => type === 'repeat' && outcome === APPLIED,
+    );
   const hasTime = matches.some(({ type }) => type === 'time');
   const linked = [];
   matches.forEach(match => {

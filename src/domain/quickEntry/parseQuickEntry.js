@@ -62,8 +62,9 @@ function listSuggestions(fields, edits, options) {
  * @param {string} text
  * @param {{ now: Date, dateOrder: 'MDY' | 'DMY', uses24HourClock: boolean,
  *   weekStart: number, categories: { id: string, name: string }[],
- *   dismissedTokens: { type: string, text: string }[], hasDefaultDay?: boolean
- *   }} options With `hasDefaultDay`, the caller supplies the day of a bare time.
+ *   dismissedTokens: { type: string, text: string }[], hasDefaultDay?: boolean,
+ *   defaultRepeatRule?: 'daily' }} options With `hasDefaultDay`, the caller supplies
+ *   the day of a bare time. With `defaultRepeatRule`, an end needs no typed repeat.
  * @returns {{ title: string, dueDate: ?string, dueTime: ?string,
  *   priority: number, categoryId: ?string, newCategoryName: ?string,
  *   repeatRule: string, repeatDays: number[], endDate: ?string,

@@ -40,11 +40,13 @@ function resolveEndDate(end, weekdays, earliestDate, context) {
     );
     return addDays(addDuration(firstDate, end.duration), -1);
   }
+  const endDate = end.resolveDate(context);
+  if (endDate >= startDate) {
+    return endDate;
+  }
   // "from next monday until friday" ends on the Friday after the start.
-  const dates = [context.today, startDate].map(today =>
-    end.resolveDate({ ...context, today }),
-  );
-  return dates.find(date => date >= startDate) ?? null;
+  const laterDate = end.resolveDate({ ...context, today: startDate });
+  return !end.isRelative && laterDate >= startDate ? laterDate : null;
 }
 
 function getRepeatRule(weekdays) {

@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '../../utils/dates';
 import { inferDueDate } from '../tasks/task';
+import { DAILY } from './phrases/repeats/repeatMatch';
 import { resolveRepeat } from './resolveRepeat';
 import { LAST_NIGHT_HOUR, resolveTime } from './resolveTime';
 
@@ -67,7 +68,9 @@ function createScheduleContext({ words, options }, selection) {
  * `otherMeridiem`.
  */
 export function resolveSchedule(line, selection) {
-  const { date, time, repeat } = selection;
+  const { date, time, end } = selection;
+  const endsDefaultHabit = end && line.options.defaultRepeatRule === 'daily';
+  const repeat = selection.repeat ?? (endsDefaultHabit ? DAILY : undefined);
   if (!date && !time && !repeat) {
     return EMPTY_SCHEDULE;
   }
@@ -76,7 +79,7 @@ export function resolveSchedule(line, selection) {
     ? resolveTime(time, context)
     : {};
   const dayFields = repeat
-    ? resolveRepeat(selection, dueTime, context)
+    ? resolveRepeat({ repeat, date, end }, dueTime, context)
     : { dueDate: resolveDueDate(selection, dueTime, context) };
   return { ...EMPTY_SCHEDULE, ...dayFields, dueTime, otherMeridiem };
 }

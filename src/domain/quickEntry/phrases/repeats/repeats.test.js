@@ -212,3 +212,27 @@ test.each([
     });
   },
 );
+
+test('removes a repeat after the letter "a" from the title', () => {
+  expectEntry('vitamin a every day', {
+    title: 'vitamin a',
+    repeatRule: 'daily',
+  });
+});
+
+test('never counts a relative end from the start', () => {
+  expect(
+    parseLine('swim every day from friday until tomorrow').endDate,
+  ).toBeNull();
+});
+
+test.each([
+  ['stretch until friday', '2027-01-15'],
+  ['stretch for 7 days', '2027-01-17'],
+])('ends a habit that is daily by default: %s', (line, endDate) => {
+  expectEntry(
+    line,
+    { title: 'stretch', repeatRule: 'daily', endDate },
+    { defaultRepeatRule: 'daily', hasDefaultDay: true },
+  );
+});
