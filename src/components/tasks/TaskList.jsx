@@ -128,7 +128,8 @@ export const TaskList = ({
       ListEmptyComponent={emptyState}
       itemLayoutAnimation={ROW_TRANSITION}
       initialNumToRender={14}
-      windowSize={7}
+      // A search mounts its rows again at each keystroke, so it mounts fewer.
+      windowSize={query ? 3 : 7}
       // On Android, clipping takes the focus from the entry bar in the header.
       removeClippedSubviews={false}
       {...scrollProps}
