@@ -21,6 +21,7 @@ test.each([
   ['Habits', 'run', { dueDate: null, repeatRule: 'daily' }],
   ['Habits', 'run 8am', { dueDate: null, dueTime: '08:00' }],
   ['Habits', 'run every friday', { repeatRule: 'weekly' }],
+  ['Habits', 'run until friday', { dueDate: null, endDate: '2027-01-15' }],
   ['Habits', 'rent every month', { repeatRule: 'none' }],
   ['Work', 'report', { categoryId: WORK.id }],
   ['Work', 'report #home', { categoryId: HOME.id }],
