@@ -40,9 +40,13 @@ test('an idle week shows zeros', async () => {
   expect(readHeading('completed')).toBe('Completed 0 in this period');
 });
 
-test('the pager runs from today back to the first record', async () => {
+test('the pager has no period after today', async () => {
   await renderStats({ tasks: createTasksDoneOn('2027-01-02', 2) });
   expect(screen.getByRole('button', { name: 'Next period' })).toBeDisabled();
+});
+
+test('the pager ends at the period of the first record', async () => {
+  await renderStats({ tasks: createTasksDoneOn('2027-01-02', 2) });
 
   await pressButton('Previous period');
 

@@ -13,7 +13,6 @@ import { BenefitList } from './components/BenefitList';
 import { Headline } from './components/Headline';
 import { LegalLinks } from './components/LegalLinks';
 import { OfferSection } from './components/OfferSection';
-
 import { usePlans } from './usePlans';
 
 // A shorter window drops the logo, to keep the price and the terms in view.

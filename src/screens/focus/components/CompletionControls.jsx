@@ -2,8 +2,9 @@ import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { BREAK_MINUTES } from '../../../constants/limits';
 import { useServices } from '../../../context/ServicesContext';
 import { useActions } from '../../../context/StoreContext';
@@ -11,16 +12,13 @@ import { getTimestampDate } from '../../../utils/dates';
 import { MarkDoneCard } from './MarkDoneCard';
 import { IsCompactContext } from '../../../components/ListRow';
 
-// In a narrower window, the two buttons share a row only without their icons.
-const MIN_WIDTH_FOR_ICONS = 360;
-
 export const CompletionControls = ({ session, task, onStartNext }) => {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { startBreak, dismissCompletion } = useActions();
   const isCompact = useContext(IsCompactContext);
   const size = isCompact ? 'small' : 'large';
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrowWindow();
 
   useEffect(() => {
     haptics.triggerSuccess();

@@ -11,11 +11,11 @@ import {
 import { findById } from '../../../utils/collections';
 import { formatShare } from '../../../utils/statisticsFormatting';
 import { PieChart } from '../charts/PieChart';
-import { TitledCard } from '../components/ChartCard';
+import { NoDataMessage, TitledCard } from '../components/ChartCard';
 import { describeCategory, formatSpokenHeading } from '../headings';
 import { useSelection } from '../useSelection';
 import { useCollapsedList } from './useCollapsedList';
-import { NoDataMessage, useMeasure } from './useMeasure';
+import { useMeasure } from './useMeasure';
 
 const COLLAPSED_ROW_COUNT = 5;
 const MIN_LEGEND_WIDTH = 170;

@@ -12,10 +12,10 @@ import { HeatGrid } from '../charts/HeatGrid';
 import { listHourLabelSets } from '../charts/labelSets';
 import { PLOT_HEIGHTS } from '../charts/Plot';
 import { CardFooter } from '../components/CardFooter';
-import { ChartCard, TitledCard } from '../components/ChartCard';
+import { ChartCard, NoDataMessage, TitledCard } from '../components/ChartCard';
 import { formatSpokenHeading, joinPhrases } from '../headings';
 import { useSelection } from '../useSelection';
-import { NoDataMessage, useMeasure } from './useMeasure';
+import { useMeasure } from './useMeasure';
 
 const GRID_ROW_HEIGHT = 19;
 

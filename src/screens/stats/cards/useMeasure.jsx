@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { formatCount, formatDuration } from '../../../utils/formatting';
 import { createCountAxis, createDurationAxis } from '../charts/axes';
@@ -54,10 +53,3 @@ export function useMeasure(cardTitle, periodKey, hasData) {
     ),
   };
 }
-
-/** What a card shows in place of its chart when the chosen measure has no data. */
-export const NoDataMessage = ({ children }) => (
-  <AppText tone="foreground-muted" className="py-6 text-center">
-    {children}
-  </AppText>
-);

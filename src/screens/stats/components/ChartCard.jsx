@@ -35,3 +35,10 @@ export const TitledCard = ({ testID, title, accessory, children }) => (
     {children}
   </Card>
 );
+
+/** Replaces a card's chart when the chosen measure has no data. */
+export const NoDataMessage = ({ children }) => (
+  <AppText tone="foreground-muted" className="py-6 text-center">
+    {children}
+  </AppText>
+);
