@@ -1,10 +1,11 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, BarFontScale } from '../../../components/AppText';
 import { useAnnouncement } from '../../../components/forms/useAnnouncement';
 import { IconButton } from '../../../components/IconButton';
+import { useIsNarrowWindow } from '../../../components/layout/useIsNarrowWindow';
 import { joinPhrases } from '../headings';
 
 // React Native measures a sticky header at its unpinned position, above the
@@ -22,9 +23,6 @@ const ArrowButton = ({ isEnabled, ...buttonProps }) => (
   />
 );
 
-// In a narrower window, the title fits on one line only without its prefix.
-const MIN_WIDTH_FOR_PREFIX = 360;
-
 /**
  * `pageIndex` counts back from the present, which is page 0. A page change
  * announces `title`, without `titlePrefix`.
@@ -40,7 +38,7 @@ export const Pager = ({
   onChange,
 }) => {
   const [hasPaged, setHasPaged] = useState(false);
-  const hasPrefix = useWindowDimensions().width >= MIN_WIDTH_FOR_PREFIX;
+  const hasPrefix = !useIsNarrowWindow();
   useAnnouncement(hasPaged ? title : null);
 
   const changePage = index => {
