@@ -23,6 +23,10 @@ captureStates({
     await app.pressButton('Done');
     await app.pressControl('radio', 'High');
   },
+  'editor-long-title': async app => {
+    await app.openScenario('crowded');
+    await app.pressButton(/^Go through every/);
+  },
   'editor-toast': async app => {
     await app.openScenario('sample');
     await app.pressControl('checkbox', 'Call dentist');

@@ -44,7 +44,8 @@ export const TitleCard = ({ editor, onToggle }) => {
           label={t('editor.title')}
           placeholder={t('editor.title')}
           value={changes.title ?? task.title}
-          className="max-h-56 pb-1 pt-3.5 text-headline font-bold"
+          // A valid title shows whole; a longer one scrolls, to keep its error in view.
+          className={`pb-1 pt-3.5 text-headline font-bold ${error === 'titleTooLong' ? 'max-h-56' : ''}`}
           maxFontSizeMultiplier={MAX_FONT_SCALES.headline}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
