@@ -64,7 +64,7 @@ captureStates({
     await createCardOpener('sample', '12 months', 'calendar')(app);
     await app.page.getByTestId('calendar-card').evaluate(element => {
       // Clears the pinned pager.
-      element.style.scrollMarginTop = '58px';
+      element.style.scrollMarginTop = '66px';
       element.scrollIntoView();
     });
   },
