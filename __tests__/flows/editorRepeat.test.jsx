@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   chooseRepeat,
   openEditor,
@@ -120,6 +120,26 @@ test('choosing the same rule again applies it after a wrong clock', async () => 
 
   expect((await saveTask(services)).pastSchedules).toEqual([
     createPastSchedule('2027-01-01', '2027-01-10'),
+  ]);
+});
+
+test('an unsaved repeat does not reopen a series that a notification completed', async () => {
+  const task = createTask({
+    dueDate: TODAY,
+    dueTime: '16:00',
+    reminderOn: true,
+    recurrence: { unit: 'month', interval: 1 },
+  });
+  const services = await openEditor(task);
+  await chooseRepeat('Every year');
+  const [reminder] = services.notifier.getPending();
+  await act(() => services.notifier.pressAction(reminder.id, 'done'));
+
+  await pressButton('Save');
+
+  expect(readStored(services, 'tasks').map(({ status }) => status)).toEqual([
+    'done',
+    'open',
   ]);
 });
 

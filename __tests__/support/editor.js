@@ -10,6 +10,7 @@ export async function openEditor(
 ) {
   const services = await renderApp({
     data: { tasks: [task], categories: [category] },
+    prepareServices: ({ notifier }) => notifier.setPermission('granted'),
   });
   await pressButton(new RegExp(`^${task.title}`));
   return services;

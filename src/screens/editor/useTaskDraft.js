@@ -6,6 +6,8 @@ import { isHabit } from '../../domain/habits/schedule';
 import { editTask } from '../../domain/tasks/editTask';
 import { findById, omitFields } from '../../utils/collections';
 
+const REPEAT_FIELDS = ['repeatRule', 'repeatDays', 'recurrence'];
+
 /**
  * The editor's state. `changes` holds the edited fields as typed, and `draft`
  * is the task as it would be saved.
@@ -17,11 +19,15 @@ export function useTaskDraft(taskId) {
     getCheckedDates(state.habitChecks, taskId),
   );
   const today = useAppState(state => state.today);
-  const [changes, setChanges] = useState({});
+  const [inputs, setInputs] = useState({});
   // A deleted task stays on screen while its sheet closes.
   const [openedTask] = useState(storedTask);
 
   const task = storedTask ?? openedTask;
+  // A notification can complete the task under the editor. An unsaved repeat
+  // would then reopen it beside the next occurrence of its series.
+  const changes =
+    task.status === 'done' ? omitFields(inputs, REPEAT_FIELDS) : inputs;
   const applyChanges = fields =>
     editTask(task, fields, { today, now: clock.getNow() });
   const draft = applyChanges(changes);
@@ -42,9 +48,9 @@ export function useTaskDraft(taskId) {
     changes,
     draft,
     isDirty: JSON.stringify(draft) !== JSON.stringify(applyChanges({})),
-    editFields: fields => setChanges(current => ({ ...current, ...fields })),
-    editRepeat: repeatFields => setChanges(mergeRepeat(repeatFields)),
+    editFields: fields => setInputs(current => ({ ...current, ...fields })),
+    editRepeat: repeatFields => setInputs(mergeRepeat(repeatFields)),
     previewRepeat: repeatFields => applyChanges(mergeRepeat(repeatFields)),
-    resetFields: () => setChanges({}),
+    resetFields: () => setInputs({}),
   };
 }
