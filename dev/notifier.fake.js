@@ -1,5 +1,9 @@
 import { createPressChannel } from '../src/adapters/pressChannel';
 
+function sortByTime(notifications) {
+  return notifications.sort((first, second) => first.at - second.at);
+}
+
 export function createFakeNotifier({
   clock,
   permission = 'undetermined',
@@ -29,21 +33,16 @@ export function createFakeNotifier({
     pendingById.delete(id);
   }
 
-  function listPending() {
-    return Array.from(pendingById.values()).sort(
-      (first, second) => first.at - second.at,
-    );
-  }
-
   function deliverDueNotifications() {
-    listPending()
-      .filter(({ at }) => !isFuture(at))
-      .forEach(({ id }) => deliverNotification(id));
+    const nowMs = clock.getNow().getTime();
+    sortByTime(
+      Array.from(pendingById.values()).filter(({ at }) => at <= nowMs),
+    ).forEach(({ id }) => deliverNotification(id));
   }
 
   function getPending() {
     deliverDueNotifications();
-    return listPending();
+    return sortByTime(Array.from(pendingById.values()));
   }
 
   function getDelivered() {

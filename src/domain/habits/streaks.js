@@ -24,9 +24,14 @@ export function measureStreaks(statuses) {
 export function computeCurrentStreak(habit, checkedDates, today) {
   const schedule = buildSchedule(habit, checkedDates);
   const todayNumber = toDayNumber(today);
-  const firstDay = findEarliestDay(checkedDates);
+  const startDay = schedule.periods[0]?.startDay ?? Infinity;
   let streak = 0;
-  for (let day = todayNumber; day >= firstDay; day -= 1) {
+  // findEarliestDay reads every check, and few streaks reach back to `startDay`.
+  for (
+    let day = todayNumber;
+    day >= startDay || day >= findEarliestDay(checkedDates);
+    day -= 1
+  ) {
     const status = getHabitDayStatus(schedule, day, todayNumber);
     if (status === 'missed') {
       break;

@@ -91,6 +91,9 @@ function findConflict(task) {
     : findRuleConflict(task);
 }
 
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const TIME_LENGTH = 'HH:mm'.length;
+
 function isSimpleOneOff(task) {
   return (
     task.repeatRule === 'none' &&
@@ -105,8 +108,12 @@ function isSimpleOneOff(task) {
     typeof task.createdAt === 'string' &&
     typeof task.updatedAt === 'string' &&
     (task.notes === null || typeof task.notes === 'string') &&
-    (task.dueDate === null || typeof task.dueDate === 'string') &&
-    (task.dueTime === null || typeof task.dueTime === 'string') &&
+    (task.dueDate === null ||
+      (typeof task.dueDate === 'string' &&
+        task.dueDate.length === DATE_LENGTH)) &&
+    (task.dueTime === null ||
+      (typeof task.dueTime === 'string' &&
+        task.dueTime.length === TIME_LENGTH)) &&
     (task.categoryId === null || typeof task.categoryId === 'string') &&
     Array.isArray(task.repeatDays) &&
     task.pastSchedules === undefined &&
