@@ -30,7 +30,7 @@ const PHRASE = joinReaders([
 ]);
 
 // A time list can start wherever a date or time can, so it is searched for only
-// in a line that has one of its links.
+// before one of its links.
 const PHRASE_OR_TIME_LIST = joinReaders([PHRASE, TIME_LIST]);
 const FIRST_KEYS = new Set(PHRASE.firstKeys);
 
@@ -69,13 +69,16 @@ function createMatch(words, value, index, endIndex, minIndex) {
  */
 export function scanLine(line) {
   const { words } = line;
-  const hasListLink =
-    words.includes('and') || words.includes(',') || words.includes('or');
-  const reader = hasListLink ? PHRASE_OR_TIME_LIST : PHRASE;
+  const lastLinkIndex = Math.max(
+    words.lastIndexOf('and'),
+    words.lastIndexOf('or'),
+    words.lastIndexOf(','),
+  );
   const matches = [];
   let minIndex = 0;
   let index = 0;
   while (index < words.length) {
+    const reader = index < lastLinkIndex ? PHRASE_OR_TIME_LIST : PHRASE;
     const phrase = readPhrase(reader, line, index);
     if (phrase === null) {
       index += 1;

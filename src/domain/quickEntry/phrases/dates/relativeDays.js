@@ -12,6 +12,7 @@ import {
   MONTHS,
   SATURDAY,
 } from '../../lexicon/calendarWords';
+import { LEADING_WORDS } from '../../lexicon/contextWords';
 import { getDateOutcome, getShortFormOutcome } from '../../outcomes';
 import { createPhraseTable } from '../phraseTable';
 import { createRelativeMatch } from './dateMatch';
@@ -125,7 +126,11 @@ export const RELATIVE_DAY = createPhraseTable(
     ],
     ['the? end of {month}', matchMonthEnd],
     ['the? last day of {month}', matchMonthEnd],
-    ['by|at|before the? end of the|this? year', matchMonthEnd({ month: 12 })],
+    [
+      'the? end of the|this? year',
+      (_, { previousWord }) =>
+        LEADING_WORDS.has(previousWord) ? matchMonthEnd({ month: 12 }) : null,
+    ],
 
     // These only end a habit: "every day this week".
     ['this week', { type: 'end', resolveDate: resolveLastDayOfWeek }],
