@@ -18,20 +18,20 @@ function isAfterRequest(words, index) {
 // The line starts again after a request, and after a leading tag, priority or time.
 function findLineStartMatches(words, matches) {
   let startIndex = 0;
-  const startMatches = new Set();
-  matches.forEach(match => {
+  const startMatches = [];
+  for (const match of matches) {
     if (
       match.startIndex === startIndex ||
       isAfterRequest(words, match.startIndex)
     ) {
-      startMatches.add(match);
+      startMatches.push(match);
       const isSkipped =
         match.type === 'priority' ||
         match.type === 'category' ||
         isUnambiguousTime(match);
       startIndex = isSkipped ? match.endIndex : startIndex;
     }
-  });
+  }
   return startMatches;
 }
 
@@ -64,7 +64,7 @@ function createContext(lineContext, match, previous, nextApplied) {
     isAtBoundary: nextMatch
       ? !nextMatch.isDayPart || nextMatch.context.isAtBoundary
       : isBoundary(nextWord),
-    isLineStart: startMatches.has(match),
+    isLineStart: startMatches.includes(match),
     isTitleEnd:
       (nextApplied?.context.isTitleEnd ?? true) &&
       words.slice(match.endIndex, nextApplied?.startIndex).every(isSymbol),

@@ -107,7 +107,7 @@ export function linkDates({ words, options }, matches) {
     );
   const hasTime = matches.some(({ type }) => type === 'time');
   const linked = [];
-  matches.forEach(match => {
+  for (const match of matches) {
     const isDate = match.type === 'date';
     const previous = linked[linked.length - 1];
     const linkType =
@@ -125,6 +125,6 @@ export function linkDates({ words, options }, matches) {
     } else {
       linked.push(match);
     }
-  });
+  }
   return joinNextWeek(linked);
 }

@@ -175,10 +175,10 @@ const EDIT_SOURCES = [
  */
 export function listEdits(line, selection, schedule) {
   const edits = [];
-  EDIT_SOURCES.forEach(({ kind, listTexts }) => {
-    listTexts(line, selection, schedule).forEach(text =>
-      edits.push({ kind, text }),
-    );
-  });
+  for (const { kind, listTexts } of EDIT_SOURCES) {
+    for (const text of listTexts(line, selection, schedule)) {
+      edits.push({ kind, text });
+    }
+  }
   return edits;
 }

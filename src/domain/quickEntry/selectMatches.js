@@ -5,30 +5,31 @@ import {
   isWeekday,
   joinMatches,
 } from './match';
-import { APPLIED, SUGGESTED } from './outcomes';
+import { SUGGESTED } from './outcomes';
 import { removeDismissedMatches } from './removeDismissedMatches';
 
 /**
  * @typedef {object} Selection the match that counts for each type, under the
  *   type's name: `date`, `time`, `repeat` and so on
  * @property {Match[]} suggestedMatches last first
- * @property {string} [dayPart] from a part of day that is a match of its own
+ * @property {Match} [dayPartMatch] the last part of day without an hour
+ * @property {string} [dayPart] its value, if it applies to the time
  * @property {Match} [undatedTime] a time that is withheld because its day is unclear
  */
 
 export const EMPTY_SELECTION = { suggestedMatches: [] };
 
 function selectLastOfEachType(matches) {
-  const selection = {
-    suggestedMatches: matches
-      .filter(({ outcome }) => outcome === SUGGESTED)
-      .reverse(),
-  };
-  matches.forEach(match => {
-    if (match.outcome === APPLIED && !match.isDayPart) {
+  const selection = { suggestedMatches: [] };
+  for (const match of matches) {
+    if (match.outcome === SUGGESTED) {
+      selection.suggestedMatches.unshift(match);
+    } else if (match.isDayPart) {
+      selection.dayPartMatch = match;
+    } else {
       selection[match.type] = match;
     }
-  });
+  }
   // "in 20 minutes" sets the date too, so it also replaces an earlier date.
   const { date, time } = selection;
   return time?.resolveDate && date?.index < time.index
@@ -66,7 +67,8 @@ function applyRepeatWeekdays(selection) {
 
 // A part of day is the time when the line has no other. Beside a time it decides
 // am or pm, and joins the token of the date or repeat that it modifies.
-function applyDayPart(selection, dayPartMatch, allMatches, words) {
+function applyDayPart(selection, allMatches, words) {
+  const { dayPartMatch } = selection;
   const isModified = match =>
     isDateOrRepeat(match) &&
     (isAdjacent(words, match, dayPartMatch) ||
@@ -124,11 +126,11 @@ function selectDayOfTime(selection, words) {
  */
 export function selectMatches(line, allMatches) {
   const matches = removeDismissedMatches(line, allMatches);
-  const dayPartMatch = matches.filter(match => match.isDayPart).pop();
+
   const selection = applyRepeatWeekdays(selectLastOfEachType(matches));
   return selectDayOfTime(
-    dayPartMatch
-      ? applyDayPart(selection, dayPartMatch, allMatches, line.words)
+    selection.dayPartMatch
+      ? applyDayPart(selection, allMatches, line.words)
       : selection,
     line.words,
   );

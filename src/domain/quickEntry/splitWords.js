@@ -24,9 +24,12 @@ const JOINER = `['’‘]|[–-](?!${DIGITS} ?${MERIDIEM})|\\.(?!${SENTENCE_STAR
 const URL_TAIL = `(?:://|\\.[a-z]{2,}[/?](?=${NON_SPACE}))${NON_SPACE}*`;
 const WORD = `${LETTER}+(?:${URL_TAIL}|(?:${JOINER})${LETTER}+)*`;
 
+// "a", "p" and "o" may start "a m", "p m" or "o clock".
+const PLAIN_WORD = '[a-z]{2,}|[b-nq-z]|\\d+';
+
 // The first alternative is a fast path for a plain word and the space after it.
 const WORD_PATTERN = new RegExp(
-  `([a-z]{2,})(?: |$)|(${MERIDIEM})|(${OCLOCK})|${JOINED_PREFIX}|${WORD}|${PRIORITY}|(!+)|${NON_SPACE}`,
+  `(${PLAIN_WORD})(?: |$)|(${MERIDIEM})|(${OCLOCK})|${JOINED_PREFIX}|${WORD}|${PRIORITY}|(!+)|${NON_SPACE}`,
   'gi',
 );
 const PLAIN_WORD_GROUP = 1;
@@ -87,10 +90,10 @@ function addWords(line, result) {
     addWord(line, word, offset, offset + result[0].length);
     return;
   }
-  parts.forEach(part => {
+  for (const part of parts) {
     addWord(line, part, offset, offset + part.length);
     offset += part.length;
-  });
+  }
 }
 
 /**

@@ -5,7 +5,7 @@ import { createPhraseTable } from './phraseTable';
 
 /** "2", "an", "half a", "a couple of" */
 const COUNT = createPhraseTable({ number: NUMBER }, [
-  ['{number}', ({ number }) => number],
+  ['{number}'],
   ['{number} and a half', ({ number }) => number + 0.5],
   ['a|an', 1],
   ['a? half|1/2 a|an?', 0.5],
@@ -76,7 +76,7 @@ const SINGLE_DURATION = createPhraseTable(
 export const DURATION = createPhraseTable(
   { first: SINGLE_DURATION, second: SINGLE_DURATION },
   [
-    ['{first}', ({ first }) => first],
+    ['{first}'],
     [
       '{first} and? {second}',
       ({ first, second }) =>

@@ -20,7 +20,7 @@ export const NUMBER = createPhraseTable(
   { digits: /^\d{1,4}(?:\.\d\d?)?$/, tens: CARDINALS, ones: CARDINALS },
   [
     ['{digits}', ({ digits }) => Number(digits[0])],
-    ['{ones}', ({ ones }) => ones],
+    ['{ones}'],
     ['{tens} -? {ones}', addTensAndOnes],
   ],
 );
@@ -36,7 +36,7 @@ export const ORDINAL = createPhraseTable(
   [
     ['{joined}', ({ joined }) => Number(joined[1])],
     ['{digits} st|nd|rd|th', ({ digits }) => Number(digits[0])],
-    ['{ones}', ({ ones }) => ones],
+    ['{ones}'],
     ['{tens} -? {ones}', addTensAndOnes],
   ],
 );

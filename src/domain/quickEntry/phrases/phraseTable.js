@@ -8,31 +8,36 @@ import { DIGIT_KEY, getWordKey } from '../splitWords';
  *   `endIndex` is the index of the first word that it did not consume.
  */
 
-function createWordReader(firstKeys, getValue) {
-  return {
-    firstKeys,
-    read(line, index) {
-      const value = getValue(line.words[index]) ?? null;
-      return value === null ? null : { value, endIndex: index + 1 };
-    },
-  };
+function createResult(value, index) {
+  return value === null || value === undefined
+    ? null
+    : { value, endIndex: index + 1 };
 }
 
-function createReader(term, slots) {
-  if (term[0] !== '{') {
-    const words = term.split('|');
-    return createWordReader(
-      words.map(getWordKey),
-      word => words.includes(word) || null,
-    );
-  }
-  const slot = slots[term.slice(1, -1)];
+function createLiteralReader(words) {
+  const firstKeys = words.map(getWordKey);
+  // A reader is called only at one of its keys, which decides all but a number.
+  const read = firstKeys.includes(DIGIT_KEY)
+    ? (line, index) =>
+        words.includes(line.words[index]) ? createResult(true, index) : null
+    : (_, index) => createResult(true, index);
+  return { firstKeys, read };
+}
+
+function createSlotReader(slot) {
   if (slot instanceof Map) {
-    return createWordReader(Array.from(slot.keys()), word => slot.get(word));
+    return {
+      firstKeys: Array.from(slot.keys()),
+      read: (line, index) => createResult(slot.get(line.words[index]), index),
+    };
   }
-  return slot instanceof RegExp
-    ? createWordReader([DIGIT_KEY], word => slot.exec(word))
-    : slot;
+  if (slot instanceof RegExp) {
+    return {
+      firstKeys: [DIGIT_KEY],
+      read: (line, index) => createResult(slot.exec(line.words[index]), index),
+    };
+  }
+  return slot;
 }
 
 function indexByFirstKey(items, getReader) {
@@ -56,6 +61,19 @@ function expandRow(row) {
     : [row];
 }
 
+function createEdge(term, rows, slots) {
+  const slotName = term[0] === '{' ? term.slice(1, -1) : null;
+  return {
+    slotName,
+    reader: slotName
+      ? createSlotReader(slots[slotName])
+      : createLiteralReader(term.split('|')),
+    nextRows: rows.map(row => ({ ...row, terms: row.terms.slice(1) })),
+    slots,
+    node: null,
+  };
+}
+
 // The patterns form a trie with one edge per term, so a shared prefix is read
 // once. A node is built on first use, which keeps the work out of the launch.
 function createNode(rows, slots) {
@@ -65,18 +83,25 @@ function createNode(rows, slots) {
   );
   const finalRows = rowsByTerm.get('') ?? [];
   rowsByTerm.delete('');
-  const edges = Array.from(rowsByTerm, ([term, termRows]) => ({
-    name: term[0] === '{' ? term.slice(1, -1) : '',
-    reader: createReader(term, slots),
-    nextRows: termRows.map(row => ({ ...row, terms: row.terms.slice(1) })),
-    slots,
-    node: null,
-  }));
+  const edges = Array.from(rowsByTerm, ([term, termRows]) =>
+    createEdge(term, termRows, slots),
+  );
   return { finalRows, edgesByKey: indexByFirstKey(edges, edge => edge.reader) };
 }
 
-function acceptRow({ result, rank }, endIndex, search) {
-  const { line, index, values, best } = search;
+function createPosition({ line: { words, options }, index }, endIndex) {
+  return {
+    words,
+    options,
+    index,
+    endIndex,
+    previousWord: words[index - 1],
+    nextWord: words[endIndex],
+  };
+}
+
+function acceptRow({ result, rank }, { value: lastValue, endIndex }, search) {
+  const { best } = search;
   const isPreferred =
     best === null ||
     endIndex > best.endIndex ||
@@ -84,45 +109,41 @@ function acceptRow({ result, rank }, endIndex, search) {
   if (!isPreferred) {
     return;
   }
-  const { words, options } = line;
   const value =
     typeof result === 'function'
-      ? result(values, {
-          words,
-          options,
-          index,
-          endIndex,
-          previousWord: words[index - 1],
-          nextWord: words[endIndex],
-        })
-      : result;
+      ? result(search.values, createPosition(search, endIndex))
+      : (result ?? lastValue);
   if (value !== null) {
     search.best = { value, endIndex, rank };
   }
 }
 
-function followEdge(edge, { value, endIndex }, search) {
+function followEdge(edge, termResult, search) {
   edge.node ??= createNode(edge.nextRows, edge.slots);
-  const { finalRows, edgesByKey } = edge.node;
-  const nextEdges = edgesByKey.get(search.line.keys[endIndex]);
-  if (nextEdges === undefined && finalRows.length === 0) {
+  const { slotName, node } = edge;
+  const nextEdges = node.edgesByKey.get(search.line.keys[termResult.endIndex]);
+  if (nextEdges === undefined && node.finalRows.length === 0) {
     return;
   }
-  search.values[edge.name] = value;
+  if (slotName) {
+    search.values[slotName] = termResult.value;
+  }
   if (nextEdges !== undefined) {
-    searchEdges(nextEdges, endIndex, search);
+    searchEdges(nextEdges, termResult.endIndex, search);
   }
-  for (let rowIndex = 0; rowIndex < finalRows.length; rowIndex += 1) {
-    acceptRow(finalRows[rowIndex], endIndex, search);
+  for (const row of node.finalRows) {
+    acceptRow(row, termResult, search);
   }
-  search.values[edge.name] = undefined;
+  if (slotName) {
+    search.values[slotName] = undefined;
+  }
 }
 
 function searchEdges(edges, index, search) {
-  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
-    const result = edges[edgeIndex].reader.read(search.line, index);
-    if (result !== null) {
-      followEdge(edges[edgeIndex], result, search);
+  for (const edge of edges) {
+    const termResult = edge.reader.read(search.line, index);
+    if (termResult !== null) {
+      followEdge(edge, termResult, search);
     }
   }
 }
@@ -137,6 +158,7 @@ function searchEdges(edges, index, search) {
  * @param {Array} rows `result` is the phrase's value, or a function of the
  *   slots' values and the position that returns it, or null to reject the row. The
  *   position is `{ words, options, index, endIndex, previousWord, nextWord }`.
+ *   Without `result`, the value is that of the pattern's last slot.
  * @returns {Reader}
  */
 export function createPhraseTable(slots, rows) {
@@ -169,10 +191,9 @@ export function joinReaders(readers) {
   return {
     firstKeys: Array.from(readersByKey.keys()),
     read(line, index) {
-      const candidates = readersByKey.get(line.keys[index]);
       let longest = null;
-      for (let rank = 0; rank < (candidates?.length ?? 0); rank += 1) {
-        const result = candidates[rank].read(line, index);
+      for (const reader of readersByKey.get(line.keys[index]) ?? []) {
+        const result = reader.read(line, index);
         if (result !== null && result.endIndex > (longest?.endIndex ?? 0)) {
           longest = result;
         }

@@ -94,7 +94,7 @@ export const CALENDAR_DATE = createPhraseTable(
     numeric: NUMERIC_DATE,
   },
   [
-    ['{numeric}', ({ numeric }) => numeric],
+    ['{numeric}'],
     ['{month} .? the? {day} {year}?', matchMonthFirst],
     ['the? {day} .|-|/? day? of? {month} {year}?', matchDayFirst],
     [

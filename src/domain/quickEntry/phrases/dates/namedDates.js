@@ -24,11 +24,11 @@ const END_OF_DAY = createPhraseTable({}, [
 export const NAMED_DATE = createPhraseTable(
   { day: DAY, date: CALENDAR_DATE, weekday: WEEKDAYS, end: END_OF_DAY },
   [
-    ['{day}', ({ day }) => day],
+    ['{day}'],
     ['{end}', { ...TODAY, getOutcome: getShortFormOutcome }],
-    ['{end} on|of? {day}', ({ day }) => day],
+    ['{end} on|of? {day}'],
     ['{day} by|at? {end}', ({ day }) => day],
-    ['today|tomorrow ,? {weekday}? ,? {date}', ({ date }) => date],
+    ['today|tomorrow ,? {weekday}? ,? {date}'],
     ['today ,? {weekday}', TODAY],
     ['tomorrow ,? {weekday}', TOMORROW],
   ],

@@ -30,14 +30,14 @@ const ITEM = createPhraseTable(
       ({ first, last }) =>
         listWeekdays(first).slice(0, getIndexInWeek(last, first) + 1),
     ],
-    ['{group}', ({ group }) => group],
+    ['{group}'],
     ['week|work|working|business|school day|days', WORK_DAYS],
     ['school night|nights', [0, 1, 2, 3, 4]],
   ],
 );
 
 const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
-  ['.? ,|/? and? every? {item}', ({ item }) => item],
+  ['.? ,|/? and? every? {item}'],
 ]);
 
 /**

@@ -5,7 +5,7 @@ import { createPhraseTable } from '../phraseTable';
 
 /** "in the morning", "at night". Its value is the part of day. */
 export const INTRODUCED_DAY_PART = createPhraseTable({ dayPart: DAY_PARTS }, [
-  ['in the? early|late? {dayPart}', ({ dayPart }) => dayPart],
+  ['in the? early|late? {dayPart}'],
   ['at night', 'night'],
 ]);
 

@@ -22,7 +22,7 @@ const ITEM = createPhraseTable({ time: joinReaders([TIME, DAY_PART]) }, [
 ]);
 
 const NEXT_ITEM = createPhraseTable({ item: ITEM }, [
-  [', at? {item}', ({ item }) => item],
+  [', at? {item}'],
   [
     ',? and|or again? at? {item}',
     ({ item }) => ({ ...item, hasConjunction: true }),

@@ -65,7 +65,7 @@ function parseLeadTime({ duration, start }) {
 export const TIME_OR_RANGE = createPhraseTable(
   { start: TIME_OF_DAY, end: TIME_OF_DAY, duration: DURATION },
   [
-    ['{start}', ({ start }) => start],
+    ['{start}'],
     ['{start} -|to|until|through {end}', parseRange],
     ['between {start} and|- {end}', createRange],
     ['{duration} before {start}', parseLeadTime],

@@ -116,7 +116,7 @@ const HOUR_AND_MINUTE = createPhraseTable(
 const PLAIN_TIME = createPhraseTable(
   { time: HOUR_AND_MINUTE, meridiem: MERIDIEMS },
   [
-    ['{time}', ({ time }) => time],
+    ['{time}'],
     ['{time} oclock? {meridiem}', addMeridiem],
     [
       '{time} oclock',
@@ -155,7 +155,7 @@ function parseMinutesToHour({ count, time }, position) {
 export const TIME_OF_DAY = createPhraseTable(
   { time: PLAIN_TIME, count: NUMBER },
   [
-    ['{time}', ({ time }) => time],
+    ['{time}'],
     ['half past {time}', ({ time }) => addMinutes(time, 30, true)],
     ['a? quarter past|after {time}', ({ time }) => addMinutes(time, 15, true)],
     ['a? quarter to {time}', ({ time }) => addMinutes(time, -15, true)],
