@@ -29,7 +29,7 @@ const TaskBar = ({ title, focusSeconds, color, share }) => {
         <AppText className="shrink" numberOfLines={hasLargeText ? 2 : 1}>
           {title}
         </AppText>
-        <AppText variant="caption" tone="foreground-muted">
+        <AppText variant="caption" tone="foreground-muted" className="shrink-0">
           {formatDuration(focusSeconds)}
         </AppText>
       </View>
