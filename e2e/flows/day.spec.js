@@ -118,7 +118,7 @@ test('a double tap on Start leaves the session running', async ({ app }) => {
   await app.openScenario('empty');
   await app.openTab('Focus');
 
-  await app.getControl('button', 'Start').dblclick({ delay: 40 });
+  await app.doubleTapControl('button', 'Start');
 
   await expect(app.getText('24:58')).toBeVisible();
 });

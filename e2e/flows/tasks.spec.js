@@ -20,7 +20,7 @@ test('two deletions in a row are undone one at a time', async ({ app }) => {
 test('a double tap on a circle completes its task once', async ({ app }) => {
   await app.openScenario('sample');
 
-  await app.getControl('checkbox', 'Call dentist').dblclick({ delay: 40 });
+  await app.doubleTapControl('checkbox', 'Call dentist');
 
   await expect(app.getText('1 left')).toBeVisible();
 });

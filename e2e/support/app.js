@@ -4,6 +4,8 @@ const START_TIME = new Date('2027-01-11T10:15:00-05:00');
 const ANIMATION_MS = 600;
 // The page's clock skips this between presses, so that two are never a double tap.
 const PRESS_INTERVAL_MS = 350;
+// pauseAt rejects a time that the running clock has already passed.
+const PAUSE_LEAD_MS = 10000;
 
 function createAppDriver(page, hasFixedTime) {
   // Inactive screens stay in the page, under aria-hidden.
@@ -27,8 +29,21 @@ function createAppDriver(page, hasFixedTime) {
     await page.mouse.move(startX + distance, y + height / 2, { steps: 12 });
   }
 
+  // Playwright's clock stamps an event when it is read, so a running clock would
+  // count the first tap's rendering as time between the taps.
+  async function doubleTapControl(role, name) {
+    const control = getControl(role, name);
+    await control.hover();
+    await page.clock.pauseAt(
+      (await page.evaluate('Date.now()')) + PAUSE_LEAD_MS,
+    );
+    await control.dblclick({ delay: 40 });
+    await page.clock.resume();
+  }
+
   return {
     page,
+    doubleTapControl,
     getControl,
     pressControl,
     pressButton: name => pressControl('button', name),
