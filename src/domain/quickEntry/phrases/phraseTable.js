@@ -131,16 +131,18 @@ function followEdge(edge, termResult, search) {
   if (nextEdges !== undefined) {
     searchEdges(nextEdges, termResult.endIndex, search);
   }
-  for (const row of node.finalRows) {
-    acceptRow(row, termResult, search);
+  for (let rowIndex = 0; rowIndex < node.finalRows.length; rowIndex += 1) {
+    acceptRow(node.finalRows[rowIndex], termResult, search);
   }
   if (slotName) {
     search.values[slotName] = undefined;
   }
 }
 
+// The search loops by index, because an iterator per word is measurable on Hermes.
 function searchEdges(edges, index, search) {
-  for (const edge of edges) {
+  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex += 1) {
+    const edge = edges[edgeIndex];
     const termResult = edge.reader.read(search.line, index);
     if (termResult !== null) {
       followEdge(edge, termResult, search);
@@ -192,8 +194,9 @@ export function joinReaders(readers) {
     firstKeys: Array.from(readersByKey.keys()),
     read(line, index) {
       let longest = null;
-      for (const reader of readersByKey.get(line.keys[index]) ?? []) {
-        const result = reader.read(line, index);
+      const candidates = readersByKey.get(line.keys[index]) ?? [];
+      for (let rank = 0; rank < candidates.length; rank += 1) {
+        const result = candidates[rank].read(line, index);
         if (result !== null && result.endIndex > (longest?.endIndex ?? 0)) {
           longest = result;
         }
