@@ -84,9 +84,10 @@ export function collectDays(data, period, today) {
   const dayByDate = new Map();
   days.forEach(day => dayByDate.set(day.date, day));
 
+  // Comparing with `startDate` skips the bulk of a long history. A null field
+  // compares as false.
   const timelines = [];
   tasks.forEach(task => {
-    // Skips the bulk of a long history. A null field compares as false.
     if (task.completedAt >= startDate || task.dueDate >= startDate) {
       addOneOffTask(dayByDate, task);
     }
@@ -99,7 +100,9 @@ export function collectDays(data, period, today) {
     dayByDate.get(check.date)?.checks.push(check);
   });
   focusSessions.forEach(session => {
-    dayByDate.get(getSessionDate(session))?.sessions.push(session);
+    if (session.endedAt >= startDate) {
+      dayByDate.get(getSessionDate(session))?.sessions.push(session);
+    }
   });
   return { days, timelines };
 }
