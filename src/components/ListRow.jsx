@@ -10,16 +10,8 @@ import { Touchable } from './Touchable';
 /** True inside a form or a short window, where rows and controls are lower. */
 export const IsCompactContext = createContext(false);
 
-function useRowClasses() {
-  const hasLargeText = useHasLargeText();
-  const heightClasses =
-    useContext(IsCompactContext) && !hasLargeText
-      ? 'min-h-12 py-1'
-      : 'min-h-row py-2';
-  return `flex-row items-center gap-3 px-4 ${heightClasses}`;
-}
-
-const RowContent = ({
+const Row = ({
+  Container,
   icon,
   iconTone,
   leading,
@@ -29,11 +21,19 @@ const RowContent = ({
   value,
   valueColor,
   accessory,
+  hasChevron,
+  className = '',
+  ...containerProps
 }) => {
   const hasLargeText = useHasLargeText();
   const lineCount = useTitleLineCount();
+  const isCompact = useContext(IsCompactContext) && !hasLargeText;
+  const heightClasses = isCompact ? 'min-h-12 py-1' : 'min-h-row py-2';
   return (
-    <>
+    <Container
+      className={`flex-row items-center gap-3 px-4 ${heightClasses} ${className}`}
+      {...containerProps}
+    >
       {icon && !hasLargeText && (
         <View className="w-icon items-center">
           <Icon icon={icon} tone={iconTone ?? tone ?? 'foreground-muted'} />
@@ -65,49 +65,18 @@ const RowContent = ({
         )}
       </View>
       {accessory}
-    </>
+      {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
+    </Container>
   );
 };
-
-/** A row that is not a control itself. */
-export const StaticRow = contentProps => (
-  <View className={useRowClasses()}>
-    <RowContent {...contentProps} />
-  </View>
-);
 
 /**
  * A tappable row: `icon` or `leading`, a label, a `value` text, an `accessory`
  * element and a chevron.
  */
-export const ListRow = ({
-  icon,
-  iconTone,
-  leading,
-  label,
-  caption,
-  tone,
-  value,
-  valueColor,
-  accessory,
-  hasChevron = true,
-  className = '',
-  ...touchableProps
-}) => (
-  <Touchable className={`${useRowClasses()} ${className}`} {...touchableProps}>
-    <RowContent
-      {...{
-        icon,
-        iconTone,
-        leading,
-        label,
-        caption,
-        tone,
-        value,
-        valueColor,
-        accessory,
-      }}
-    />
-    {hasChevron && <Icon icon={faChevronRight} size={12} tone="outline" />}
-  </Touchable>
+export const ListRow = ({ hasChevron = true, ...rowProps }) => (
+  <Row Container={Touchable} hasChevron={hasChevron} {...rowProps} />
 );
+
+/** A row that is not a control itself. */
+export const StaticRow = rowProps => <Row Container={View} {...rowProps} />;
