@@ -175,3 +175,12 @@ describe('a running session', () => {
     expect(screen.getByText('Saved 2m of focus')).toBeOnTheScreen();
   });
 });
+
+test('the running view has no Settings button', async () => {
+  await renderApp();
+  await openTab('Focus');
+
+  await pressButton('Start');
+
+  expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
+});

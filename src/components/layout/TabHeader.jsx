@@ -6,7 +6,12 @@ import { AppText, BarFontScale } from '../AppText';
 import { IconButton } from '../IconButton';
 
 /** The first child of a tab's scrolling content. */
-export const TabHeader = ({ caption, title, accessory }) => {
+export const TabHeader = ({
+  caption,
+  title,
+  accessory,
+  hasSettings = true,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,11 +27,13 @@ export const TabHeader = ({ caption, title, accessory }) => {
         </AppText>
       </View>
       {accessory}
-      <IconButton
-        icon={faGear}
-        label={t('common.settings')}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      {hasSettings && (
+        <IconButton
+          icon={faGear}
+          label={t('common.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      )}
     </View>
   );
 };

@@ -64,7 +64,11 @@ export const FocusScreen = () => {
 
   return (
     <ScrollScreen>
-      <TabHeader caption={caption} title={t('focus.title')} />
+      <TabHeader
+        caption={caption}
+        title={t('focus.title')}
+        hasSettings={mode !== 'running'}
+      />
       <View style={{ height: topMargin }} />
       <FocusDial
         size={dialSize}
