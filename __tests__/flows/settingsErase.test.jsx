@@ -72,6 +72,7 @@ test('ends the timer and the reminders', async () => {
   const services = await renderWithData();
   await openTab('Focus');
   await pressButton('Start');
+  await openTab('Today');
   expect(services.notifier.getPending()).not.toEqual([]);
 
   await eraseAllData();
