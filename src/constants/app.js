@@ -5,5 +5,6 @@ export const FORMAT_VERSION = 2;
 
 export const THEMES = ['system', 'light', 'dark'];
 export const REPEAT_RULES = ['none', 'daily', 'weekdays', 'weekly'];
+export const RECURRENCE_UNITS = ['day', 'week', 'month', 'year'];
 export const PRIORITIES = [0, 1, 2, 3];
 export const WEEK_STARTS = [1, 0];

@@ -1,5 +1,9 @@
 import * as v from 'valibot';
-import { PRIORITIES, REPEAT_RULES } from '../../constants/app';
+import {
+  PRIORITIES,
+  RECURRENCE_UNITS,
+  REPEAT_RULES,
+} from '../../constants/app';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { defineRecord } from './defineRecord';
 import {
@@ -79,7 +83,7 @@ const pastSchedulesSchema = v.pipe(
 );
 
 const recurrenceSchema = v.object({
-  unit: v.picklist(['day', 'week', 'month', 'year']),
+  unit: v.picklist(RECURRENCE_UNITS),
   interval: createIntegerSchema(1),
   anchorDate: v.optional(dateSchema),
   dayOfMonth: v.nullish(createIntegerSchema(1, 31)),

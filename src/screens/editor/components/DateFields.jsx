@@ -7,12 +7,12 @@ import { FieldError } from '../../../components/forms/FieldError';
 import { PickerRow } from '../../../components/forms/PickerRow';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import { getHabitStartDate } from '../../../domain/habits/schedule';
+import { getLaterWeekStart } from '../../../domain/quickEntry/dateArithmetic';
 import { findTaskError } from '../../../domain/tasks/task';
 import {
   addDays,
   getLaterDate,
   getLocalDate,
-  getWeekStartDate,
   toLocalInstant,
 } from '../../../utils/dates';
 import { formatDate, formatRelativeDate } from '../../../utils/formatting';
@@ -38,7 +38,7 @@ export const DueDateField = ({ draft, onChange }) => {
   const quickDates = [
     [t('dates.today'), today],
     [t('dates.tomorrow'), addDays(today, 1)],
-    [t('editor.nextWeek'), addDays(getWeekStartDate(today, weekStart), 7)],
+    [t('editor.nextWeek'), getLaterWeekStart(today, weekStart, 1)],
   ];
   // On the last day of the week, two quick dates are equal.
   const selectedIndex = quickDates.findIndex(([, date]) => date === dueDate);

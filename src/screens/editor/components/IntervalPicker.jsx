@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { RECURRENCE_UNITS } from '../../../constants/app';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import {
   getMinimumInterval,
   listLaterOccurrenceDates,
 } from '../../../domain/tasks/recurrence';
 import { formatDate } from '../../../utils/formatting';
-
-const UNITS = ['day', 'week', 'month', 'year'];
 
 const StepButton = buttonProps => (
   <View className="rounded-full bg-card-muted">
@@ -52,7 +51,7 @@ export const IntervalPicker = ({ value, onChange }) => {
       <SegmentedControl
         variant="neutral"
         label={t('editor.unit')}
-        options={UNITS.map(name => ({
+        options={RECURRENCE_UNITS.map(name => ({
           value: name,
           label: t(`editor.units.${name}`),
         }))}

@@ -5,6 +5,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useFormatOptions } from '../../../context/useFormatOptions';
 import {
   getLocalTime,
+  HOURS_PER_DAY,
   padTwoDigits,
   toLocalInstant,
 } from '../../../utils/dates';
@@ -16,7 +17,7 @@ export const TimeField = ({ draft, onChange }) => {
   const formatOptions = useFormatOptions();
   const { today } = formatOptions;
   const hour = Number(getLocalTime(clock.getNow()).slice(0, 2));
-  const nextHour = `${padTwoDigits((hour + 1) % 24)}:00`;
+  const nextHour = `${padTwoDigits((hour + 1) % HOURS_PER_DAY)}:00`;
 
   return (
     <PickerRow
